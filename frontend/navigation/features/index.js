@@ -1,0 +1,31 @@
+import account from "./account.js";
+import activities from "./activities.js";
+import coaching from "./coaching.js";
+import files from "./files.js";
+import health from "./health.js";
+import insights from "./insights.js";
+import media from "./media.js";
+import nutrition from "./nutrition.js";
+import privacy from "./privacy.js";
+import progress from "./progress.js";
+import recording from "./recording.js";
+import routes from "./routes.js";
+import social from "./social.js";
+import watch from "./watch.js";
+
+export default [
+    account,
+    activities,
+    recording,
+    files,
+    routes,
+    privacy,
+    media,
+    progress,
+    health,
+    nutrition,
+    social,
+    watch,
+    coaching,
+    insights,
+];
