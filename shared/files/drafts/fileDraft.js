@@ -1,0 +1,34 @@
+import { SPORTS } from "../../sports.js";
+import FileError from "../FileError.js";
+import { MAX_ACTIVITY_HOURS } from "../limits.js";
+import samplesOfReadings from "./samplesOfReadings.js";
+
+// FIT keeps times before July 1998 for clocks that count from power-on; an unset clock elsewhere says 1970.
+export const FIRST_REAL_SECOND = 631_065_600 + 0x10000000;
+
+/**
+ * The draft of an activity read from a file. `start` is in seconds since 1970, and `origin` names the format and
+ * the maker. The externalId rests on the workout itself: a second export of it differs in its bytes, and several
+ * makers write no serial number.
+ */
+export default function fileDraft({ origin, start, readings, totals, indoor, ...described }) {
+    if (totals.elapsedSec > MAX_ACTIVITY_HOURS * 3600) {
+        throw new FileError(`This activity is longer than the limit of ${MAX_ACTIVITY_HOURS} hours.`);
+    }
+    const samples = samplesOfReadings(readings, start);
+    const identity = [start, totals.elapsedSec, totals.distanceM || 0].map(Math.round);
+    return {
+        startAt: start < FIRST_REAL_SECOND ? null : Math.round(start * 1000),
+        utcOffsetMin: null,
+        indoor: indoor || (!samples?.lat && SPORTS[described.sport].places.includes("indoor")),
+        source: "file",
+        externalId: [origin, ...identity].join("-"),
+        samples,
+        pauses: [],
+        laps: [],
+        segments: [],
+        totals,
+        details: null,
+        ...described,
+    };
+}

@@ -1,0 +1,71 @@
+import fileDraft from "../drafts/fileDraft.js";
+import fileRoute from "../drafts/fileRoute.js";
+import orderReadings from "../drafts/orderReadings.js";
+import { readingsOfPoints } from "../drafts/readings.js";
+import sportFromWords from "../sportFromWords.js";
+import parseGpx from "./parseGpx.js";
+
+// Loggers start a new track at every loss of signal, and keep days of outings in one file.
+const SAME_OUTING_GAP_SEC = 4 * 3600;
+// Some apps start a segment at every lap, without stopping.
+const SHORTEST_PAUSE_SEC = 3;
+// Older Strava exports have numbers for types.
+const NUMBERED_TYPES = { 1: "ride", 4: "hike", 9: "run", 10: "walk" };
+
+const sportLabel = ({ type, name }) => (/^\d*$/.test(type) ? (NUMBERED_TYPES[type] ?? name) : type);
+
+function timedStretches(track) {
+    return track.segments
+        .map((segment) => {
+            const points = segment.filter((point) => !Number.isNaN(point.time));
+            const times = Float64Array.from(points, (point) => point.time).sort();
+            return { track, points, from: times[0], to: times[times.length - 1] };
+        })
+        .filter(({ points }) => points.length > 0);
+}
+
+function groupOutings(stretches) {
+    const outings = [];
+    for (const stretch of stretches.sort((a, b) => a.from - b.from)) {
+        const last = outings.at(-1)?.at(-1);
+        const continues = last?.track.type === stretch.track.type && stretch.from - last.to < SAME_OUTING_GAP_SEC;
+        if (continues) outings.at(-1).push(stretch);
+        else outings.push([stretch]);
+    }
+    return outings;
+}
+
+function outingDraft(stretches) {
+    const readings = orderReadings(readingsOfPoints(stretches.flatMap((stretch) => stretch.points)));
+    const start = readings.time[0];
+    const elapsedSec = readings.time[readings.time.length - 1] - start;
+    if (elapsedSec < 1) return null;
+
+    const { name, type, utcOffsetMin } = stretches[0].track;
+    const pauses = stretches
+        .slice(1)
+        .map((stretch, index) => ({ startSec: stretches[index].to - start, endSec: stretch.from - start }))
+        .filter(({ startSec, endSec }) => endSec - startSec >= SHORTEST_PAUSE_SEC);
+    return fileDraft({
+        origin: "gpx",
+        start,
+        readings,
+        totals: { elapsedSec },
+        ...sportFromWords(sportLabel({ type, name })),
+        ...(name && { title: name }),
+        utcOffsetMin,
+        pauses,
+    });
+}
+
+const pathRoute = ({ name, type, segments }) =>
+    fileRoute({ name, sport: sportFromWords(type).sport, points: segments.flat() });
+
+/** Timed tracks are activities. Routes, with or without times, and the tracks of an untimed file are routes. */
+export default function readGpx(xml) {
+    const { paths, isWhole } = parseGpx(xml);
+    const stretches = paths.filter((path) => path.isTrack).flatMap(timedStretches);
+    const activities = groupOutings(stretches).map(outingDraft).filter(Boolean);
+    const routes = paths.filter((path) => !path.isTrack || activities.length === 0).map(pathRoute);
+    return { activities, routes: routes.filter(Boolean), isWhole };
+}

@@ -1,0 +1,40 @@
+import { Parser, decode } from "saxen";
+import FileError from "../FileError.js";
+
+const ENDS_EARLY = /unexpected end|unclosed/;
+
+// The parser drops an attribute with blanks around its equals sign, which XML allows.
+const closeUpAttributes = (xml) => xml.replace(/\b(lat|lon|Sport|StartTime)(\s+=\s*|=\s+)(?=["'])/g, "$1=");
+
+/**
+ * Calls `open(name, getAttributes)` and `close(name, text, parentName)` for every element. Names come in lower
+ * case and without their namespace prefix. Returns false if the document ends before its last element does.
+ */
+export default function walkXml(xml, { open, close }) {
+    const localNames = new Map();
+    const parents = [];
+    let text = "";
+    let isWhole = true;
+
+    const parser = new Parser();
+    parser.on("openTag", (tag, getAttributes) => {
+        let name = localNames.get(tag);
+        if (name === undefined) localNames.set(tag, (name = tag.slice(tag.indexOf(":") + 1).toLowerCase()));
+        parents.push(name);
+        text = "";
+        open(name, getAttributes);
+    });
+    parser.on("text", (piece) => (text += decode(piece)));
+    parser.on("cdata", (piece) => (text += piece));
+    parser.on("closeTag", () => {
+        close(parents.pop(), text, parents[parents.length - 1]);
+        text = "";
+    });
+    parser.on("error", (error, getContext) => {
+        if (!ENDS_EARLY.test(error.message))
+            throw new FileError(`The file is damaged at line ${getContext().line + 1}.`);
+        isWhole = false;
+    });
+    parser.parse(closeUpAttributes(xml));
+    return isWhole;
+}
