@@ -1,0 +1,55 @@
+const yearsOf =
+    (collection) =>
+    ({ uid, fromYear, toYear }) => ({
+        from: `users/${uid}/${collection}`,
+        where: [
+            ["year", ">=", fromYear],
+            ["year", "<=", toYear],
+        ],
+    });
+
+export const loadYears = yearsOf("loadYears");
+
+export const sharedLoadYears = yearsOf("sharedLoadYears");
+
+export const volumeYears = yearsOf("volumeYears");
+
+export const ledgerMonthsFrom = ({ uid, fromMonth }) => ({
+    from: `users/${uid}/ledgerMonths`,
+    where: [["month", ">=", fromMonth]],
+});
+
+export const ledgerMonthsOfYear = ({ uid, year }) => ({
+    from: `users/${uid}/ledgerMonths`,
+    where: [["year", "==", year]],
+});
+
+export const ledgerMonthHolding = ({ uid, activityId }) => ({
+    from: `users/${uid}/ledgerMonths`,
+    where: [["activityIds", "array-contains", activityId]],
+});
+
+export const upcomingRaces = ({ uid, fromDay, limit }) => ({
+    from: `users/${uid}/races`,
+    where: [["date", ">=", fromDay]],
+    orderBy: [["date", "asc"]],
+    limit,
+});
+
+export const pastRaces = ({ uid, today, limit }) => ({
+    from: `users/${uid}/races`,
+    where: [["date", "<", today]],
+    orderBy: [["date", "desc"]],
+    limit,
+});
+
+export const weeklyGoals = ({ uid }) => ({ from: `users/${uid}/goals` });
+
+export const ownRoutines = ({ uid }) => ({ from: `users/${uid}/routines`, orderBy: [["position", "asc"]] });
+
+export const ownGear = ({ uid }) => ({ from: `users/${uid}/gear`, orderBy: [["name", "asc"]] });
+
+export const gearDefaultFor = ({ uid, sports }) => ({
+    from: `users/${uid}/gear`,
+    where: [["defaultFor", "array-contains-any", sports]],
+});
