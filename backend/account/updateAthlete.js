@@ -1,0 +1,6 @@
+import { connection } from "../connection.js";
+import updateDocument from "../outbox/updateDocument.js";
+
+export default function updateAthlete(changes) {
+    return updateDocument(`users/${connection.uid}`, changes, "Your settings");
+}

@@ -1,0 +1,3 @@
+export default function backOffMs(failures) {
+    return Math.min(1000 * 2 ** failures, 60_000);
+}
