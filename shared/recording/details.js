@@ -1,0 +1,124 @@
+// What a sport keeps beyond time and distance. An activity's `details` is null or has one of these keys:
+//   exercises: [{ name, sets: [{ reps, weightKg }] }]   weightKg is null for body weight
+//   climbs:    [{ scale, grade, attempts, sent }]
+//   stations:  [{ name, kind: "run" | "station", durationSec, distanceM }]
+//   pool:      { lengthM, unit: "m" | "yd", lengths }
+
+export const DETAIL_LIMITS = {
+    exercises: 40,
+    sets: 30,
+    reps: 999,
+    weightKg: 1000,
+    climbs: 200,
+    attempts: 99,
+    stations: 40,
+    stationM: 50_000,
+    nameLength: 60,
+    poolLengthM: 200,
+    lengths: 2000,
+};
+
+const words = (text) => text.split(" ");
+const combine = (numbers, endings) => words(numbers).flatMap((number) => endings.map((ending) => number + ending));
+
+/** Each scale lists its grades from the easiest to the hardest. */
+export const GRADE_SCALES = {
+    v: { label: "V scale", grades: ["VB", ...Array.from({ length: 18 }, (_, number) => `V${number}`)] },
+    font: {
+        label: "Font",
+        grades: [...words("1 2 3 4 4+ 5 5+"), ...combine("6 7 8", words("A A+ B B+ C C+")), "9A"],
+    },
+    french: {
+        label: "French",
+        grades: [
+            ...words("1 2 3"),
+            ...combine("4 5", words("a b c")),
+            ...combine("6 7 8 9", words("a a+ b b+ c c+")).slice(0, -1),
+        ],
+    },
+    yds: {
+        label: "YDS",
+        grades: [...words("5.4 5.5 5.6 5.7 5.8 5.9"), ...combine("5.10 5.11 5.12 5.13 5.14 5.15", words("a b c d"))],
+    },
+    uiaa: { label: "UIAA", grades: [...words("I II III"), ...combine("IV V VI VII VIII IX X XI XII", ["-", "", "+"])] },
+};
+
+/** A grade's place on its own scale, or -1. Ranks on different scales cannot be compared. */
+export const gradeRank = ({ scale, grade }) => GRADE_SCALES[scale]?.grades.indexOf(grade) ?? -1;
+
+/** The hardest climb sent on each scale that was used. */
+export function hardestSends(climbs) {
+    const hardest = new Map();
+    for (const climb of climbs) {
+        const toBeat = hardest.has(climb.scale) ? gradeRank(hardest.get(climb.scale)) : -1;
+        if (climb.sent && gradeRank(climb) > toBeat) hardest.set(climb.scale, climb);
+    }
+    return [...hardest.values()];
+}
+
+export const RACE_PRESET = [
+    ["Ski erg", 1000],
+    ["Sled push", 50],
+    ["Sled pull", 50],
+    ["Burpee broad jumps", 80],
+    ["Row", 1000],
+    ["Farmer's carry", 200],
+    ["Sandbag lunges", 100],
+    ["Wall balls", null],
+].flatMap(([name, distanceM], index) => [
+    { name: `Run ${index + 1}`, kind: "run", distanceM: 1000 },
+    { name, kind: "station", distanceM },
+]);
+
+export const POOL_PRESETS = [
+    { lengthM: 25, unit: "m" },
+    { lengthM: 50, unit: "m" },
+    { lengthM: 22.86, unit: "yd" },
+];
+
+export const COMMON_EXERCISES = [
+    "Back squat",
+    "Bench press",
+    "Deadlift",
+    "Overhead press",
+    "Pull-up",
+    "Barbell row",
+    "Romanian deadlift",
+    "Front squat",
+    "Split squat",
+    "Lunge",
+    "Hip thrust",
+    "Leg press",
+    "Calf raise",
+    "Step-up",
+    "Kettlebell swing",
+    "Lat pulldown",
+    "Push-up",
+    "Dip",
+    "Biceps curl",
+    "Triceps extension",
+];
+
+const KIND_BY_SPORT = { strength: "exercises", climbing: "climbs", fitnessRacing: "stations" };
+
+/** Which key of `details` a sport fills, or null. */
+export const detailsKind = (sport, indoor) =>
+    sport === "swimming" && indoor ? "pool" : (KIND_BY_SPORT[sport] ?? null);
+
+const sum = (rows, valueOf) => rows.reduce((total, row) => total + (valueOf(row) ?? 0), 0);
+
+export function strengthTotals(exercises) {
+    const sets = exercises.flatMap((exercise) => exercise.sets);
+    return {
+        sets: sets.length,
+        reps: sum(sets, (set) => set.reps),
+        volumeKg: sum(sets, (set) => set.reps * set.weightKg),
+    };
+}
+
+/** The distance that the details imply: a pool's lengths, or the runs of a fitness race. Otherwise null. */
+export function detailsDistanceM(details) {
+    if (details?.pool) return Math.round(details.pool.lengthM * details.pool.lengths * 100) / 100 || null;
+    if (details?.stations) return sum(details.stations, (row) => (row.kind === "run" ? row.distanceM : 0)) || null;
+    return null;
+}
