@@ -1,0 +1,151 @@
+// A recording is what its log adds up to. Events change it in place, so that an event costs the same at any length.
+import { SPORTS, TRIATHLON_SEGMENTS } from "../sports.js";
+import { createGps, offerFix } from "./gpsFilter.js";
+import { LOG_VERSION, readEvents } from "./log.js";
+
+export const UNDO_SEC = 8;
+
+export const lastOf = (list) => list[list.length - 1];
+
+export const autoPauseDefault = (sport, indoor) => !indoor && SPORTS[sport].autoPause;
+
+/** The log's first event. `stations` is the course of a fitness race; `options` are the switches of the live view. */
+export const startEvent = ({ at, sport, indoor, options, ...rest }) => ({
+    type: "start",
+    version: LOG_VERSION,
+    at,
+    setup: { sport, indoor, utcOffsetMin: null, planId: null, route: null, stations: null, ...rest },
+    options,
+});
+
+export function createRecording({ version, at, setup, options }) {
+    if (version !== LOG_VERSION) throw new Error("This recording was made by another version of Tercet.");
+    return {
+        setup,
+        options,
+        startAt: at,
+        lastEventAt: at,
+        lastPressSec: 0,
+        skewMs: 0,
+        finished: false,
+        // Spans are { startSec, endSec }, and an open one ends at Infinity. Holds are the pauses made by hand.
+        holds: [],
+        autoPauseSpans: options.autoPause ? [{ startSec: 0, endSec: Infinity }] : [],
+        laps: [{ startSec: 0, zone: null, stepIndex: null }],
+        // Stages come in a fixed order: a triathlon's segments, or a fitness race's runs and stations.
+        stages: setup.sport === "triathlon" ? TRIATHLON_SEGMENTS : setup.stations,
+        stageStarts: [0],
+        gps: createGps(),
+        readings: { hr: [], powerW: [], cadence: [] },
+        details: null,
+        restUntilAt: null,
+    };
+}
+
+const isOpen = (spans) => lastOf(spans)?.endSec === Infinity;
+
+export const isHeld = (recording) => isOpen(recording.holds);
+
+/** Presses fall on whole seconds and never go back, even if the phone's clock does. */
+export const secondAt = (recording, at) =>
+    Math.max(Math.round((at - recording.startAt) / 1000), recording.lastPressSec);
+
+export const canUndoStage = (recording, second) =>
+    recording.stageStarts.length > 1 && !isHeld(recording) && second - lastOf(recording.stageStarts) < UNDO_SEC;
+
+function switchSpan(spans, on, second) {
+    if (on === isOpen(spans)) return;
+    if (on) spans.push({ startSec: second, endSec: Infinity });
+    else if (lastOf(spans).startSec === second) spans.pop();
+    else lastOf(spans).endSec = second;
+}
+
+function speedLimitAt({ setup, stages, stageStarts }, timeSec) {
+    let index = stageStarts.length - 1;
+    while (index > 0 && stageStarts[index] >= timeSec) index -= 1;
+    return SPORTS[stages?.[index].sport ?? setup.sport].maxSpeedMps;
+}
+
+// A fix can be delivered after a later press, so it is judged by how things stood at its own time.
+function applyFix(recording, { at, lat, lng, accuracyM, altitudeM, speedMps }) {
+    const { holds } = recording;
+    const timeSec = (at - recording.startAt) / 1000;
+    let index = holds.length - 1;
+    while (index >= 0 && holds[index].startSec >= timeSec) index -= 1;
+    const resumedSec = index < 0 ? 0 : holds[index].endSec;
+    if (timeSec < resumedSec) return;
+    const maxSpeedMps = speedLimitAt(recording, timeSec);
+    offerFix(recording.gps, { timeSec, lat, lng, accuracyM, altitudeM, speedMps, maxSpeedMps, resumedSec });
+}
+
+/** A null value says that the sensor has gone. */
+function applyReading(recording, event) {
+    const timeSec = secondAt(recording, event.at);
+    for (const channel in event.values) {
+        const series = recording.readings[channel];
+        if (series.length === 0 || lastOf(series).timeSec <= timeSec)
+            series.push({ timeSec, value: event.values[channel] });
+    }
+}
+
+const PRESSES = {
+    pause: (recording, event, second) => switchSpan(recording.holds, true, second),
+    resume(recording, event, second) {
+        switchSpan(recording.holds, false, second);
+        recording.finished = false;
+    },
+    finish(recording, event, second) {
+        switchSpan(recording.holds, true, second);
+        recording.finished = true;
+        recording.restUntilAt = null;
+    },
+    lap(recording, { zone = null, stepIndex = null }, second) {
+        if (recording.stages || isHeld(recording) || second === lastOf(recording.laps).startSec) return;
+        recording.laps.push({ startSec: second, zone, stepIndex });
+    },
+    tag({ laps }, { zone, stepIndex = lastOf(laps).stepIndex }) {
+        Object.assign(lastOf(laps), { zone, stepIndex });
+    },
+    stage(recording, { index }, second) {
+        const { stages, stageStarts } = recording;
+        const isNext = index === stageStarts.length && stages?.[index] !== undefined;
+        if (isNext && !isHeld(recording) && second > lastOf(stageStarts)) stageStarts.push(second);
+    },
+    undoStage(recording, event, second) {
+        if (canUndoStage(recording, second)) recording.stageStarts.pop();
+    },
+    options(recording, { changes }, second) {
+        recording.options = { ...recording.options, ...changes };
+        switchSpan(recording.autoPauseSpans, recording.options.autoPause, second);
+    },
+    details(recording, { details }) {
+        recording.details = details;
+    },
+    rest(recording, { untilAt }) {
+        recording.restUntilAt = untilAt;
+    },
+};
+
+export function applyEvent(recording, event) {
+    if (event.at > recording.lastEventAt) recording.lastEventAt = event.at;
+    if (event.type === "fix") {
+        applyFix(recording, event);
+    } else if (event.type === "reading") {
+        applyReading(recording, event);
+    } else if (event.type === "skew") {
+        recording.skewMs = event.skewMs;
+    } else {
+        recording.lastPressSec = secondAt(recording, event.at);
+        PRESSES[event.type](recording, event, recording.lastPressSec);
+    }
+}
+
+/** Rebuilds a recording from its log. It is null if not even the start was written. */
+export function replayLog(text) {
+    let recording = null;
+    const nextNumber = readEvents(text, (event) => {
+        if (recording) applyEvent(recording, event);
+        else recording = createRecording(event);
+    });
+    return { recording, nextNumber };
+}

@@ -1,0 +1,66 @@
+// Reads a recording along its time axis. Laps, stages and totals are all cut from it, so they always add up.
+import { isHeld, lastOf, secondAt } from "./recording.js";
+
+/** The time so far. A pause made by hand at the very end is no part of the activity. */
+export const elapsedSecAt = (recording, at) =>
+    isHeld(recording) ? lastOf(recording.holds).startSec : secondAt(recording, at);
+
+/** The value of one rising column where another reaches `target`, held level beyond both ends. */
+function interpolate(from, to, target) {
+    if (from.length === 0) return 0;
+    let low = 0;
+    let high = from.length - 1;
+    while (low < high) {
+        const middle = (low + high) >> 1;
+        if (from[middle] < target) low = middle + 1;
+        else high = middle;
+    }
+    if (low === 0 || from[low] <= target) return to[low];
+    return to[low - 1] + ((to[low] - to[low - 1]) * (target - from[low - 1])) / (from[low] - from[low - 1]);
+}
+
+export const distanceAt = ({ gps: { track } }, timeSec) => interpolate(track.timeSec, track.distanceM, timeSec);
+
+export const timeAtDistance = ({ gps: { track } }, distanceM) => interpolate(track.distanceM, track.timeSec, distanceM);
+
+function autoPauses({ gps: { stops, motion }, autoPauseSpans }) {
+    const all = motion?.stopped ? [...stops, { startSec: motion.stillSinceSec, endSec: Infinity }] : stops;
+    return autoPauseSpans.flatMap((span) =>
+        all.map((stop) => ({
+            startSec: Math.max(Math.round(stop.startSec), span.startSec),
+            endSec: Math.min(Math.round(stop.endSec), span.endSec),
+        })),
+    );
+}
+
+/** Every pause up to `untilSec`, by hand or automatic, in order and without overlaps. */
+export function pausesUntil(recording, untilSec) {
+    const spans = [...recording.holds, ...autoPauses(recording)]
+        .map(({ startSec, endSec }) => ({ startSec, endSec: Math.min(endSec, untilSec) }))
+        .filter(({ startSec, endSec }) => endSec > startSec)
+        .sort((first, second) => first.startSec - second.startSec);
+    const pauses = [];
+    for (const span of spans) {
+        const previous = lastOf(pauses);
+        if (previous && span.startSec <= previous.endSec) previous.endSec = Math.max(previous.endSec, span.endSec);
+        else pauses.push(span);
+    }
+    return pauses;
+}
+
+export function measureSpan(recording, startSec, endSec) {
+    const pausedSec = pausesUntil(recording, endSec).reduce(
+        (total, pause) => total + Math.max(0, pause.endSec - Math.max(pause.startSec, startSec)),
+        0,
+    );
+    return {
+        startSec,
+        durationSec: endSec - startSec,
+        movingSec: endSec - startSec - pausedSec,
+        distanceM: distanceAt(recording, endSec) - distanceAt(recording, startSec),
+    };
+}
+
+/** Measures the spans that begin at `starts`; the last runs to `endSec`. */
+export const measureSpans = (recording, starts, endSec) =>
+    starts.map((startSec, index) => measureSpan(recording, startSec, starts[index + 1] ?? endSec));
