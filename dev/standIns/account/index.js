@@ -1,1 +1,3 @@
-export default { services: {} };
+import DatePicker from "./DatePicker.js";
+
+export default { services: { DatePicker } };

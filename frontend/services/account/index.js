@@ -1,1 +1,3 @@
-export default {};
+import DatePicker from "./DatePicker.js";
+
+export default { DatePicker };
