@@ -1,1 +1,4 @@
-export default { services: {} };
+import documents from "./documents.js";
+import sharing from "./sharing.js";
+
+export default { services: { documents, sharing } };

@@ -1,1 +1,4 @@
-export default {};
+import documents from "./documents.js";
+import sharing from "./sharing.js";
+
+export default { documents, sharing };
