@@ -1,5 +1,5 @@
 import { SIGNAL_GAP_SEC } from "./motion.js";
-import { canUndoStage, isHeld, lastOf, secondAt } from "./recording.js";
+import { canUndoStage, currentSport, isHeld, lastOf, secondAt } from "./recording.js";
 import { distanceAt, elapsedSecAt, measureSpan } from "./timeline.js";
 
 const TEMPO_WINDOW_SEC = 10;
@@ -31,7 +31,7 @@ function recentSpeedMps(recording) {
 
 /** What the live view shows at the instant `now`: the whole recording, the lap and the stage under way. */
 export default function liveFigures(recording, now) {
-    const { setup, laps, stages, stageStarts } = recording;
+    const { laps, stages, stageStarts } = recording;
     const elapsedSec = elapsedSecAt(recording, now);
     const status = statusOf(recording);
     const signal = signalOf(recording, secondAt(recording, now));
@@ -39,7 +39,7 @@ export default function liveFigures(recording, now) {
     return {
         status,
         signal,
-        sport: stages?.[stageIndex].sport ?? setup.sport,
+        sport: currentSport(recording),
         speedMps: status === "recording" && signal === "good" ? recentSpeedMps(recording) : null,
         whole: measureSpan(recording, 0, elapsedSec),
         lap: { ...lastOf(laps), ...measureSpan(recording, lastOf(laps).startSec, elapsedSec), index: laps.length - 1 },

@@ -14,7 +14,7 @@ export const startEvent = ({ at, sport, indoor, options, ...rest }) => ({
     type: "start",
     version: LOG_VERSION,
     at,
-    setup: { sport, indoor, utcOffsetMin: null, planId: null, route: null, stations: null, ...rest },
+    setup: { sport, indoor, utcOffsetMin: null, planId: null, routeId: null, stations: null, ...rest },
     options,
 });
 
@@ -46,6 +46,11 @@ const isOpen = (spans) => lastOf(spans)?.endSec === Infinity;
 
 export const isHeld = (recording) => isOpen(recording.holds);
 
+const sportOfStage = ({ setup, stages }, index) => stages?.[index].sport ?? setup.sport;
+
+/** In a triathlon, the sport of the segment under way. */
+export const currentSport = (recording) => sportOfStage(recording, recording.stageStarts.length - 1);
+
 /** Presses fall on whole seconds and never go back, even if the phone's clock does. */
 export const secondAt = (recording, at) =>
     Math.max(Math.round((at - recording.startAt) / 1000), recording.lastPressSec);
@@ -60,10 +65,11 @@ function switchSpan(spans, on, second) {
     else lastOf(spans).endSec = second;
 }
 
-function speedLimitAt({ setup, stages, stageStarts }, timeSec) {
+function speedLimitAt(recording, timeSec) {
+    const { stageStarts } = recording;
     let index = stageStarts.length - 1;
     while (index > 0 && stageStarts[index] >= timeSec) index -= 1;
-    return SPORTS[stages?.[index].sport ?? setup.sport].maxSpeedMps;
+    return SPORTS[sportOfStage(recording, index)].maxSpeedMps;
 }
 
 // A fix can be delivered after a later press, so it is judged by how things stood at its own time.

@@ -1,0 +1,32 @@
+import { onRecordingProgress } from "../../state/recordingStore.js";
+import { needsLocation, syncLocationUpdates } from "./locationUpdates.js";
+import { recordFixes } from "./recorder.js";
+import { keepSensorsConnected } from "./sensorLinks.js";
+import speakSplits from "./speakSplits.js";
+
+function runDevicesWhileRecording() {
+    let locating = false;
+    let releaseSensors = null;
+    onRecordingProgress((recording) => {
+        if (needsLocation(recording) !== locating) {
+            locating = !locating;
+            syncLocationUpdates();
+        }
+        if (recording?.finished === false) {
+            releaseSensors ??= keepSensorsConnected();
+        } else {
+            releaseSensors?.();
+            releaseSensors = null;
+        }
+    });
+}
+
+/** Called by an entry point at module scope: a launch in the background mounts no view and has no session. */
+export default function listenForFixes({ location }) {
+    runDevicesWhileRecording();
+    speakSplits();
+    location.defineTask(async (fixes) => {
+        const wanted = await recordFixes(fixes);
+        if (!wanted) await syncLocationUpdates();
+    });
+}

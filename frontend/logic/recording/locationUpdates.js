@@ -1,0 +1,21 @@
+import { useRecordingStore } from "../../state/recordingStore.js";
+import { getServices } from "../../state/services.js";
+
+let switching = Promise.resolve();
+
+export const needsLocation = (recording) => recording !== null && !recording.finished && !recording.setup.indoor;
+
+async function switchUpdates() {
+    const { location } = getServices();
+    const wanted = needsLocation(useRecordingStore.getState().recording);
+    try {
+        await (wanted ? location.startUpdates() : location.stopUpdates());
+        useRecordingStore.setState({ locationFailed: false });
+    } catch {
+        // A failed stop is tried again when the next unwanted fix arrives.
+        useRecordingStore.setState({ locationFailed: wanted });
+    }
+}
+
+/** Turns the phone's location updates on or off to match the recording. It is safe to repeat. */
+export const syncLocationUpdates = () => (switching = switching.then(switchUpdates));

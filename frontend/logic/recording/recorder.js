@@ -1,0 +1,110 @@
+// Holds the one open recording, outside any view. Every change is an event that is logged and then applied.
+import fixEvents from "../../../shared/recording/fixEvents.js";
+import { applyEvent, createRecording, isHeld, replayLog } from "../../../shared/recording/recording.js";
+import recoveryEvents from "../../../shared/recording/recoveryEvents.js";
+import { NO_RECORDING, useRecordingStore } from "../../state/recordingStore.js";
+import { getServices } from "../../state/services.js";
+import createLogWriter from "./createLogWriter.js";
+import { forgetOwner, logAppender, readLog, readOwner, removeLog } from "./logFiles.js";
+
+let open = null;
+let turns = Promise.resolve();
+
+const now = () => getServices().clock.now();
+
+/** Opening and closing wait for each other, since the location task and the screens can both ask at once. */
+function inTurn(work) {
+    const result = turns.then(work);
+    turns = Promise.allSettled([result]);
+    return result;
+}
+
+function noteWrite(written) {
+    if (useRecordingStore.getState().writeFailed === written) useRecordingStore.setState({ writeFailed: !written });
+}
+
+function hold(recording, nextNumber) {
+    const append = logAppender(recording.setup.ownerId);
+    open = { recording, writer: createLogWriter({ append, nextNumber, onOutcome: noteWrite }) };
+}
+
+const publish = () => useRecordingStore.setState({ recording: { ...open.recording } });
+
+function record(events) {
+    const written = open.writer.add(events);
+    for (const event of events) applyEvent(open.recording, event);
+    publish();
+    return written;
+}
+
+/** Logs a press, a reading or an edit as of now. The types are those of shared/recording/recording.js. */
+export function logEvent(type, fields = {}) {
+    if (open) record([{ type, at: now(), ...fields }]);
+}
+
+async function release() {
+    const { writer } = open;
+    open = null;
+    await writer.close();
+    useRecordingStore.setState(NO_RECORDING);
+}
+
+async function putAway() {
+    if (!open) return;
+    logEvent("pause");
+    await release();
+    await forgetOwner();
+}
+
+async function load(uid, firstFix) {
+    if (open?.recording.setup.ownerId === uid) return;
+    await putAway();
+    const { recording, nextNumber } = replayLog((await readLog(uid)) ?? "");
+    if (!recording) return;
+    hold(recording, nextNumber);
+    const wasRunning = !isHeld(recording);
+    record(recoveryEvents(recording, Math.min(now(), firstFix ? firstFix.at + recording.skewMs : Infinity)));
+    if (wasRunning) useRecordingStore.setState({ recovery: isHeld(recording) ? "paused" : "continued" });
+}
+
+/** Picks up this user's unsaved recording, if there is one. */
+export const restoreRecording = (uid) =>
+    inTurn(() => load(uid)).then(
+        () => useRecordingStore.setState({ lookup: "done" }),
+        () => useRecordingStore.setState({ lookup: "failed" }),
+    );
+
+/** Does nothing if there is an unsaved recording already. */
+export const openRecording = (start) =>
+    inTurn(async () => {
+        await load(start.setup.ownerId);
+        if (open) return;
+        hold(createRecording(start), 0);
+        open.writer.add([start]);
+        publish();
+    });
+
+/** Pauses the recording and leaves it on the phone until its owner signs in again. */
+export const shelveRecording = () => inTurn(putAway);
+
+export const discardRecording = () =>
+    inTurn(async () => {
+        if (!open) return;
+        const { ownerId } = open.recording.setup;
+        await release();
+        await removeLog(ownerId);
+        await forgetOwner();
+    });
+
+/** Resolves once the fixes are written, with whether a running recording took them. */
+export async function recordFixes(fixes) {
+    if (!open) {
+        await inTurn(async () => {
+            const uid = await readOwner();
+            if (uid && !open) await load(uid, fixes[0]);
+        });
+    }
+    if (!open || open.recording.finished) return false;
+    await record(fixEvents(open.recording, fixes, now()));
+    return true;
+}

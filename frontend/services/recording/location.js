@@ -1,0 +1,72 @@
+import * as Location from "expo-location";
+import * as TaskManager from "expo-task-manager";
+import { Linking } from "react-native";
+
+const TASK_NAME = "tercet-recording";
+
+const EVERY_SECOND = { accuracy: Location.Accuracy.BestForNavigation, timeInterval: 1000, distanceInterval: 0 };
+
+const WHILE_RECORDING = {
+    ...EVERY_SECOND,
+    activityType: Location.ActivityType.Fitness,
+    // The native default is true, whatever the docs say, and iOS never restarts updates that it has paused.
+    pausesUpdatesAutomatically: false,
+    showsBackgroundLocationIndicator: true,
+    foregroundService: {
+        notificationTitle: "Tercet is recording",
+        notificationBody: "Open Tercet to pause or finish.",
+        killServiceOnDestroy: false,
+    },
+};
+
+// iOS marks an unknown value with a negative number. Android gives an unknown altitude, and its accuracy, as 0.
+const known = (value) => (value >= 0 ? value : null);
+const hasAltitude = ({ altitude, altitudeAccuracy }) => altitudeAccuracy > 0 || (!altitudeAccuracy && altitude !== 0);
+
+const toFix = ({ timestamp, coords }) => ({
+    at: timestamp,
+    lat: coords.latitude,
+    lng: coords.longitude,
+    accuracyM: known(coords.accuracy),
+    altitudeM: hasAltitude(coords) ? coords.altitude : null,
+    speedMps: known(coords.speed),
+});
+
+/** "unasked", "denied", "approximate", "off", "foreground" or "background". */
+async function access() {
+    const { granted, status, ios, android } = await Location.getForegroundPermissionsAsync();
+    if (!granted) return status === Location.PermissionStatus.UNDETERMINED ? "unasked" : "denied";
+    if (ios?.accuracy === "reduced" || android?.accuracy === "coarse") return "approximate";
+    if (!(await Location.hasServicesEnabledAsync())) return "off";
+    return (await Location.getBackgroundPermissionsAsync()).granted ? "background" : "foreground";
+}
+
+export default {
+    access,
+    askForForeground: () => Location.requestForegroundPermissionsAsync(),
+
+    /** The system asks only once; after that the choice is in the phone's settings. */
+    async askForBackground() {
+        const { canAskAgain } = await Location.getBackgroundPermissionsAsync();
+        await (canAskAgain ? Location.requestBackgroundPermissionsAsync() : Linking.openSettings());
+    },
+
+    /** Fixes for the screen before the start. Resolves to the function that stops them. */
+    async watch(onFix) {
+        const subscription = await Location.watchPositionAsync(EVERY_SECOND, (position) => onFix(toFix(position)));
+        return () => subscription.remove();
+    },
+
+    defineTask(onFixes) {
+        // An error comes without data and means that there is no fix for now, which the recording shows by itself.
+        TaskManager.defineTask(TASK_NAME, async ({ data }) => {
+            if (data?.locations) await onFixes(data.locations.map(toFix));
+        });
+    },
+
+    startUpdates: () => Location.startLocationUpdatesAsync(TASK_NAME, WHILE_RECORDING),
+
+    async stopUpdates() {
+        if (await TaskManager.isTaskRegisteredAsync(TASK_NAME)) await Location.stopLocationUpdatesAsync(TASK_NAME);
+    },
+};
