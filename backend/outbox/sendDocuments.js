@@ -1,7 +1,8 @@
 import { doc, getDocFromServer, increment, writeBatch } from "firebase/firestore";
 import { tombstonePath } from "./logEntryWrites.js";
 
-function addToBatch(batch, ref, write) {
+/** Adds one outbox write to a batch or a transaction. */
+export function addToBatch(batch, ref, write) {
     const counters = Object.fromEntries((write.counters ?? []).map((name) => [name, increment(0)]));
     if (write.remove) batch.delete(ref);
     else if (write.update) batch.update(ref, write.update);
