@@ -1,0 +1,52 @@
+import { loadOf, mainLoadSource } from "../analysis/load.js";
+import { sumOf } from "../analysis/numbers.js";
+import analyseDraft from "./analyseDraft.js";
+import defaultTitle from "./defaultTitle.js";
+import { isListed, titled } from "./ownerFields.js";
+import { activityPath, ownAnalysisPath, segmentPath } from "./paths.js";
+import storedFigures from "./storedFigures.js";
+
+const GUESSED_SOURCES = ["effort", "sport"];
+
+/** Only a load that no sensor measured follows the effort, so this needs no samples and works offline. */
+function loadAtEffort({ legs: before, assisted }, effort, { sex }) {
+    const legs = before.map((leg) => {
+        if (!GUESSED_SOURCES.includes(leg.loadSource)) return leg;
+        const guessed = { sport: leg.sport, movingSec: leg.movingSec, assisted: assisted && leg.sport === "cycling" };
+        const { load, loadSource } = loadOf({ ...guessed, effort }, [], { sex });
+        return { ...leg, load: Math.round(load), loadSource };
+    });
+    return { legs, load: sumOf(legs, "load"), loadSource: mainLoadSource(legs) };
+}
+
+function analysedAgain({ id, isMultisport, legs, trackRevision }, draft, athlete) {
+    const { figures, segments, own } = storedFigures(draft, analyseDraft({ ...draft, laps: [] }, athlete));
+    const dropped = isMultisport ? legs.map((_, order) => order).slice(segments.length) : [];
+    return {
+        // Splits go by the sport, so the copy that others see has to be cut again.
+        figures: { ...figures, trackRevision: trackRevision + 1 },
+        below: [
+            ...segments.map((segment) => ({ path: segmentPath(id, segment.order), set: segment })),
+            ...dropped.map((order) => ({ path: segmentPath(id, order), remove: true })),
+            { path: ownAnalysisPath(id), set: own },
+        ],
+    };
+}
+
+/**
+ * The writes of an edit, with all that follows from it. `changes` are the owner's choices; a `draft` replaces the one
+ * that the activity was made from, apart from its samples and laps.
+ */
+export default function editWrites({ activity, changes, draft, athlete, editedAt }) {
+    const { effort } = { ...activity, ...changes };
+    const { figures, below = [] } = draft ? analysedAgain(activity, { ...draft, effort }, athlete) : {};
+    const edited = { ...activity, ...changes, ...figures };
+    const update = {
+        ...changes,
+        ...(figures ?? (effort !== activity.effort && loadAtEffort(activity, effort, athlete))),
+        ...("title" in changes && titled(changes.title.trim() || defaultTitle(edited))),
+        ...("visibility" in changes && { listed: isListed(edited) }),
+        editedAt,
+    };
+    return [{ path: activityPath(activity.id), update }, ...below];
+}

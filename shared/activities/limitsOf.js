@@ -1,0 +1,20 @@
+const WEIGHT_STEP_KG = 2.5;
+const AGE_STEP_YEARS = 5;
+
+const toStep = (value, step) => Math.round(value / step) * step;
+
+/**
+ * What the analysis knows of the athlete. Weight and age are coarse on purpose: others can read an activity's calories
+ * and VO₂ max, and could work the formulas backwards.
+ */
+export default function limitsOf({ sex, birthDate, weightKg, hrRest, hrMax, ftpW }, startAt) {
+    const years = new Date(startAt).getUTCFullYear() - Number(birthDate.slice(0, 4));
+    return {
+        sex,
+        ageYears: Math.max(0, toStep(years, AGE_STEP_YEARS)),
+        weightKg: toStep(weightKg, WEIGHT_STEP_KG),
+        hrRest,
+        hrMax,
+        ftpW: ftpW ?? null,
+    };
+}
