@@ -1,1 +1,3 @@
-export default {};
+import removeLeftovers from "./removeLeftovers.js";
+
+export default { onActivity: removeLeftovers };

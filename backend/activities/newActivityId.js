@@ -1,0 +1,6 @@
+import { connection } from "../connection.js";
+import newId from "../data/newId.js";
+
+export default function newActivityId() {
+    return `${connection.uid}_${newId()}`;
+}

@@ -1,0 +1,11 @@
+import activityDocuments from "../../shared/activities/activityDocuments.js";
+import { connection } from "../connection.js";
+import { enqueue } from "../outbox/outbox.js";
+import activityEntry from "./activityEntry.js";
+import newActivityId from "./newActivityId.js";
+
+/** Resolves with the activity's id once it is safe on the phone. Saving twice under one `id` makes one activity. */
+export default async function saveActivity({ draft, athlete, fields, id = newActivityId() }) {
+    await enqueue(activityEntry(activityDocuments({ id, draft, athlete, fields, now: connection.clock.now() })));
+    return id;
+}

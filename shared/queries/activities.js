@@ -1,0 +1,3 @@
+export const lapsOf = ({ activityId }) => ({ from: `activities/${activityId}/laps`, orderBy: [["index", "asc"]] });
+
+export const samplePartsOf = ({ activityId }) => ({ from: `activities/${activityId}/samples` });
