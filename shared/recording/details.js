@@ -122,3 +122,5 @@ export function detailsDistanceM(details) {
     if (details?.stations) return sum(details.stations, (row) => (row.kind === "run" ? row.distanceM : 0)) || null;
     return null;
 }
+
+export const usualPool = (units) => POOL_PRESETS.find(({ unit }) => unit === (units === "imperial" ? "yd" : "m"));

@@ -51,6 +51,17 @@ export default {
         await (canAskAgain ? Location.requestBackgroundPermissionsAsync() : Linking.openSettings());
     },
 
+    async currentPosition() {
+        const { granted } = await Location.requestForegroundPermissionsAsync();
+        if (!granted) throw new Error("Tercet may not use your location. Allow it in the phone's settings.");
+        try {
+            const { lat, lng } = toFix(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }));
+            return { lat, lng };
+        } catch (cause) {
+            throw new Error("Your location could not be found. Check that location is switched on.", { cause });
+        }
+    },
+
     /** Fixes for the screen before the start. Resolves to the function that stops them. */
     async watch(onFix) {
         const subscription = await Location.watchPositionAsync(EVERY_SECOND, (position) => onFix(toFix(position)));
