@@ -26,7 +26,7 @@ export default function Button({
     const { fill, ink } = VARIANTS[variant];
     return (
         <Tappable
-            label={label}
+            label={busy ? label : undefined}
             aria-busy={busy}
             disabled={disabled || busy}
             style={[styles.button, { backgroundColor: fill }, style]}

@@ -9,13 +9,17 @@ import IconButton from "../common/IconButton.js";
 import BareInput from "./BareInput.js";
 import FieldFrame from "./FieldFrame.js";
 
-/** The form's value is the text as typed. Other props (`unit`, `keypad`, `placeholder`…) go to BareInput. */
+/**
+ * The form's value is the text as typed. `error` shows a problem that the form does not know of. Other props
+ * (`unit`, `keypad`, `placeholder`…) go to BareInput.
+ */
 export default function TextField({
     control,
     name,
     label,
     term,
     hint,
+    error,
     secure = false,
     multiline = false,
     style,
@@ -26,6 +30,7 @@ export default function TextField({
         fieldState,
     } = useController({ control, name });
     const [revealed, setRevealed] = useState(false);
+    const problem = fieldState.error?.message ?? error;
 
     const secureProps = secure && {
         keypad: "verbatim",
@@ -43,14 +48,14 @@ export default function TextField({
     };
 
     return (
-        <FieldFrame label={label} term={term} hint={hint} error={fieldState.error?.message} style={style}>
+        <FieldFrame label={label} term={term} hint={hint} error={problem} style={style}>
             <BareInput
                 ref={ref}
                 label={label}
                 value={String(value ?? "")}
                 onChangeText={onChange}
                 onBlur={onBlur}
-                invalid={fieldState.invalid}
+                invalid={Boolean(problem)}
                 multiline={multiline}
                 inputStyle={multiline && styles.multiline}
                 {...secureProps}
