@@ -1,0 +1,80 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+import useUnits from "../../hooks/session/useUnits.js";
+import { colors, radius, space } from "../../theme/index.js";
+import AppText from "../common/AppText.js";
+import Stat from "../common/Stat.js";
+import Tappable from "../common/Tappable.js";
+import DetailsSummary from "../recording/details/DetailsSummary.js";
+import ActivityByline from "./ActivityByline.js";
+import { statsOf } from "./activityStats.js";
+import ActivityTags from "./ActivityTags.js";
+import SegmentTable from "./SegmentTable.js";
+
+const PICTURE_HEIGHT = 200;
+
+function Figures({ activity }) {
+    const stats = statsOf(activity, useUnits()).map(({ note, ...stat }) => stat);
+    if (!activity.hasTrack || activity.hideMap) {
+        return (
+            <View style={styles.statRow}>
+                {stats.slice(0, 3).map((stat) => (
+                    <Stat key={stat.label} {...stat} />
+                ))}
+            </View>
+        );
+    }
+    return (
+        <View style={styles.pictureRow}>
+            <View style={styles.picture} />
+            <View style={styles.statColumn}>
+                {stats.slice(0, 4).map((stat) => (
+                    <Stat key={stat.label} size="small" align="right" {...stat} />
+                ))}
+            </View>
+        </View>
+    );
+}
+
+/** An activity in a feed. A tap anywhere opens it; `footer` goes below, inside the card's gutter. */
+export default function ActivityCard({ activity, footer }) {
+    const navigation = useNavigation();
+    const open = () => navigation.navigate("ActivityDetail", { activityId: activity.id });
+
+    return (
+        <View role="article" aria-label={activity.title} style={styles.card}>
+            <ActivityByline activity={activity} />
+            {/* A screen reader would take one large button for a single item, so it gets the title as the link. */}
+            <Tappable role="none" accessible={false} tabIndex={-1} bounce={false} onPress={open} style={styles.body}>
+                <View style={styles.words}>
+                    <AppText role="link" variant="heading" color="accent" numberOfLines={2} onPress={open}>
+                        {activity.title}
+                    </AppText>
+                    {Boolean(activity.notes) && <AppText numberOfLines={3}>{activity.notes}</AppText>}
+                </View>
+                <ActivityTags activity={activity} />
+                <Figures activity={activity} />
+                {activity.isMultisport && <SegmentTable legs={activity.legs} />}
+                <DetailsSummary details={activity.details} compact />
+            </Tappable>
+            {footer}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: {
+        marginBottom: space.betweenBands,
+        paddingHorizontal: space.gutter,
+        paddingTop: space.md,
+        paddingBottom: space.xs,
+        backgroundColor: colors.card,
+    },
+    body: { gap: space.md, paddingTop: space.sm, paddingBottom: space.md },
+    words: { gap: space.xxs },
+    statRow: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", gap: space.md },
+    pictureRow: { flexDirection: "row", gap: space.lg, minHeight: PICTURE_HEIGHT },
+    picture: { flex: 1, borderRadius: radius.md, overflow: "hidden" },
+    statColumn: { justifyContent: "space-around", gap: space.sm, maxWidth: "50%" },
+});

@@ -1,0 +1,80 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm, useWatch } from "react-hook-form";
+import { z } from "zod";
+
+import defaultTitle from "../../../shared/activities/defaultTitle.js";
+import { LONGEST_NOTES, LONGEST_TITLE, UNCHOSEN } from "../../../shared/activities/ownerFields.js";
+import { utcOffsetMin } from "../../../shared/time/days.js";
+import useAthlete from "../../hooks/session/useAthlete.js";
+import useAction from "../../hooks/useAction.js";
+import useLeaveGuard from "../../hooks/useLeaveGuard.js";
+import Button from "../common/Button.js";
+import Screen from "../common/Screen.js";
+import ChoiceField from "../forms/ChoiceField.js";
+import SwitchField from "../forms/SwitchField.js";
+import TextField from "../forms/TextField.js";
+import EffortField from "./EffortField.js";
+import { VISIBILITY_OPTIONS, visibilityOption } from "./visibilities.js";
+
+const FIELD_NAMES = ["title", "notes", "effort", "gearId", "legGear", "visibility", "hideMap"];
+
+const textUpTo = (longest) => z.string().trim().max(longest, `Keep this to ${longest} characters.`);
+const resolver = zodResolver(z.looseObject({ title: textUpTo(LONGEST_TITLE), notes: textUpTo(LONGEST_NOTES) }));
+
+function startingValues(saved, athlete) {
+    const values = { ...UNCHOSEN, title: "", visibility: athlete.defaultVisibility, ...saved };
+    return Object.fromEntries(FIELD_NAMES.map((name) => [name, values[name]]));
+}
+
+/**
+ * The whole screen on which an activity is described, for Save, manual entry and edit. `draft` is its draft, or the
+ * activity itself, and `saved` holds starting values. `onSave(fields, allowLeave)` stores it, and calls `allowLeave()`
+ * before it navigates. `children` go above the fields and `after` below them; `dirty` says that they hold unsaved input.
+ * Other props go to the Screen.
+ */
+export default function ActivityForm({
+    draft,
+    saved,
+    onSave,
+    submitLabel = "Save activity",
+    dirty = false,
+    after,
+    children,
+    ...screenProps
+}) {
+    const athlete = useAthlete();
+    const { control, handleSubmit, formState } = useForm({ resolver, defaultValues: startingValues(saved, athlete) });
+    const visibility = useWatch({ control, name: "visibility" });
+    const allowLeave = useLeaveGuard(dirty || formState.isDirty);
+    const save = useAction(handleSubmit((fields) => onSave(fields, allowLeave)));
+    const offsetMin = draft.utcOffsetMin ?? utcOffsetMin(draft.startAt, athlete.timeZone);
+
+    return (
+        <Screen
+            padded
+            footer={<Button label={submitLabel} busy={save.busy} onPress={() => save.run()} />}
+            {...screenProps}
+        >
+            {children}
+            <TextField
+                control={control}
+                name="title"
+                label="Title"
+                placeholder={defaultTitle({ ...draft, utcOffsetMin: offsetMin })}
+            />
+            <TextField control={control} name="notes" label="Notes" placeholder="How did it go?" multiline />
+            <EffortField control={control} name="effort" />
+            <ChoiceField
+                control={control}
+                name="visibility"
+                label="Who can see it"
+                options={VISIBILITY_OPTIONS}
+                hint={visibilityOption(visibility).hint}
+            />
+            {Boolean(draft.hasTrack ?? draft.samples?.lat) && (
+                <SwitchField control={control} name="hideMap" label="Hide map" hint="Others see only your stats." />
+            )}
+            {after}
+        </Screen>
+    );
+}
