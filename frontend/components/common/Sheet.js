@@ -6,7 +6,7 @@ import SheetPanel from "./SheetPanel.js";
  * A bottom sheet as tall as its content, which scrolls past the screen's height: `{ open, onClose, title, children }`.
  * `tall` fixes it at full height, for content that changes (search results); `flush` drops the padding, for rows;
  * with `dirty` it asks before the user closes it; `dragContent={false}` leaves drags to a map or wheel inside.
- * Children mount afresh at each opening.
+ * A tall sheet pins its title, and a `footer` above the keyboard. Children mount afresh at each opening.
  */
 export default function Sheet({ open, ...panelProps }) {
     const isOpen = Boolean(open);

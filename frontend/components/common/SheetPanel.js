@@ -1,15 +1,12 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { BottomSheetBackdrop, BottomSheetModal } from "@gorhom/bottom-sheet";
 import { NavigationContext } from "@react-navigation/native";
-import X from "lucide-react-native/icons/x";
 import { useCallback, useContext, useEffect, useRef } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import useHardwareBack from "../../hooks/useHardwareBack.js";
 import { confirmDiscard } from "../../state/overlayStore.js";
-import { colors, radius, sizes, space } from "../../theme/index.js";
-import AppText from "./AppText.js";
-import IconButton from "./IconButton.js";
+import { colors, radius, space } from "../../theme/index.js";
 
 const FULL_HEIGHT = ["100%"];
 const SLIDE = { duration: 220 };
@@ -17,16 +14,7 @@ const SLIDE = { duration: 220 };
 const Surface = ({ style }) => <View style={[style, styles.surface]} />;
 
 /** One opening of a Sheet. */
-export default function SheetPanel({
-    open,
-    onClose,
-    title,
-    tall = false,
-    flush = false,
-    dirty = false,
-    dragContent = true,
-    children,
-}) {
+export default function SheetPanel({ open, onClose, tall = false, dirty = false, dragContent = true, ...bodyProps }) {
     const modal = useRef(null);
     const insets = useSafeAreaInsets();
     const navigation = useContext(NavigationContext);
@@ -82,6 +70,7 @@ export default function SheetPanel({
             enableDynamicSizing={!tall}
             enablePanDownToClose={!dirty}
             enableContentPanningGesture={dragContent}
+            keyboardBehavior={tall ? "extend" : "interactive"}
             keyboardBlurBehavior="restore"
             animationConfigs={SLIDE}
             backdropComponent={renderBackdrop}
@@ -89,25 +78,9 @@ export default function SheetPanel({
             handleIndicatorStyle={styles.handle}
             onDismiss={reportClosed}
         >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                <View
-                    role="dialog"
-                    aria-modal
-                    aria-label={title}
-                    onAccessibilityEscape={askToClose}
-                    style={{ paddingBottom: insets.bottom + space.xl }}
-                >
-                    <View style={styles.header}>
-                        <AppText role="heading" variant="title" style={styles.title}>
-                            {title}
-                        </AppText>
-                        <IconButton icon={X} size={sizes.icon} color="secondary" label="Close" onPress={askToClose} />
-                    </View>
-                    <NavigationContext value={navigation}>
-                        <View style={!flush && styles.padded}>{children}</View>
-                    </NavigationContext>
-                </View>
-            </BottomSheetScrollView>
+            <NavigationContext value={navigation}>
+                <SheetBody tall={tall} onClose={askToClose} {...bodyProps} />
+            </NavigationContext>
         </BottomSheetModal>
     );
 }
@@ -120,7 +93,4 @@ const styles = StyleSheet.create({
         pointerEvents: "none",
     },
     handle: { width: 44, height: 4, backgroundColor: colors.hairline },
-    header: { flexDirection: "row", alignItems: "center", paddingLeft: space.gutter, paddingRight: space.sm },
-    title: { flex: 1 },
-    padded: { paddingHorizontal: space.gutter, paddingTop: space.xs, gap: space.lg },
 });
