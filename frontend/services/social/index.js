@@ -1,1 +1,3 @@
-export default {};
+import createInboxPushGateway from "../../../backend/social/createInboxPushGateway.js";
+
+export default { push: createInboxPushGateway() };

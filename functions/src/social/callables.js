@@ -1,0 +1,41 @@
+import { HttpsError } from "firebase-functions/v2/https";
+import { z } from "zod";
+import { reportFields } from "../../../shared/social/inputs.js";
+import { commentPath } from "../../../shared/social/reactionPaths.js";
+import readDocument from "../common/readDocument.js";
+import fileReport from "./fileReport.js";
+import { endBlock, startBlock } from "./ties/blocks.js";
+import { approveFollow, endFollow, startFollow } from "./ties/follows.js";
+
+const documentId = z.string().regex(/^[A-Za-z0-9][\w-]{0,199}$/, "That is not a valid id.");
+const commentAddress = z.strictObject({ activityId: documentId, commentId: documentId });
+
+const withAthlete = (change) => ({
+    input: z.strictObject({ athleteId: documentId }),
+    run: (context, { uid, input }) => change(context, uid, input.athleteId),
+});
+
+const withFollower = (change) => withAthlete((context, uid, followerId) => change(context, followerId, uid));
+
+export default {
+    followAthlete: withAthlete(startFollow),
+    unfollowAthlete: withAthlete(endFollow),
+    approveFollower: withFollower(approveFollow),
+    removeFollower: withFollower(endFollow),
+    blockAthlete: withAthlete(startBlock),
+    unblockAthlete: withAthlete(endBlock),
+    reportAthlete: {
+        input: z.strictObject({ ...reportFields.shape, athleteId: documentId, comment: commentAddress.nullish() }),
+        run: (context, { uid, input }) => fileReport(context, uid, input),
+    },
+    removeComment: {
+        input: commentAddress,
+        async run({ db }, { uid, input: { activityId, commentId } }) {
+            const activity = await readDocument(db, `activities/${activityId}`);
+            if (activity?.ownerId !== uid) {
+                throw new HttpsError("permission-denied", "You can remove comments only from your own activities.");
+            }
+            await db.doc(commentPath(activityId, commentId)).delete();
+        },
+    },
+};

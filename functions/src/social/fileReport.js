@@ -1,0 +1,29 @@
+import { logger } from "firebase-functions";
+import { HttpsError } from "firebase-functions/v2/https";
+import { commentPath } from "../../../shared/social/reactionPaths.js";
+import readDocument from "../common/readDocument.js";
+import requireAthletes from "./ties/requireAthletes.js";
+
+/** Stores a report on an athlete, or on one of their comments, for the operator. A repeated one replaces the first. */
+export default async function fileReport({ db, clock }, reporterId, { athleteId, comment, reason, note }) {
+    const subject = comment ? commentPath(comment.activityId, comment.commentId) : `profiles/${athleteId}`;
+    const reference = db.doc(`reports/${reporterId}_${comment?.commentId ?? athleteId}`);
+
+    await db.runTransaction(async (transaction) => {
+        await requireAthletes(db, transaction, reporterId, athleteId);
+        const reported = await readDocument(db, subject, transaction);
+        if (comment && reported?.authorId !== athleteId) throw new HttpsError("not-found", "This comment is gone.");
+        transaction.set(reference, {
+            reporterId,
+            athleteId,
+            involves: [reporterId, athleteId],
+            subject,
+            // The author may change or delete the words before anyone has looked.
+            reportedText: comment ? reported.text : [reported.displayName, reported.bio].join("\n"),
+            reason,
+            note,
+            createdAt: clock.now(),
+        });
+    });
+    logger.warn("Report filed", { report: reference.path, reason });
+}

@@ -1,0 +1,63 @@
+import { isBlockedWith } from "../../../../shared/social/circle.js";
+import { parentPath } from "../../../../shared/social/reactionPaths.js";
+import readDocument from "../../common/readDocument.js";
+import addToInbox from "../addToInbox.js";
+import removeFromInbox from "../removeFromInbox.js";
+import settleTally from "../settleTally.js";
+import { readCircle } from "../ties/circles.js";
+import resolveMentions from "./resolveMentions.js";
+
+async function isSharedWith(db, activity, uid) {
+    const circle = await readCircle(db, uid);
+    if (!activity.listed || isBlockedWith(circle, activity.ownerId)) return false;
+    return activity.visibility === "public" || circle.following.includes(activity.ownerId);
+}
+
+const kudosNews = async (_db, { activity }) => [
+    { uid: activity.ownerId, kind: "kudos", text: `gave you kudos for ${activity.title}` },
+];
+
+async function commentNews(db, { path, reaction, activity }) {
+    const { ownerId, title } = activity;
+    const mentions = await resolveMentions(db, path, reaction);
+    const others = mentions.filter((uid) => uid !== ownerId);
+    const maySee = await Promise.all(others.map((uid) => isSharedWith(db, activity, uid)));
+    return [ownerId, ...others.filter((_, index) => maySee[index])].map((uid) =>
+        mentions.includes(uid)
+            ? { uid, kind: "mention", text: `mentioned you on ${title}`, quote: reaction.text }
+            : { uid, kind: "comment", text: `commented on ${title}`, quote: reaction.text },
+    );
+}
+
+async function likeNews(db, { path }) {
+    const comment = await readDocument(db, parentPath(path));
+    return comment ? [{ uid: comment.authorId, kind: "like", text: "liked your comment", quote: comment.text }] : [];
+}
+
+const REACTIONS = {
+    kudos: { news: kudosNews, show: "kudos" },
+    comments: { news: commentNews, show: "comments" },
+    likes: { news: likeNews, show: "comments" },
+};
+
+/** Makes counts and inboxes agree with the kudos, comment or like at `path`, or with its absence. */
+export default async function settleReaction(context, path) {
+    const { db } = context;
+    const [, activityId] = path.split("/");
+    await settleTally(db, path);
+
+    const reaction = await readDocument(db, path);
+    if (!reaction) return removeFromInbox(context, path);
+    const activity = await readDocument(db, `activities/${activityId}`);
+    if (!activity) return;
+
+    const { news, show } = REACTIONS[db.doc(path).parent.id];
+    const common = {
+        subject: path,
+        actorId: reaction.authorId ?? reaction.userId,
+        route: { name: "ActivityDetail", params: { activityId, show } },
+        involves: [activity.ownerId],
+    };
+    const items = await news(db, { path, reaction, activity });
+    await Promise.all(items.map((item) => addToInbox(context, { ...common, ...item })));
+}
