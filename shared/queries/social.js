@@ -62,6 +62,8 @@ export const athletesMatching = ({ term, limit }) => ({
     limit,
 });
 
+export const mostFollowedAthletes = ({ limit }) => ({ from: "profiles", orderBy: [["followerCount", "desc"]], limit });
+
 export const athletesWithHandles = ({ handles }) => ({ from: "profiles", where: [["handle", "in", handles]] });
 
 export const followsOfAthlete = ({ uid, status, limit }) => ({

@@ -1,4 +1,4 @@
-import { countedLegs } from "../activities/countedLegs.js";
+import countedLegs from "../activities/countedLegs.js";
 
 /** What a leaderboard or a challenge can measure, and the total that holds it. */
 export const BOARD_METRICS = {
