@@ -1,1 +1,3 @@
-export default { routes: [] };
+import FeedPage from "../../screens/social/FeedPage.js";
+
+export default { routes: [], pages: [{ tab: "Feed", name: "Feed", label: "Feed", component: FeedPage }] };

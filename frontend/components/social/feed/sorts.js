@@ -1,0 +1,1 @@
+export const SORT_LABELS = { newest: "Newest first", reactions: "Most reactions" };
