@@ -7,6 +7,8 @@ export const monthOf = (day) => day.slice(0, 7);
 
 export const yearOf = (dayOrMonth) => dayOrMonth.slice(0, 4);
 
+export const yearsBetween = (fromDay, toDay) => ({ fromYear: yearOf(fromDay), toYear: yearOf(toDay) });
+
 export const firstRecentDay = (today) => addDays(today, 1 - RECENT_DAYS);
 
 /** A month's ledger entries as a list, each with its `activityId`, oldest first. */
