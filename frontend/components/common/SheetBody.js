@@ -9,7 +9,7 @@ import AppText from "./AppText.js";
 import IconButton from "./IconButton.js";
 
 /** The title, scrolling content and footer of a Sheet. */
-export default function SheetBody({ title, tall, flush = false, footer, onClose, children }) {
+export default function SheetBody({ title, tall, flush = false, footer, scrollRef, onClose, children }) {
     const insets = useSafeAreaInsets();
     const homeBar = useKeyboardState((keyboard) => keyboard.isVisible) ? 0 : insets.bottom;
     const header = (
@@ -25,7 +25,7 @@ export default function SheetBody({ title, tall, flush = false, footer, onClose,
     return (
         <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={styles.fill}>
             {tall && header}
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
                 {!tall && header}
                 <View style={[!flush && styles.padded, { paddingBottom: space.xl + (footer ? 0 : homeBar) }]}>
                     {children}

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import useHardwareBack from "../../hooks/useHardwareBack.js";
 import { confirmDiscard } from "../../state/overlayStore.js";
 import { colors, radius, space } from "../../theme/index.js";
+import SheetBody from "./SheetBody.js";
 
 const FULL_HEIGHT = ["100%"];
 const SLIDE = { duration: 220 };
