@@ -1,7 +1,9 @@
 // An effort is { distanceM, timeSec }.
 const FATIGUE_EXPONENT = 1.06;
 
-export const SHORTEST_EFFORT_M = 3000;
+const SHORTEST_EFFORT_M = 3000;
+// Beyond any runner over 3 km: a ride saved as a run, or a slip of the finger.
+const FASTEST_RUN_MPS = 7;
 
 export const PREDICTED_RACES = [
     { label: "5 km", distanceM: 5000 },
@@ -19,7 +21,9 @@ export const predictedSec = (effort, distanceM) => Math.ceil(riegelSec(effort, d
 /** Of the efforts that are long enough to predict from, the one that predicts the fastest times, or null. */
 export function strongestEffort(efforts) {
     const worth = (effort) => riegelSec(effort, SHORTEST_EFFORT_M);
-    const usable = efforts.filter(({ distanceM, timeSec }) => distanceM >= SHORTEST_EFFORT_M && timeSec > 0);
+    const usable = efforts.filter(
+        ({ distanceM, timeSec }) => distanceM >= SHORTEST_EFFORT_M && distanceM / timeSec <= FASTEST_RUN_MPS,
+    );
     return usable.sort((a, b) => worth(a) - worth(b))[0] ?? null;
 }
 

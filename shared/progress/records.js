@@ -50,8 +50,8 @@ export const listRecords = (bests) =>
         .map((key) => ({ key, ...bests[key] }));
 
 /** The records that an activity holds, in the form in which they are stored on it. */
-export const medalsOf = (bests, activityId) =>
-    listRecords(bests)
+export const medalsOf = (records, activityId) =>
+    records
         .filter((record) => record.activityId === activityId)
         .map(({ key, value, text = null }) => ({ key, value, text }));
 

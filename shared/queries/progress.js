@@ -53,3 +53,12 @@ export const gearDefaultFor = ({ uid, sports }) => ({
     from: `users/${uid}/gear`,
     where: [["defaultFor", "array-contains-any", sports]],
 });
+
+export const ownActivitiesOn = ({ uid, day }) => ({
+    from: "activities",
+    where: [
+        ["ownerId", "==", uid],
+        ["day", "==", day],
+    ],
+    limit: 20,
+});

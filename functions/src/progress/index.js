@@ -1,1 +1,3 @@
-export default {};
+import countActivity from "./countActivity.js";
+
+export default { onActivity: countActivity };

@@ -1,0 +1,59 @@
+// A routine is { kind, title, items: [{ id, text }], position }. A race lists the ids of the items ticked for it.
+export const ROUTINE_LIMITS = { title: 60, items: 40, itemText: 120 };
+
+export const ROUTINE_KINDS = { pre: "Pre-race", post: "Post-race" };
+
+export const STARTER_ROUTINES = {
+    raceMorning: {
+        kind: "pre",
+        title: "Race morning",
+        texts: [
+            "Breakfast three hours before the start",
+            "Race number and timing chip",
+            "Watch charged",
+            "Gels and bottles packed",
+            "Warm up, with a few strides",
+            "At the start 15 minutes early",
+        ],
+    },
+    transition: {
+        kind: "pre",
+        title: "Triathlon transition",
+        texts: [
+            "Tyres pumped, easy gear selected",
+            "Helmet open on the bars",
+            "Bike shoes, run shoes and race belt laid out",
+            "Bottles on the bike",
+            "Walk the way from the swim exit to the rack",
+            "Wetsuit, cap and goggles",
+        ],
+    },
+    recovery: {
+        kind: "post",
+        title: "After the finish",
+        texts: [
+            "Walk for ten minutes",
+            "Drink, and eat carbohydrate and protein",
+            "Change into dry clothes",
+            "Note what went well and what did not",
+            "Get an early night",
+        ],
+    },
+};
+
+export const tickedCount = (routine, race) => routine.items.filter(({ id }) => race.ticks.includes(id)).length;
+
+/** The race's ticks with one item flipped. Ticks of items that no longer exist are dropped on the way. */
+export function toggledTicks(race, itemId, routines) {
+    const ids = routines.flatMap(({ items }) => items.map(({ id }) => id));
+    return ids.filter((id) => race.ticks.includes(id) !== (id === itemId));
+}
+
+export const nextPosition = (routines) => routines.reduce((next, { position }) => Math.max(next, position + 1), 0);
+
+/** The routines whose position changes when the one at `index` moves by `step` places. */
+export function reordered(routines, index, step) {
+    const moved = routines.filter((_, other) => other !== index);
+    moved.splice(index + step, 0, routines[index]);
+    return moved.flatMap((routine, position) => (routine.position === position ? [] : { ...routine, position }));
+}
