@@ -1,1 +1,3 @@
-export default {};
+import markDuplicates from "./markDuplicates.js";
+
+export default { onActivity: markDuplicates };

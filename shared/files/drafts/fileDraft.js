@@ -1,6 +1,7 @@
+import { LONGEST_ACTIVITY_SEC } from "../../analysis/statedFigures.js";
 import { SPORTS } from "../../sports.js";
 import FileError from "../FileError.js";
-import { MAX_ACTIVITY_HOURS } from "../limits.js";
+import { withCadenceInSteps } from "./cadence.js";
 import samplesOfReadings from "./samplesOfReadings.js";
 
 // FIT keeps times before July 1998 for clocks that count from power-on; an unset clock elsewhere says 1970.
@@ -12,12 +13,12 @@ export const FIRST_REAL_SECOND = 631_065_600 + 0x10000000;
  * makers write no serial number.
  */
 export default function fileDraft({ origin, start, readings, totals, indoor, ...described }) {
-    if (totals.elapsedSec > MAX_ACTIVITY_HOURS * 3600) {
-        throw new FileError(`This activity is longer than the limit of ${MAX_ACTIVITY_HOURS} hours.`);
+    if (totals.elapsedSec > LONGEST_ACTIVITY_SEC) {
+        throw new FileError(`This activity is longer than the limit of ${LONGEST_ACTIVITY_SEC / 3600} hours.`);
     }
     const samples = samplesOfReadings(readings, start);
     const identity = [start, totals.elapsedSec, totals.distanceM || 0].map(Math.round);
-    return {
+    return withCadenceInSteps({
         startAt: start < FIRST_REAL_SECOND ? null : Math.round(start * 1000),
         utcOffsetMin: null,
         indoor: indoor || (!samples?.lat && SPORTS[described.sport].places.includes("indoor")),
@@ -30,5 +31,5 @@ export default function fileDraft({ origin, start, readings, totals, indoor, ...
         totals,
         details: null,
         ...described,
-    };
+    });
 }

@@ -1,54 +1,45 @@
-import { CHANNELS, blankReadings, sliceReadings } from "./readings.js";
+import { mapColumns } from "../../samples/columns.js";
+import createSampleBuilder from "../../samples/createSampleBuilder.js";
 
 // A few points this far from all the others come from a clock that was not set yet, or from damaged bytes.
 const STRAY_GAP_SEC = 12 * 3600;
 const STRAY_SHARE = 0.05;
 
-function risesStrictly(time) {
-    for (let index = 1; index < time.length; index++) if (!(time[index] > time[index - 1])) return false;
-    return !Number.isNaN(time[0]);
+function risesStrictly(timeSec) {
+    for (let index = 1; index < timeSec.length; index++) if (!(timeSec[index] > timeSec[index - 1])) return false;
+    return !Number.isNaN(timeSec[0]);
 }
 
-function mergeByTime(readings) {
-    const { time } = readings;
-    const order = [];
-    let isSorted = true;
-    for (let index = 0; index < time.length; index++) {
-        if (Number.isNaN(time[index])) continue;
-        if (order.length > 0 && time[index] < time[order[order.length - 1]]) isSorted = false;
-        order.push(index);
-    }
-    if (!isSorted) order.sort((a, b) => time[a] - time[b] || a - b);
-
-    const merged = blankReadings(order.length);
-    let count = 0;
-    const rows = order.map((index) => {
-        if (count === 0 || time[index] > merged.time[count - 1]) merged.time[count++] = time[index];
-        return count - 1;
+function mergeByTime(sources) {
+    const rows = sources.flatMap(({ timeSec, ...channels }) => {
+        const columns = Object.entries(channels).map(([name, values]) => ({ name, values }));
+        return Array.from(timeSec, (time, index) => ({ time, index, columns })).filter(({ time }) => time >= 0);
     });
-    for (const name of CHANNELS) {
-        const [source, target] = [readings[name], merged[name]];
-        for (let place = 0; place < order.length; place++) {
-            const value = source[order[place]];
-            if (value > -Infinity) target[rows[place]] = value;
-        }
+    const builder = createSampleBuilder(rows.length);
+    for (const { time, index, columns } of rows.sort((a, b) => a.time - b.time)) {
+        builder.at(time);
+        for (const { name, values } of columns) builder.set(name, values[index]);
     }
-    return sliceReadings(merged, 0, count);
+    return builder.build() ?? { timeSec: new Float64Array(0) };
 }
 
 function dropStrays(readings) {
-    const { time } = readings;
-    const most = Math.min(Math.ceil(time.length * STRAY_SHARE), Math.floor((time.length - 1) / 2));
-    let [from, to] = [0, time.length];
+    const { timeSec } = readings;
+    const most = Math.min(Math.ceil(timeSec.length * STRAY_SHARE), Math.floor((timeSec.length - 1) / 2));
+    let [from, to] = [0, timeSec.length];
     for (let count = 1; count <= most; count++) {
-        const tail = time.length - count;
-        if (time[count] - time[count - 1] > STRAY_GAP_SEC) from = count;
-        if (time[tail] - time[tail - 1] > STRAY_GAP_SEC) to = tail;
+        const tail = timeSec.length - count;
+        if (timeSec[count] - timeSec[count - 1] > STRAY_GAP_SEC) from = count;
+        if (timeSec[tail] - timeSec[tail - 1] > STRAY_GAP_SEC) to = tail;
     }
-    return sliceReadings(readings, from, to);
+    return mapColumns(readings, (column) => column.subarray(from, to));
 }
 
-/** One row an instant, in order. Some devices spread an instant over several records, or step back in time. */
-export default function orderReadings(readings) {
-    return dropStrays(risesStrictly(readings.time) ? readings : mergeByTime(readings));
+/**
+ * One row an instant, in order: some devices spread an instant over several records, or step back in time.
+ * Where two sources have a reading for the same instant, the later source wins.
+ */
+export default function orderReadings(...sources) {
+    const isOrdered = sources.length === 1 && risesStrictly(sources[0].timeSec);
+    return dropStrays(isOrdered ? sources[0] : mergeByTime(sources));
 }

@@ -1,30 +1,19 @@
-// Readings are a file's points as they come: a column each, with `time` in seconds since 1970 and NaN for none.
+// Readings are a file's points as they come: columns like a draft's samples, but unchecked, in any order,
+// and with `timeSec` counted from 1970.
+import { COLUMN_NAMES } from "../../samples/columns.js";
 
-export const CHANNELS = ["lat", "lng", "altitudeM", "distanceM", "hr", "powerW", "cadence"];
+const BLANK_POINT = Object.fromEntries(COLUMN_NAMES.map((name) => [name, NaN]));
 
-export const blankPoint = () => ({
-    time: NaN,
-    lat: NaN,
-    lng: NaN,
-    altitudeM: NaN,
-    distanceM: NaN,
-    hr: NaN,
-    powerW: NaN,
-    cadence: NaN,
-});
+export const blankPoint = () => ({ ...BLANK_POINT });
 
-const eachColumn = (makeColumn) => Object.fromEntries(["time", ...CHANNELS].map((name) => [name, makeColumn(name)]));
-
-export const blankReadings = (count) => eachColumn(() => new Float64Array(count).fill(NaN));
-
-export const sliceReadings = (readings, from, to) => eachColumn((name) => readings[name].subarray(from, to));
-
-export const readingsOfPoints = (points) =>
-    eachColumn((name) => {
-        const column = new Float64Array(points.length);
+export function readingsOfPoints(points) {
+    const readings = {};
+    for (const name of COLUMN_NAMES) {
+        const column = (readings[name] = new Float64Array(points.length));
         for (let index = 0; index < points.length; index++) column[index] = points[index][name];
-        return column;
-    });
+    }
+    return readings;
+}
 
 /** Receivers without a fix write 0, 0 or 180, 180. */
 export const isPosition = (lat, lng) =>

@@ -1,7 +1,7 @@
 import { isPosition } from "./readings.js";
 
 /** Blanks what lies outside the range. A channel that is all zeros has no sensor behind it, and gives null. */
-function withinRange(source, low, high) {
+function withinRange(source = [], low, high) {
     let first = 0;
     while (first < source.length && !(source[first] && source[first] >= low && source[first] <= high)) first++;
     if (first === source.length) return null;
@@ -13,6 +13,7 @@ function withinRange(source, low, high) {
 }
 
 function positions(readings) {
+    if (!readings.lat || !readings.lng) return {};
     const [lat, lng] = [readings.lat.slice(), readings.lng.slice()];
     let hasAny = false;
     for (let index = 0; index < lat.length; index++) {
@@ -56,9 +57,9 @@ export default function samplesOfReadings(readings, start) {
         powerW: withinRange(readings.powerW, 0, 3000),
         cadence: withinRange(readings.cadence, 0, 254),
     }).filter(([, column]) => column);
-    if (readings.time.length < 2 || channels.length === 0) return null;
+    if (readings.timeSec.length < 2 || channels.length === 0) return null;
 
-    const timeSec = new Float64Array(readings.time.length);
-    for (let index = 0; index < timeSec.length; index++) timeSec[index] = readings.time[index] - start;
+    const timeSec = new Float64Array(readings.timeSec.length);
+    for (let index = 0; index < timeSec.length; index++) timeSec[index] = readings.timeSec[index] - start;
     return { timeSec, ...Object.fromEntries(channels) };
 }

@@ -40,7 +40,7 @@ export default function parseGpx(xml) {
                     path.segments[path.segments.length - 1].push(point);
                     point = null;
                 } else if (name === "time") {
-                    point.time = xmlSeconds(text);
+                    point.timeSec = xmlSeconds(text);
                     if (path.utcOffsetMin === undefined) path.utcOffsetMin = xmlOffsetMin(text);
                 } else if (POINT_CHANNELS.has(name)) {
                     point[POINT_CHANNELS.get(name)] = xmlNumber(text);

@@ -1,5 +1,6 @@
-import fileDraft from "../drafts/fileDraft.js";
 import fileRoute from "../drafts/fileRoute.js";
+import groupLegs from "../drafts/groupLegs.js";
+import legsDraft from "../drafts/legsDraft.js";
 import orderReadings from "../drafts/orderReadings.js";
 import { readingsOfPoints } from "../drafts/readings.js";
 import sportFromWords from "../sportFromWords.js";
@@ -17,8 +18,8 @@ const sportLabel = ({ type, name }) => (/^\d*$/.test(type) ? (NUMBERED_TYPES[typ
 function timedStretches(track) {
     return track.segments
         .map((segment) => {
-            const points = segment.filter((point) => !Number.isNaN(point.time));
-            const times = Float64Array.from(points, (point) => point.time).sort();
+            const points = segment.filter((point) => !Number.isNaN(point.timeSec));
+            const times = Float64Array.from(points, (point) => point.timeSec).sort();
             return { track, points, from: times[0], to: times[times.length - 1] };
         })
         .filter(({ points }) => points.length > 0);
@@ -35,26 +36,27 @@ function groupOutings(stretches) {
     return outings;
 }
 
-function outingDraft(stretches) {
+function outingLeg(stretches) {
+    const { track } = stretches[0];
     const readings = orderReadings(readingsOfPoints(stretches.flatMap((stretch) => stretch.points)));
-    const start = readings.time[0];
-    const elapsedSec = readings.time[readings.time.length - 1] - start;
-    if (elapsedSec < 1) return null;
-
-    const { name, type, utcOffsetMin } = stretches[0].track;
-    const pauses = stretches
+    const start = readings.timeSec[0];
+    const stops = stretches
         .slice(1)
-        .map((stretch, index) => ({ startSec: stretches[index].to - start, endSec: stretch.from - start }))
-        .filter(({ startSec, endSec }) => endSec - startSec >= SHORTEST_PAUSE_SEC);
-    return fileDraft({
+        .map((stretch, index) => ({ from: stretches[index].to, to: stretch.from }))
+        .filter(({ from, to }) => to - from >= SHORTEST_PAUSE_SEC);
+    const durationSec = readings.timeSec.at(-1) - start;
+    return { ...sportFromWords(sportLabel(track)), start, durationSec, totals: {}, readings, stops, track };
+}
+
+function draftOf(legs) {
+    const { name, utcOffsetMin } = legs[0].track;
+    return legsDraft(legs, {
         origin: "gpx",
-        start,
-        readings,
-        totals: { elapsedSec },
-        ...sportFromWords(sportLabel({ type, name })),
-        ...(name && { title: name }),
+        readings: orderReadings(...legs.map((leg) => leg.readings)),
+        laps: [],
+        stops: legs.flatMap((leg) => leg.stops),
         utcOffsetMin,
-        pauses,
+        ...(name && { title: name }),
     });
 }
 
@@ -65,7 +67,8 @@ const pathRoute = ({ name, type, segments }) =>
 export default function readGpx(xml) {
     const { paths, isWhole } = parseGpx(xml);
     const stretches = paths.filter((path) => path.isTrack).flatMap(timedStretches);
-    const activities = groupOutings(stretches).map(outingDraft).filter(Boolean);
+    const legs = groupOutings(stretches).map(outingLeg);
+    const activities = groupLegs(legs.filter((leg) => leg.durationSec >= 1)).map(draftOf);
     const routes = paths.filter((path) => !path.isTrack || activities.length === 0).map(pathRoute);
     return { activities, routes: routes.filter(Boolean), isWhole };
 }

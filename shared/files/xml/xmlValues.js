@@ -1,7 +1,8 @@
 import FileError from "../FileError.js";
 
 const PLAIN_UTC = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d{3})?Z$/;
-const DATE_TIME = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(?::(\d\d(?:[.,]\d+)?))? ?(?:Z|UTC|([+-])(\d\d):?(\d\d)?)?$/i;
+const DATE_TIME =
+    /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(?::(\d\d(?:[.,]\d{1,3})?)\d*)? ?(?:Z|UTC|([+-])(\d\d):?(\d\d)?)?$/i;
 
 const quoted = (text) => `"${text.trim().slice(0, 40)}"`;
 

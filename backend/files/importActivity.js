@@ -1,0 +1,71 @@
+import { doc, runTransaction } from "firebase/firestore";
+import activityDocuments from "../../shared/activities/activityDocuments.js";
+import { activityPath } from "../../shared/activities/paths.js";
+import { checkClaim, claimPath } from "../../shared/files/claims.js";
+import activityEntry from "../activities/activityEntry.js";
+import newActivityId from "../activities/newActivityId.js";
+import { connection } from "../connection.js";
+import { connectivity, isOnline } from "../data/connectivity.js";
+import fetchDocument from "../data/fetchDocument.js";
+import { tombstonePath } from "../outbox/logEntryWrites.js";
+import { defineSender, enqueue, outbox } from "../outbox/outbox.js";
+import { addToBatch } from "../outbox/sendDocuments.js";
+
+const KIND = "importedActivity";
+
+/** The imported activities that still wait in the outbox. */
+export const unsentImports = () => outbox.getState().entries.filter((entry) => entry.kind === KIND);
+
+const isBeingDeleted = (path) => outbox.getState().writes.some((write) => write.path === path && write.remove);
+
+defineSender(KIND, ({ payload, writes }) =>
+    runTransaction(connection.db, async (transaction) => {
+        const { uid, activityId, externalId, importId } = payload;
+        const refOf = (path) => doc(connection.db, path);
+        const read = async (path) => (await transaction.get(refOf(path))).data();
+        const [{ isFree, holderId }, isUndone] = await Promise.all([
+            checkClaim(read, payload),
+            importId && read(tombstonePath(uid, importId)),
+        ]);
+        // An entry that holds the claim itself has been stored before, and only its acknowledgement was lost.
+        if (isUndone || holderId === activityId) return;
+        if (!isFree && isBeingDeleted(activityPath(holderId))) throw new Error("The earlier copy is not deleted yet.");
+        if (!isFree) return;
+        transaction.set(refOf(claimPath(uid, externalId)), { activityId });
+        for (const write of writes) addToBatch(transaction, refOf(write.path), write);
+    }),
+);
+
+/** A first look, which saves analysing a duplicate. Where it cannot tell, the sender's transaction decides. */
+async function isKnown(claim) {
+    if (unsentImports().some(({ payload }) => payload?.externalId === claim.externalId)) return true;
+    if (!isOnline(connectivity.getState())) return false;
+    const read = (path) => (isBeingDeleted(path) ? null : fetchDocument(path));
+    return checkClaim(read, claim).then(
+        ({ isFree }) => !isFree,
+        () => false,
+    );
+}
+
+/**
+ * Saves a draft that has an externalId, and resolves with its new id, or with null if it was imported before.
+ * Pass `isAutomatic` from a sync, which must not bring back what the athlete deleted.
+ */
+export default async function importActivity({ draft, athlete, fields = {}, isAutomatic = false }) {
+    const claim = { uid: athlete.id, externalId: draft.externalId, isAutomatic };
+    if (await isKnown(claim)) return null;
+    if (connection.uid !== athlete.id) throw new Error("Sign in again to import this.");
+
+    const activityId = newActivityId();
+    const now = connection.clock.now();
+    const documents = activityDocuments({
+        id: activityId,
+        draft,
+        athlete,
+        fields: { ...fields, ...draft.choices },
+        now,
+    });
+    const payload = { ...claim, activityId, importId: fields.importId };
+    await enqueue({ ...activityEntry(documents), kind: KIND, payload });
+    return activityId;
+}

@@ -1,0 +1,10 @@
+export default function joinBytes(pieces) {
+    if (pieces.length === 1) return pieces[0];
+    const joined = new Uint8Array(pieces.reduce((size, piece) => size + piece.length, 0));
+    let at = 0;
+    for (const piece of pieces) {
+        joined.set(piece, at);
+        at += piece.length;
+    }
+    return joined;
+}
