@@ -5,13 +5,15 @@ import fetchRows from "../data/fetchRows.js";
 import { readCopy, storeCopy } from "../data/storedCopies.js";
 import { readQueuedDocument } from "../outbox/outbox.js";
 
-async function fetchOnce(key, fetch) {
-    const stored = await readCopy(key);
+/** Under one key the content never changes, so a stored copy needs no second look at the server. */
+async function loadOnce(key, readQueued, fetch) {
+    const queued = await readQueued();
+    const stored = queued ? null : await readCopy(key);
     if (stored) return stored;
-    const fetched = await fetch();
-    if (!fetched || fetched.length === 0) throw new Error("This activity's recorded data could not be found.");
-    storeCopy(key, fetched);
-    return fetched;
+    const loaded = queued ?? (await fetch());
+    if (!loaded || loaded.length === 0) throw new Error("This activity's recorded data could not be found.");
+    storeCopy(key, loaded);
+    return loaded;
 }
 
 async function queuedSampleParts(activityId) {
@@ -22,19 +24,22 @@ async function queuedSampleParts(activityId) {
     return parts.includes(null) ? null : parts;
 }
 
-async function loadSampleParts({ id, hasSamples }) {
-    if (!hasSamples) return [];
+function loadSampleParts({ id }) {
     const fetch = () => fetchRows(samplePartsOf({ activityId: id }));
-    return (await queuedSampleParts(id)) ?? fetchOnce(`${activityPath(id)}/samples`, fetch);
+    return loadOnce(`${activityPath(id)}/samples`, () => queuedSampleParts(id), fetch);
 }
 
-async function loadOwn({ id, trackRevision }) {
+function loadOwn({ id, trackRevision }) {
     const path = ownAnalysisPath(id);
-    return (await readQueuedDocument(path)) ?? fetchOnce(`${path}@${trackRevision}`, () => fetchDocument(path));
+    const fetch = () => fetchDocument(path);
+    return loadOnce(`${path}@${trackRevision}`, () => readQueuedDocument(path), fetch);
 }
 
 /** The owner-only documents, `{ own, sampleParts }`: from the outbox, or a stored copy, or else the server. */
 export default async function loadRecorded(activity) {
-    const [own, sampleParts] = await Promise.all([loadOwn(activity), loadSampleParts(activity)]);
+    const [own, sampleParts] = await Promise.all([
+        loadOwn(activity),
+        activity.hasSamples ? loadSampleParts(activity) : [],
+    ]);
     return { own, sampleParts };
 }

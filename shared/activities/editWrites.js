@@ -33,6 +33,11 @@ function analysedAgain({ id, isMultisport, legs, trackRevision }, draft, athlete
     };
 }
 
+/** A title that nobody chose follows the sport and the time of day. */
+function titleOf(edited, before) {
+    return ["", defaultTitle(before)].includes(edited.title.trim()) ? defaultTitle(edited) : edited.title;
+}
+
 /**
  * The writes of an edit, with all that follows from it. `changes` are the owner's choices; a `draft` replaces the one
  * that the activity was made from, apart from its samples and laps.
@@ -44,7 +49,7 @@ export default function editWrites({ activity, changes, draft, athlete, editedAt
     const update = {
         ...changes,
         ...(figures ?? (effort !== activity.effort && loadAtEffort(activity, effort, athlete))),
-        ...("title" in changes && titled(changes.title.trim() || defaultTitle(edited))),
+        ...(("title" in changes || draft) && titled(titleOf(edited, activity))),
         ...("visibility" in changes && { listed: isListed(edited) }),
         editedAt,
     };

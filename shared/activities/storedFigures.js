@@ -27,6 +27,7 @@ function storedLeg(leg) {
         gradeAdjustedMps: rounded(leg.gradeAdjustedMps, 3),
         decouplingPct: rounded(leg.decouplingPct, 1),
         kcal: rounded(leg.kcal),
+        isKcalStated: leg.isKcalStated,
         // With decimals, two loads and their heart rates would give away the athlete's resting and maximum rates.
         load: rounded(leg.load),
         loadSource: leg.loadSource,

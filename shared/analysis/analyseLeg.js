@@ -65,6 +65,7 @@ export default function analyseLeg(stretch, { timeline: whole, pauses }, limits)
         ...leg,
         ...loadOf(leg, heartRatesForLoad(spread, leg), limits),
         kcal: leg.kcal ?? caloriesOf(leg, limits),
+        isKcalStated: leg.kcal !== null,
         maxHr: bins.at(-1)?.hr ?? null,
         zoneSec: bins.length > 0 ? secondsInZones(bins, Math.min(coveredSec, leg.movingSec), limits) : null,
         avgCadence: timeline && meanOf(timeline, "cadence"),

@@ -1,0 +1,58 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+import useToday from "../../../hooks/session/useToday.js";
+import useUnits from "../../../hooks/session/useUnits.js";
+import { colors, sizes, space } from "../../../theme/index.js";
+import { formatStart } from "../../../utils/formatDates.js";
+import AppText from "../../common/AppText.js";
+import SportIcon from "../../common/SportIcon.js";
+import Tappable from "../../common/Tappable.js";
+import { statsOf } from "../activityStats.js";
+import ActivityTags from "../ActivityTags.js";
+
+const textOf = ({ value, unit }) => (unit ? `${value} ${unit}` : value);
+
+export default function LogRow({ activity }) {
+    const navigation = useNavigation();
+    const today = useToday();
+    const [first, second] = statsOf(activity, useUnits());
+    return (
+        <Tappable
+            role="link"
+            bounce={false}
+            onPress={() => navigation.navigate("ActivityDetail", { activityId: activity.id })}
+            style={styles.row}
+        >
+            <SportIcon sport={activity.sport} disc />
+            <View style={styles.words}>
+                <AppText variant="subheading" numberOfLines={1}>
+                    {activity.title}
+                </AppText>
+                <AppText variant="caption" color="secondary">
+                    {formatStart(activity, today)}
+                </AppText>
+                <ActivityTags activity={activity} />
+            </View>
+            <View style={styles.figures}>
+                <AppText variant="figureSmall">{textOf(first)}</AppText>
+                <AppText variant="caption" color="secondary">
+                    {textOf(second)}
+                </AppText>
+            </View>
+        </Tappable>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: space.md,
+        paddingVertical: space.md,
+        borderTopWidth: sizes.hairline,
+        borderColor: colors.divider,
+    },
+    words: { flex: 1, gap: space.xxs },
+    figures: { alignItems: "flex-end", gap: space.xxs },
+});

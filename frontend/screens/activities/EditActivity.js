@@ -1,0 +1,62 @@
+import { useState } from "react";
+
+import editActivity from "../../../backend/activities/editActivity.js";
+import loadRecorded from "../../../backend/activities/loadRecorded.js";
+import storedDraft from "../../../shared/activities/storedDraft.js";
+import { changedDraft } from "../../../shared/activities/workoutForm.js";
+import ActivityForm from "../../components/activities/ActivityForm.js";
+import MissingActivity from "../../components/activities/MissingActivity.js";
+import WorkoutFields from "../../components/activities/WorkoutFields.js";
+import useActivity from "../../hooks/activities/useActivity.js";
+import useWorkoutForm from "../../hooks/activities/useWorkoutForm.js";
+import useAthlete from "../../hooks/session/useAthlete.js";
+import useGoBack from "../../hooks/useGoBack.js";
+import { notifyDone } from "../../utils/notify.js";
+
+const TITLE = "Edit activity";
+
+// Sending only these keeps what was changed elsewhere since the form opened, such as "private" on another phone.
+const changedFields = (fields, opened) =>
+    Object.fromEntries(
+        Object.entries(fields).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(opened[name])),
+    );
+
+function Editor({ activity, athlete }) {
+    const goBack = useGoBack();
+    const [opened] = useState(activity);
+    const workout = useWorkoutForm({ activity: opened });
+
+    async function editedDraft() {
+        const changes = await workout.read();
+        return changedDraft(storedDraft({ activity, ...(await loadRecorded(activity)) }), changes);
+    }
+
+    async function save(fields, allowLeave) {
+        const draft = workout.isDirty ? await editedDraft() : null;
+        await editActivity(activity, changedFields(fields, opened), { athlete, draft });
+        notifyDone("Changes saved");
+        allowLeave();
+        goBack();
+    }
+
+    return (
+        <ActivityForm
+            title={TITLE}
+            back="close"
+            submitLabel="Save changes"
+            draft={workout.outline}
+            saved={opened}
+            dirty={workout.isDirty}
+            onSave={save}
+        >
+            <WorkoutFields workout={workout} activity={opened} />
+        </ActivityForm>
+    );
+}
+
+export default function EditActivity({ route }) {
+    const athlete = useAthlete();
+    const result = useActivity(route.params?.activityId);
+    if (result.data?.ownerId !== athlete.id) return <MissingActivity title={TITLE} back="close" result={result} />;
+    return <Editor key={result.data.id} activity={result.data} athlete={athlete} />;
+}
