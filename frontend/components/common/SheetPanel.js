@@ -71,6 +71,8 @@ export default function SheetPanel({ open, onClose, tall = false, dirty = false,
             enableDynamicSizing={!tall}
             enablePanDownToClose={!dirty}
             enableContentPanningGesture={dragContent}
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
             keyboardBehavior={tall ? "extend" : "interactive"}
             keyboardBlurBehavior="restore"
             animationConfigs={SLIDE}

@@ -1,10 +1,11 @@
 import Trash from "lucide-react-native/icons/trash";
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { colors, sizes, space } from "../../theme/index.js";
 import IconButton from "./IconButton.js";
+import { Dragging } from "./Tappable.js";
 
 const REVEAL_WIDTH = 96;
 
@@ -17,6 +18,7 @@ const renderDeleteHint = () => (
 /** Swiping left deletes. So does the button "Delete <label>" at the row's end, for those who cannot swipe. */
 export default function SwipeRow({ label, onDelete, children }) {
     const swipeable = useRef(null);
+    const [dragging, setDragging] = useState(false);
 
     function deleteBySwipe() {
         // The row stays if the deletion is called off.
@@ -30,10 +32,14 @@ export default function SwipeRow({ label, onDelete, children }) {
             rightThreshold={REVEAL_WIDTH * 0.8}
             overshootRight={false}
             renderRightActions={renderDeleteHint}
+            onSwipeableOpenStartDrag={() => setDragging(true)}
+            onSwipeableClose={() => setDragging(false)}
             onSwipeableOpen={deleteBySwipe}
         >
             <View style={styles.row}>
-                <View style={styles.content}>{children}</View>
+                <View style={styles.content}>
+                    <Dragging value={dragging}>{children}</Dragging>
+                </View>
                 <IconButton
                     icon={Trash}
                     size={sizes.iconSmall}

@@ -8,6 +8,9 @@ const SPRING = { damping: 18, stiffness: 420, mass: 0.6 };
 const SpringPressable = Animated.createAnimatedComponent(Pressable);
 const InsideButton = createContext(false);
 
+/** True around something that is being dragged, so that letting go of it is not a press. */
+export const Dragging = createContext(false);
+
 /**
  * The one pressable. `label` is its accessible name (its text when left out) and `haptic` a kind of haptic or null.
  * A wide row looks better with `bounce={false}`. Give a card that holds other buttons `role="link"`.
@@ -24,6 +27,7 @@ export default function Tappable({
     ...pressableProps
 }) {
     const insideButton = useContext(InsideButton);
+    const dragging = useContext(Dragging);
     const [pressed, setPressed] = useState(false);
     const scale = useSharedValue(1);
     const springStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
@@ -34,6 +38,7 @@ export default function Tappable({
     }
 
     function press(event) {
+        if (dragging) return;
         if (haptic) playHaptic(haptic);
         onPress?.(event);
     }

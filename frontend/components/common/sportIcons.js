@@ -42,12 +42,11 @@ const ICONS = {
     transition: ArrowRightLeft,
     triathlon: drawn(ring(12, 6.5, 4), ring(6, 17, 4), ring(18, 17, 4)),
     ski: drawn(
-        ring(15, 3.5, 1),
-        "M13 7.5 10 13l3.5 3v5",
-        "M10 13l-1.5 4L5 21",
-        "M13 7.5l3 3.5 4-1-2.5 8",
-        "M13 7.5 8 8l-5 7",
-        "M2 21h17a3 3 0 0 0 3-2",
+        ring(15, 3, 1),
+        "M20 10.5h-3.5L13.5 7.5 11 13l4 3v5",
+        "M10 17l-2.5 4",
+        "M13.5 7.5H9L3 16",
+        "M3 21h16a3 3 0 0 0 3-2",
     ),
     paddle: drawn(ring(9, 5, 1), "M8.5 9 8 15", "M8.5 9 14 11", "M18 3l-8 17", "M2 15h20c-2 3-5 4-10 4s-8-1-10-4"),
     climb: drawn(
