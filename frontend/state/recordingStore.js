@@ -5,6 +5,7 @@ export const NO_RECORDING = Object.freeze({
     recording: null,
     // How the recording came back after the app was closed: null, "continued" or "paused".
     recovery: null,
+    guidance: null,
     writeFailed: false,
     locationFailed: false,
 });
@@ -15,11 +16,8 @@ export const useRecordingStore = create(() => ({ ...NO_RECORDING, lookup: "pendi
 /** True from the start of a recording until Finish. */
 export const isRecording = () => useRecordingStore.getState().recording?.finished === false;
 
-/**
- * Calls `listener(recording, position)` after every change, with the screen locked too, and with nulls once the
- * recording is saved or discarded. `position` is the last fix kept, and stays the same object until the next one.
- */
+/** Calls `listener(recording)` after every event, with the screen locked too, and with null once the recording has gone. */
 export const onRecordingProgress = (listener) =>
     useRecordingStore.subscribe(({ recording }, before) => {
-        if (recording !== before.recording) listener(recording, recording?.gps.motion?.last ?? null);
+        if (recording !== before.recording) listener(recording);
     });

@@ -14,7 +14,7 @@ export const startEvent = ({ at, sport, indoor, options, ...rest }) => ({
     type: "start",
     version: LOG_VERSION,
     at,
-    setup: { sport, indoor, utcOffsetMin: null, planId: null, routeId: null, stations: null, ...rest },
+    setup: { sport, indoor, utcOffsetMin: null, planId: null, route: null, stations: null, ...rest },
     options,
 });
 
@@ -39,6 +39,8 @@ export function createRecording({ version, at, setup, options }) {
         readings: { hr: [], powerW: [], cadence: [] },
         details: null,
         restUntilAt: null,
+        // What has been typed on the Save screen.
+        description: {},
     };
 }
 
@@ -126,6 +128,9 @@ const PRESSES = {
     },
     details(recording, { details }) {
         recording.details = details;
+    },
+    describe(recording, { description }) {
+        recording.description = description;
     },
     rest(recording, { untilAt }) {
         recording.restUntilAt = untilAt;

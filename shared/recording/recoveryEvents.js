@@ -1,7 +1,7 @@
 import { isHeld } from "./recording.js";
 
 const BRIDGED_MS = 5 * 60_000;
-const ABANDONED_MS = 60 * 60_000;
+const ABANDONED_MS = { outdoor: 60 * 60_000, indoor: 12 * 60 * 60_000 };
 
 /**
  * What to log when the app comes back at `at` after being closed. A short silence is a gap in the signal. A longer one
@@ -10,7 +10,9 @@ const ABANDONED_MS = 60 * 60_000;
  */
 export default function recoveryEvents(recording, at) {
     const silenceMs = at - recording.lastEventAt;
-    if (recording.setup.indoor || isHeld(recording) || silenceMs <= BRIDGED_MS) return [];
+    const { indoor } = recording.setup;
+    if (isHeld(recording)) return [];
     const pause = { type: "pause", at: recording.lastEventAt };
-    return silenceMs > ABANDONED_MS ? [pause] : [pause, { type: "resume", at }];
+    if (silenceMs > ABANDONED_MS[indoor ? "indoor" : "outdoor"]) return [pause];
+    return indoor || silenceMs <= BRIDGED_MS ? [] : [pause, { type: "resume", at }];
 }

@@ -1,27 +1,14 @@
 // Reads a recording along its time axis. Laps, stages and totals are all cut from it, so they always add up.
+import { valueAt } from "../samples/columns.js";
 import { isHeld, lastOf, secondAt } from "./recording.js";
 
 /** The time so far. A pause made by hand at the very end is no part of the activity. */
 export const elapsedSecAt = (recording, at) =>
     isHeld(recording) ? lastOf(recording.holds).startSec : secondAt(recording, at);
 
-/** The value of one rising column where another reaches `target`, held level beyond both ends. */
-function interpolate(from, to, target) {
-    if (from.length === 0) return 0;
-    let low = 0;
-    let high = from.length - 1;
-    while (low < high) {
-        const middle = (low + high) >> 1;
-        if (from[middle] < target) low = middle + 1;
-        else high = middle;
-    }
-    if (low === 0 || from[low] <= target) return to[low];
-    return to[low - 1] + ((to[low] - to[low - 1]) * (target - from[low - 1])) / (from[low] - from[low - 1]);
-}
+export const distanceAt = ({ gps: { track } }, timeSec) => valueAt(track.distanceM, track.timeSec, timeSec) ?? 0;
 
-export const distanceAt = ({ gps: { track } }, timeSec) => interpolate(track.timeSec, track.distanceM, timeSec);
-
-export const timeAtDistance = ({ gps: { track } }, distanceM) => interpolate(track.distanceM, track.timeSec, distanceM);
+export const timeAtDistance = ({ gps: { track } }, distanceM) => valueAt(track.timeSec, track.distanceM, distanceM);
 
 function autoPauses({ gps: { stops, motion }, autoPauseSpans }) {
     const all = motion?.stopped ? [...stops, { startSec: motion.stillSinceSec, endSec: Infinity }] : stops;

@@ -1,3 +1,4 @@
+import { LONGEST_ACTIVITY_SEC } from "../analysis/statedFigures.js";
 import { detailsDistanceM } from "./details.js";
 import { lastOf } from "./recording.js";
 import { completedExercises } from "./strength.js";
@@ -44,7 +45,8 @@ function detailsOf(recording, elapsedSec) {
 /** The draft of a finished recording. */
 export default function toDraft(recording) {
     const { setup, startAt, lastEventAt, stageStarts } = recording;
-    const elapsedSec = Math.max(elapsedSecAt(recording, lastEventAt), lastOf(stageStarts) + 1);
+    const endSec = Math.min(elapsedSecAt(recording, lastEventAt), LONGEST_ACTIVITY_SEC);
+    const elapsedSec = Math.max(endSec, lastOf(stageStarts) + 1);
     const whole = measureSpan(recording, 0, elapsedSec);
     const samples = toSamples(recording, elapsedSec);
     const details = detailsOf(recording, elapsedSec);

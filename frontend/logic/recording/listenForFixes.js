@@ -1,6 +1,9 @@
 import { onRecordingProgress } from "../../state/recordingStore.js";
+import { PHASE, useSessionStore } from "../../state/sessionStore.js";
+import guideAlongRoute from "./guideAlongRoute.js";
 import { needsLocation, syncLocationUpdates } from "./locationUpdates.js";
-import { recordFixes } from "./recorder.js";
+import { recordFixes, shelveRecording } from "./recorder.js";
+import { buzzAfterRests } from "./restTimer.js";
 import { keepSensorsConnected } from "./sensorLinks.js";
 import speakSplits from "./speakSplits.js";
 
@@ -25,6 +28,9 @@ function runDevicesWhileRecording() {
 export default function listenForFixes({ location }) {
     runDevicesWhileRecording();
     speakSplits();
+    guideAlongRoute();
+    buzzAfterRests();
+    useSessionStore.subscribe(({ phase }) => phase === PHASE.signedOut && shelveRecording());
     location.defineTask(async (fixes) => {
         const wanted = await recordFixes(fixes);
         if (!wanted) await syncLocationUpdates();

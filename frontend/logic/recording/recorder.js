@@ -74,14 +74,15 @@ export const restoreRecording = (uid) =>
         () => useRecordingStore.setState({ lookup: "failed" }),
     );
 
-/** Does nothing if there is an unsaved recording already. */
+/** Resolves to false, and brings that one up instead, if there is an unsaved recording already. */
 export const openRecording = (start) =>
     inTurn(async () => {
         await load(start.setup.ownerId);
-        if (open) return;
+        if (open) return false;
         hold(createRecording(start), 0);
         open.writer.add([start]);
         publish();
+        return true;
     });
 
 /** Pauses the recording and leaves it on the phone until its owner signs in again. */

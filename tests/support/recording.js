@@ -1,0 +1,48 @@
+// Drives Record in the browser.
+import { expect, openTab } from "./browser.js";
+
+const control = (page, name, argument) =>
+    page.evaluate(([method, value]) => void globalThis.standIns.location[method](value), [name, argument]);
+
+/** Changes what dev/standIns/recording/outdoors.js holds: `{ speedMps, standingStill, signalLost, access, … }`. */
+export const setOutdoors = (page, changes) => control(page, "set", changes);
+
+export const followPoints = (page, points) => control(page, "follow", points);
+
+export const followGpx = (page, text) => control(page, "followGpx", text);
+
+/** Lets so many seconds pass at once, with their fixes and sensor packets. */
+export const play = (page, seconds) => control(page, "play", seconds);
+
+/** `{ said, buzzes, awake }` */
+export const phoneOutputs = (page) => page.evaluate(() => globalThis.standIns.outputs());
+
+export const press = (scope, name) => scope.getByRole("button", { name, exact: true }).click();
+
+export const pick = (scope, name) => scope.getByRole("radio", { name, exact: true }).click();
+
+/** Presses Start on the Record screen. Outdoors, time then passes only through `play`. */
+export async function startRecording(page, outdoors) {
+    await setOutdoors(page, { playback: 0, ...outdoors });
+    await press(page, "Start");
+    await expect(page.getByRole("button", { name: "Finish", exact: true })).toBeVisible();
+}
+
+/** Saves from the Save screen, and returns the activity's card in the Feed. */
+export async function saveRecording(page, title) {
+    await page.getByRole("textbox", { name: "Title" }).fill(title);
+    await press(page, "Save activity");
+    const card = page.getByRole("article", { name: title });
+    await expect(card).toBeVisible();
+    return card;
+}
+
+/** From any tab: records and saves a five-minute walk, and returns its card in the Feed. */
+export async function recordWalk(page, title) {
+    await openTab(page, "Record");
+    await pick(page, "Walk");
+    await startRecording(page, { speedMps: 1.4 });
+    await play(page, 300);
+    await press(page, "Finish");
+    return saveRecording(page, title);
+}
