@@ -3,7 +3,8 @@ import { BASELINE_DAYS, hrvWeek, normalRange, standing } from "./baseline.js";
 import { bodyEnergyOf } from "./bodyEnergy.js";
 import { LOAD_DAYS, readinessOn } from "./readiness.js";
 
-const CARD_MEASURES = ["readiness", "sleepMin", "hrvMs", "restingHr", "bodyEnergy", "stress"];
+const RANGED_MEASURES = ["readiness", "sleepMin", "hrvMs", "restingHr", "bodyEnergy", "stress"];
+const CARD_MEASURES = [...RANGED_MEASURES, "weightKg", "bodyFatPct"];
 
 /** How far back a report looks for loads: its normal range needs four weeks of earlier readiness scores. */
 export const REPORT_LOAD_DAYS = BASELINE_DAYS + LOAD_DAYS;
@@ -13,7 +14,7 @@ function cardOf(days, measure, day) {
     const isEstimate = measure === "bodyEnergy" && day.isEstimate;
     // An estimate is held only against estimates, and a watch's figure against the watch's.
     const alike = measure === "bodyEnergy" ? days.filter((row) => row.isEstimate === isEstimate) : days;
-    const range = value === null ? null : normalRange(alike, measure, day);
+    const range = value !== null && RANGED_MEASURES.includes(measure) ? normalRange(alike, measure, day) : null;
     const origin = day.sources?.[measure] ?? null;
     return { measure, value, isEstimate, range, standing: range && standing(value, range), origin };
 }
@@ -31,7 +32,6 @@ export function dayReport({ days, loads, day: date }) {
     return {
         readiness: readinessOn({ days: near, loads, day: date }),
         cards: Object.fromEntries(CARD_MEASURES.map((measure) => [measure, cardOf(scored, measure, day)])),
-        hrvMethod: day.hrvMethod ?? null,
         hrvWeek: hrvWeek(near, date),
     };
 }

@@ -1,14 +1,12 @@
 // A day's document has a map for each source, { [measure]: { value, at, method? } }, and a source writes only its own.
-import { z } from "zod";
 import { DAY_MS, dayAtOffset } from "../time/days.js";
 import { roundTo } from "../units/conversions.js";
+import { isLoggableDay } from "./loggableDay.js";
 import { MEASURES, MEASURE_NAMES } from "./measures.js";
 
-const FIRST_DAY = "1990-01-01";
 const FURTHEST_OFFSET_MIN = 14 * 60;
 const NEWS_MS = 2 * DAY_MS;
 const DAYS_PER_TRANSACTION = 50;
-const daySchema = z.iso.date();
 
 function replaces(source, measure, next, kept) {
     if (!kept) return true;
@@ -46,7 +44,7 @@ export function dayChanges(readings, source, { now, isHistory = false }) {
     const byDay = new Map();
     for (const reading of readings) {
         const { date, measuredAt } = reading;
-        if (!daySchema.safeParse(date).success || date < FIRST_DAY || date > lastDay) continue;
+        if (!isLoggableDay(date, lastDay)) continue;
         const values = stampedValues(reading, source, Math.round(measuredAt ?? now));
         byDay.set(date, { ...byDay.get(date), ...newerValues(source, values, byDay.get(date)) });
     }

@@ -1,1 +1,11 @@
-export default { routes: [] };
+import AddFoodScreen from "../../screens/nutrition/AddFoodScreen.js";
+import EditFoodScreen from "../../screens/nutrition/EditFoodScreen.js";
+import NutritionPage from "../../screens/nutrition/NutritionPage.js";
+
+export default {
+    routes: [
+        { name: "AddFood", component: AddFoodScreen, path: "food/add", composer: true },
+        { name: "EditFood", component: EditFoodScreen, path: "food/:day/:entryId", composer: true },
+    ],
+    pages: [{ tab: "Health", name: "nutrition", label: "Nutrition", component: NutritionPage }],
+};

@@ -1,0 +1,35 @@
+import { StyleSheet } from "react-native";
+import { space } from "../../theme/index.js";
+import Heading from "../common/Heading.js";
+import SegmentedControl from "../common/SegmentedControl.js";
+import TrendCard from "./TrendCard.js";
+
+const TREND_MEASURES = ["weightKg", "bodyFatPct", "restingHr", "hrvMs", "sleepMin"];
+const SPANS = [
+    { value: 30, label: "Month" },
+    { value: 90, label: "3 months" },
+    { value: 364, label: "Year" },
+    { value: null, label: "All" },
+];
+
+export default function TrendsSection({ days, today, spanDays, onChangeSpan }) {
+    return (
+        <>
+            <Heading inset title="Trends" term="healthTrend" />
+            <SegmentedControl
+                label="Period"
+                options={SPANS}
+                value={spanDays}
+                onChange={onChangeSpan}
+                style={styles.spans}
+            />
+            {TREND_MEASURES.map((measure) => (
+                <TrendCard key={measure} measure={measure} days={days} today={today} spanDays={spanDays} />
+            ))}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    spans: { marginHorizontal: space.gutter, marginBottom: space.betweenBands },
+});

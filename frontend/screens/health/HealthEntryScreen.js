@@ -1,0 +1,69 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useMemo, useState } from "react";
+import { useForm } from "react-hook-form";
+import saveTypedHealth from "../../../backend/health/saveTypedHealth.js";
+import { healthForm } from "../../../shared/health/healthForm.js";
+import { isLoggableDay } from "../../../shared/health/loggableDay.js";
+import AppText from "../../components/common/AppText.js";
+import Button from "../../components/common/Button.js";
+import Screen from "../../components/common/Screen.js";
+import FieldFrame from "../../components/forms/FieldFrame.js";
+import DayPicker from "../../components/health/DayPicker.js";
+import HealthFields from "../../components/health/HealthFields.js";
+import useHealthDays from "../../hooks/health/useHealthDays.js";
+import useToday from "../../hooks/session/useToday.js";
+import useUnits from "../../hooks/session/useUnits.js";
+import useAction from "../../hooks/useAction.js";
+import useGoBack from "../../hooks/useGoBack.js";
+import useLeaveGuard from "../../hooks/useLeaveGuard.js";
+import { formatDayTitle } from "../../utils/formatDates.js";
+import { notifyDone } from "../../utils/notify.js";
+
+export default function HealthEntryScreen({ route }) {
+    const today = useToday();
+    const units = useUnits();
+    const goBack = useGoBack();
+    const [picked, setPicked] = useState(isLoggableDay(route.params?.day, today) ? route.params.day : today);
+    const date = isLoggableDay(picked, today) ? picked : today;
+    const { days, document } = useHealthDays(date);
+    const usualHrvMethod = days.findLast((day) => day.hrvMethod)?.hrvMethod;
+    const form = useMemo(() => healthForm({ document, units, usualHrvMethod }), [document, units, usualHrvMethod]);
+
+    // Choosing another day brings up that day's values, and keeps what has just been typed.
+    const { control, handleSubmit, formState } = useForm({
+        resolver: zodResolver(form.schema),
+        defaultValues: form.defaultValues,
+        values: form.defaultValues,
+        resetOptions: { keepDirtyValues: true },
+    });
+    const allowLeave = useLeaveGuard(Object.keys(formState.dirtyFields).length > 0);
+
+    const saving = useAction(
+        handleSubmit(async (changes) => {
+            if (Object.keys(changes).length > 0) {
+                await saveTypedHealth({ date, changes, document, days, today });
+                notifyDone(`Saved under ${formatDayTitle(date, today)}`);
+            }
+            allowLeave();
+            goBack();
+        }),
+    );
+
+    return (
+        <Screen
+            padded
+            back="close"
+            title="Add readings"
+            footer={<Button label="Save" busy={saving.busy} onPress={saving.run} />}
+        >
+            <FieldFrame label="Day">
+                <DayPicker day={picked} today={today} onChange={setPicked} />
+            </FieldFrame>
+            <HealthFields control={control} fields={form.fields} document={document} units={units} />
+            <AppText variant="caption" color="secondary">
+                Fill in only what you measured. What you type is shown in place of a device’s reading, and no import
+                changes it.
+            </AppText>
+        </Screen>
+    );
+}
