@@ -1,6 +1,6 @@
 import { FIRST_DAY } from "../../../shared/health/loggableDay.js";
 import { getServices } from "../../state/services.js";
-import { boxStyles } from "../forms/boxStyles.js";
+import boxStyles from "../forms/boxStyles.js";
 
 /** Picks any day up to today. */
 export default function DayPicker({ day, today, onChange, style }) {
