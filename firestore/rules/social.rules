@@ -24,7 +24,8 @@ match /circles/{uid} {
 }
 
 match /follows/{followId} {
-    allow read: if isUser(resource.data.followerId) || isUser(resource.data.followeeId);
+    allow get: if signedIn() && request.auth.uid in followId.split('_');
+    allow list: if isUser(resource.data.followerId) || isUser(resource.data.followeeId);
 }
 
 match /users/{uid}/inbox/{itemId} {

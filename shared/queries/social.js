@@ -118,7 +118,6 @@ export const kudosGivenBy = givenBy("kudos", "userId");
 export const likesGivenBy = givenBy("likes", "userId");
 export const commentsWrittenBy = givenBy("comments", "authorId");
 export const talliesOf = givenBy("tallies", "userId");
-export const clubMembershipsOf = givenBy("members", "userId");
 export const standingsOf = givenBy("standings", "userId");
 export const boardSharesOf = givenBy("shares", "userId");
 
@@ -165,6 +164,13 @@ export const largestOpenChallenges = ({ fromDay, limit }) => ({
     from: "challenges",
     where: [["endDate", ">=", fromDay]],
     orderBy: [...LARGEST_FIRST, ["endDate", "desc"]],
+    limit,
+});
+
+export const clubMembershipsOf = ({ uid, limit }) => ({
+    group: "members",
+    where: [["userId", "==", uid]],
+    orderBy: [["joinedAt", "desc"]],
     limit,
 });
 

@@ -1,4 +1,5 @@
 import countedLegs from "../activities/countedLegs.js";
+import { sumOf } from "../analysis/numbers.js";
 
 /** What a leaderboard or a challenge can measure, and the total that holds it. */
 export const BOARD_METRICS = {
@@ -7,10 +8,10 @@ export const BOARD_METRICS = {
     count: { label: "Activities", total: "count" },
 };
 
-const sumOf = (rows, field) => rows.reduce((sum, row) => sum + (row[field] ?? 0), 0);
+const wholeSumOf = (rows, field) => Math.round(sumOf(rows, field) ?? 0);
 
 export const addShares = (shares) =>
-    Object.fromEntries(Object.values(BOARD_METRICS).map(({ total }) => [total, sumOf(shares, total)]));
+    Object.fromEntries(Object.values(BOARD_METRICS).map(({ total }) => [total, wholeSumOf(shares, total)]));
 
 /** What an activity adds to a board of one sport (null: any) between two days, or null if it does not count. */
 export function shareOf(activity, { sport, fromDay, toDay }) {
@@ -19,8 +20,8 @@ export function shareOf(activity, { sport, fromDay, toDay }) {
     const legs = countedLegs(activity).filter((leg) => countsWhole || leg.sport === sport);
     if (legs.length === 0) return null;
     return {
-        distanceM: Math.round(sumOf(legs, "distanceM")),
-        movingSec: Math.round(sumOf(legs, "movingSec")),
+        distanceM: wholeSumOf(legs, "distanceM"),
+        movingSec: wholeSumOf(legs, "movingSec"),
         count: 1,
     };
 }

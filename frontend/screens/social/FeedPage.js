@@ -1,16 +1,12 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { memo, useRef, useState } from "react";
-import { FlatList, RefreshControl, StyleSheet, View } from "react-native";
-import ActivityCard from "../../components/activities/ActivityCard.js";
+import { useRef, useState } from "react";
+import { RefreshControl, StyleSheet, View } from "react-native";
 import ChipRow from "../../components/common/ChipRow.js";
-import Loaded from "../../components/common/Loaded.js";
 import OfflineBanner from "../../components/common/OfflineBanner.js";
-import Skeleton from "../../components/common/Skeleton.js";
-import Spinner from "../../components/common/Spinner.js";
+import ActivityList from "../../components/social/ActivityList.js";
 import EmptyFeed from "../../components/social/feed/EmptyFeed.js";
 import FeedTopBar from "../../components/social/feed/FeedTopBar.js";
 import SortMenu from "../../components/social/feed/SortMenu.js";
-import ReactionBar from "../../components/social/ReactionBar.js";
 import useFeed from "../../hooks/social/useFeed.js";
 import { colors, sizes, space } from "../../theme/index.js";
 
@@ -20,12 +16,6 @@ const PERIODS = [
     { value: 30, label: "30 days" },
     { value: 365, label: "Year" },
 ];
-
-const FeedItem = memo(function FeedItem({ activity }) {
-    return <ActivityCard activity={activity} footer={<ReactionBar activity={activity} />} />;
-});
-
-const renderItem = ({ item }) => <FeedItem activity={item} />;
 
 export default function FeedPage() {
     const [{ sort, days }, setSelection] = useState({ sort: "newest", days: null });
@@ -48,28 +38,16 @@ export default function FeedPage() {
             {sort === "reactions" && (
                 <ChipRow inset label="Period" options={PERIODS} value={days} onChange={choosePeriod} />
             )}
-            <FlatList
+            <ActivityList
                 key={`${sort} ${days}`}
                 ref={list}
                 role="feed"
-                data={feed.data}
-                renderItem={renderItem}
-                initialNumToRender={3}
-                windowSize={7}
-                onEndReached={feed.loadMore}
-                onEndReachedThreshold={2}
+                paged={feed}
+                empty={<EmptyFeed days={days} onShowAllTime={() => choosePeriod(null)} />}
                 refreshControl={
                     <RefreshControl refreshing={feed.refreshing} onRefresh={feed.refresh} tintColor={colors.primary} />
                 }
-                ListEmptyComponent={
-                    <Loaded
-                        result={feed}
-                        skeleton={<Skeleton blockHeight={190} />}
-                        empty={<EmptyFeed days={days} onShowAllTime={() => choosePeriod(null)} />}
-                    />
-                }
-                ListFooterComponent={feed.hasMore ? <Spinner style={styles.more} /> : null}
-                contentContainerStyle={styles.content}
+                contentStyle={styles.content}
             />
             {isChoosingSort && <SortMenu sort={sort} onChoose={chooseSort} />}
         </View>
@@ -78,6 +56,5 @@ export default function FeedPage() {
 
 const styles = StyleSheet.create({
     page: { flex: 1, backgroundColor: colors.page },
-    content: { flexGrow: 1, paddingTop: space.xs, paddingBottom: sizes.footerClearance },
-    more: { padding: space.xl },
+    content: { paddingTop: space.xs, paddingBottom: sizes.footerClearance },
 });

@@ -88,7 +88,7 @@ export default function CommentComposer({ activity, inputRef }) {
 }
 
 const styles = StyleSheet.create({
-    composer: { gap: space.sm },
+    composer: { gap: space.sm, padding: space.md },
     capsule: { borderRadius: radius.sheet, paddingLeft: space.sm, paddingRight: space.xs },
     input: { maxHeight: 120, verticalAlign: "middle" },
 });

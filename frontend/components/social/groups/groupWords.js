@@ -1,0 +1,17 @@
+import { SPORTS } from "../../../../shared/sports.js";
+import { daysBetween } from "../../../../shared/time/days.js";
+import { formatDistance, formatDurationWords } from "../../../../shared/units/format.js";
+import countOf from "../countOf.js";
+
+export const sportLabel = (sport) => (sport ? SPORTS[sport].label : "All sports");
+
+export function formatScore(score, { metric, sport }, units) {
+    if (metric === "distance") return formatDistance(score, units, sport, 1);
+    return metric === "time" ? formatDurationWords(score) : countOf(score, "activity", "activities");
+}
+
+export function challengeTiming({ startDate, endDate }, today) {
+    if (today > endDate) return "Ended";
+    if (today < startDate) return `Starts in ${countOf(daysBetween(today, startDate), "day")}`;
+    return today === endDate ? "Last day" : `${countOf(daysBetween(today, endDate) + 1, "day")} left`;
+}
