@@ -19,10 +19,11 @@ defineSender(KIND, ({ payload: changes, writes }) =>
 
 /**
  * Queues readings from "manual", "file" or "healthStore", and resolves with the number of days that had a usable
- * value. Days marked `isHistory` alert nobody; so do all that are more than two days old.
+ * value. Days marked `isHistory` alert nobody; so do all that are more than two days old. An `importId` stays on
+ * each value, so that the import can be undone.
  */
-export default async function saveHealthReadings(readings, source, { isHistory } = {}) {
-    const changes = dayChanges(readings, source, { now: connection.clock.now(), isHistory });
+export default async function saveHealthReadings(readings, source, { isHistory, importId } = {}) {
+    const changes = dayChanges(readings, source, { now: connection.clock.now(), isHistory, importId });
     for (const payload of inTransactionSizes(changes)) {
         const writes = payload.map(({ date, values }) => ({
             path: healthDayPath(connection.uid, date),

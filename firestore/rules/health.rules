@@ -6,14 +6,15 @@ match /users/{uid}/healthDays/{day} {
     function isReading(readings, name, keys, lowest, highest) {
         return !(name in readings)
             || (readings[name].keys().hasOnly(keys) && readings[name].at is int
-                && isNullOrBetween(readings[name].value, lowest, highest));
+                && isNullOrBetween(readings[name].value, lowest, highest)
+                && isText(readings[name].get('importId', ''), 0, 64));
     }
 
     function areReadings(readings) {
-        let keys = ['value', 'at'];
+        let keys = ['value', 'at', 'importId'];
         return readings.keys().hasOnly(['sleepMin', 'hrvMs', 'restingHr', 'stress', 'bodyEnergy', 'weightKg', 'bodyFatPct'])
             && isReading(readings, 'sleepMin', keys, 0, 1440)
-            && isReading(readings, 'hrvMs', ['value', 'at', 'method'], 3, 300)
+            && isReading(readings, 'hrvMs', keys.concat(['method']), 3, 300)
             && (!('hrvMs' in readings) || readings.hrvMs.method in ['rmssd', 'sdnn'])
             && isReading(readings, 'restingHr', keys, 25, 150)
             && isReading(readings, 'stress', keys, 0, 100)

@@ -1,4 +1,4 @@
-// A day's document has a map for each source, { [measure]: { value, at, method? } }, and a source writes only its own.
+// A day's document has a map for each source, { [measure]: { value, at, method?, importId? } }, and a source writes only its own.
 import { DAY_MS, dayAtOffset } from "../time/days.js";
 import { roundTo } from "../units/conversions.js";
 import { isLoggableDay } from "./loggableDay.js";
@@ -20,7 +20,7 @@ function replaces(source, measure, next, kept) {
 const newerValues = (source, values, kept) =>
     Object.fromEntries(Object.entries(values).filter(([name, next]) => replaces(source, name, next, kept?.[name])));
 
-function stampedValues(reading, source, at) {
+function stampedValues(reading, source, stamp) {
     const values = {};
     for (const name of MEASURE_NAMES) {
         const { min, max, digits } = MEASURES[name];
@@ -28,8 +28,8 @@ function stampedValues(reading, source, at) {
         const isPossible = Number.isFinite(value) && value >= min && value <= max;
         // A device that saw no sleep was most likely not worn.
         const isUnworn = source !== "manual" && name === "sleepMin" && value === 0;
-        if (isPossible && !isUnworn) values[name] = { value: roundTo(value, digits), at };
-        else if (value === null && source === "manual") values[name] = { value, at };
+        if (isPossible && !isUnworn) values[name] = { value: roundTo(value, digits), ...stamp };
+        else if (value === null && source === "manual") values[name] = { value, ...stamp };
     }
     if (values.hrvMs) values.hrvMs.method = reading.hrvMethod === "sdnn" ? "sdnn" : "rmssd";
     return values;
@@ -39,13 +39,16 @@ function stampedValues(reading, source, at) {
  * Turns readings, [{ date, measuredAt?, hrvMethod?, …measures }], into one change a day. Impossible values and days
  * are left out. A typed null clears what was typed before.
  */
-export function dayChanges(readings, source, { now, isHistory = false }) {
+export function dayChanges(readings, source, { now, isHistory = false, importId }) {
     const lastDay = dayAtOffset(now, FURTHEST_OFFSET_MIN);
     const byDay = new Map();
     for (const reading of readings) {
         const { date, measuredAt } = reading;
         if (!isLoggableDay(date, lastDay)) continue;
-        const values = stampedValues(reading, source, Math.round(measuredAt ?? now));
+        const values = stampedValues(reading, source, {
+            at: Math.round(measuredAt ?? now),
+            ...(importId && { importId }),
+        });
         byDay.set(date, { ...byDay.get(date), ...newerValues(source, values, byDay.get(date)) });
     }
     const firstNewsDay = dayAtOffset(now - NEWS_MS, 0);
