@@ -26,7 +26,7 @@ match /users/{uid} {
             return isText(race.name, 1, 80) && isDay(race.date) && isSport(race.sport)
                 && isNullOrBetween(race.distanceM, 1, 10000000) && isNullOrBetween(race.targetSec, 1, 360000)
                 && (race.activityId == null || (isText(race.activityId, 1, 200) && ownerOf(race.activityId) == uid))
-                && isList(race.ticks, 2000);
+                && race.ticks is map && race.ticks.size() <= 2000 && race.ticks.values().hasOnly([true, false]);
         }
 
         allow read: if isUser(uid);

@@ -1,8 +1,8 @@
 export const LONGEST_GEAR_NAME = 60;
 
-// `usualLimitM` is offered as the wear limit of a new item.
+// The first sport is the type's main one.
 export const GEAR_TYPES = {
-    shoes: { label: "Shoes", sports: ["running", "walking", "fitnessRacing"], usualLimitM: 800_000 },
+    shoes: { label: "Shoes", sports: ["running", "walking", "fitnessRacing"] },
     bike: { label: "Bike", sports: ["cycling"] },
     wetsuit: { label: "Wetsuit", sports: ["swimming"] },
     skis: { label: "Skis", sports: ["xcSkiing"] },

@@ -1,3 +1,5 @@
+import { GEAR_TYPES } from "./gearTypes.js";
+
 const UNUSED = { distanceM: 0, movingSec: 0, count: 0 };
 const NEARLY_WORN_SHARE = 0.9;
 
@@ -8,6 +10,12 @@ export function defaultGear({ sport, sports, isMultisport }, gear) {
     const defaultOf = (wanted) => inUse.find((item) => item.defaultFor.includes(wanted))?.id ?? null;
     if (!isMultisport) return { gearId: defaultOf(sport), legGear: {} };
     return { gearId: null, legGear: Object.fromEntries(sports.filter(defaultOf).map((leg) => [leg, defaultOf(leg)])) };
+}
+
+/** What a new item is the default for: its type's main sport, if that has no default yet. */
+export function vacantDefaults(type, gear) {
+    const [sport] = GEAR_TYPES[type].sports;
+    return type === "other" || defaultGear({ sport }, gear).gearId ? [] : [sport];
 }
 
 /** `{ [gearId]: { distanceM, movingSec, count } }` with a ledger entry added (sign 1) or taken away (sign -1). */

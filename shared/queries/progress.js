@@ -29,17 +29,10 @@ export const ledgerMonthHolding = ({ uid, activityId }) => ({
     where: [["activityIds", "array-contains", activityId]],
 });
 
-export const upcomingRaces = ({ uid, fromDay, limit }) => ({
+export const racesFrom = ({ uid, fromDay, limit }) => ({
     from: `users/${uid}/races`,
     where: [["date", ">=", fromDay]],
     orderBy: [["date", "asc"]],
-    limit,
-});
-
-export const pastRaces = ({ uid, today, limit }) => ({
-    from: `users/${uid}/races`,
-    where: [["date", "<", today]],
-    orderBy: [["date", "desc"]],
     limit,
 });
 
@@ -62,3 +55,20 @@ export const ownActivitiesOn = ({ uid, day }) => ({
     ],
     limit: 20,
 });
+
+// The next four name no date, so that yesterday's stored copy still answers them offline today.
+export const allLoadYears = ({ uid }) => ({ from: `users/${uid}/loadYears` });
+
+export const latestVolumeYears = ({ uid }) => ({
+    from: `users/${uid}/volumeYears`,
+    orderBy: [["year", "desc"]],
+    limit: 3,
+});
+
+export const latestLedgerMonths = ({ uid }) => ({
+    from: `users/${uid}/ledgerMonths`,
+    orderBy: [["month", "desc"]],
+    limit: 6,
+});
+
+export const latestRaces = ({ uid }) => ({ from: `users/${uid}/races`, orderBy: [["date", "desc"]], limit: 15 });

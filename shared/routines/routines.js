@@ -1,4 +1,4 @@
-// A routine is { kind, title, items: [{ id, text }], position }. A race lists the ids of the items ticked for it.
+// A routine is { kind, title, items: [{ id, text }], position }. The ticks, { [item id]: done }, are kept on each race.
 export const ROUTINE_LIMITS = { title: 60, items: 40, itemText: 120 };
 
 export const ROUTINE_KINDS = { pre: "Pre-race", post: "Post-race" };
@@ -41,13 +41,7 @@ export const STARTER_ROUTINES = {
     },
 };
 
-export const tickedCount = (routine, race) => routine.items.filter(({ id }) => race.ticks.includes(id)).length;
-
-/** The race's ticks with one item flipped. Ticks of items that no longer exist are dropped on the way. */
-export function toggledTicks(race, itemId, routines) {
-    const ids = routines.flatMap(({ items }) => items.map(({ id }) => id));
-    return ids.filter((id) => race.ticks.includes(id) !== (id === itemId));
-}
+export const tickedCount = (routine, race) => routine.items.filter(({ id }) => race.ticks[id]).length;
 
 export const nextPosition = (routines) => routines.reduce((next, { position }) => Math.max(next, position + 1), 0);
 

@@ -10,7 +10,7 @@ const TONES = { good: "success", bad: "danger", warning: "warning" };
  * A Band for a chart: `figure` and `unit`, a `change` (`{ text, tone?: "good" | "bad" | "warning" }`) and a `caption`
  * above the children, and `chips` (ChipRow's props) below them. Other props go to the Band.
  */
-export default function ChartCard({ figure, unit, change, caption, chips, children, ...bandProps }) {
+export default function ChartCard({ figure, figureColor, unit, change, caption, chips, children, ...bandProps }) {
     const hasFigure = figure !== undefined && figure !== null;
     return (
         <Band {...bandProps}>
@@ -18,7 +18,7 @@ export default function ChartCard({ figure, unit, change, caption, chips, childr
                 <View style={styles.headline}>
                     {hasFigure && (
                         <View style={styles.figures}>
-                            <AppText variant="figure">
+                            <AppText variant="figure" color={figureColor}>
                                 {figure}
                                 {Boolean(unit) && (
                                     <AppText variant="subheading" color="secondary">{` ${unit}`}</AppText>

@@ -1,7 +1,7 @@
 import { firstRecentDay, monthOf, recentEntries } from "../../../shared/progress/periods.js";
 import { predictRaces } from "../../../shared/progress/predictions.js";
 import { doneToward, firstDayOfWeeks, weeklyVolume } from "../../../shared/progress/volume.js";
-import { ledgerMonthsFrom, upcomingRaces, volumeYears, weeklyGoals } from "../../../shared/queries/progress.js";
+import { ledgerMonthsFrom, racesFrom, volumeYears, weeklyGoals } from "../../../shared/queries/progress.js";
 import { addDays } from "../../../shared/time/days.js";
 import readRows from "../common/readRows.js";
 import readDayTotals from "./readDayTotals.js";
@@ -17,7 +17,7 @@ export default async function readProgress(db, uid, today) {
     const [months, days, races, goals] = await Promise.all([
         readRows(db, ledgerMonthsFrom({ uid, fromMonth: monthOf(firstRecentDay(today)) })),
         readDayTotals(db, volumeYears, { uid, fromDay: firstDayOfWeeks(today, WEEKS), toDay: today }),
-        readRows(db, upcomingRaces({ uid, fromDay: addDays(today, -RACES.daysBack), limit: RACES.most })),
+        readRows(db, racesFrom({ uid, fromDay: addDays(today, -RACES.daysBack), limit: RACES.most })),
         readRows(db, weeklyGoals({ uid })),
     ]);
     const entries = recentEntries(months, today);

@@ -1,0 +1,5 @@
+import { z } from "zod";
+
+export default function requiredText(longest, missingMessage) {
+    return z.string().trim().min(1, missingMessage).max(longest, `Use at most ${longest} characters.`);
+}
