@@ -4,8 +4,8 @@ import { getFirestore } from "firebase/firestore";
 import { getFirestore as getUncachedFirestore } from "firebase/firestore/lite";
 import { getFunctions } from "firebase/functions";
 
-export default function openFirebase({ settings, persistence }) {
-    const app = initializeApp(settings);
+export default function openFirebase({ settings, persistence, name }) {
+    const app = initializeApp(settings, name);
     return {
         app,
         auth: initializeAuth(app, { persistence }),

@@ -5,7 +5,7 @@ import { OFFLINE_TEXT, plainError } from "./plainError.js";
 
 export default async function callFunction(name, input = {}, { timeout } = {}) {
     try {
-        const { data } = await httpsCallable(connection.functions, name, { timeout })(input);
+        const { data } = await httpsCallable(connection.functions, `tercet-${name}`, { timeout })(input);
         return data;
     } catch (error) {
         if (error.details?.plain) throw plainError(error, error.details.plain);

@@ -1,4 +1,5 @@
 import account from "./account/index.js";
+import device from "./device/index.js";
 import files from "./files/index.js";
 import maps from "./maps/index.js";
 import media from "./media/index.js";
@@ -6,4 +7,4 @@ import recording from "./recording/index.js";
 import social from "./social/index.js";
 import watch from "./watch/index.js";
 
-export default Object.assign({}, account, recording, files, maps, media, social, watch);
+export default Object.assign({}, device, account, recording, files, maps, media, social, watch);

@@ -1,0 +1,38 @@
+import { disableNetwork } from "firebase/firestore";
+import { useDeviceState } from "./deviceState.js";
+
+const isConnected = () => navigator.onLine && !useDeviceState.getState().airplaneMode;
+
+/** Makes requests fail in airplane mode. Called before Firebase starts, which sends its first one at once. */
+export function groundRequests() {
+    const send = globalThis.fetch;
+    // The page's own assets, and blob: and data: addresses, stand for what is on the phone.
+    const staysOnPhone = (resource) =>
+        [location.origin, "null"].includes(new URL(resource.url ?? resource, location).origin);
+    globalThis.fetch = (resource, options) =>
+        isConnected() || staysOnPhone(resource)
+            ? send(resource, options)
+            : Promise.reject(new TypeError("Failed to fetch"));
+}
+
+/** Firestore's open streams are cut as well. The app reopens them itself when the network returns. */
+export function groundDatabase(db) {
+    if (useDeviceState.getState().airplaneMode) disableNetwork(db);
+    useDeviceState.subscribe((now, before) => now.airplaneMode && !before.airplaneMode && disableNetwork(db));
+}
+
+export default {
+    watch(onChange) {
+        const report = () => onChange(isConnected());
+        const listening = new AbortController();
+        for (const event of ["online", "offline"]) addEventListener(event, report, { signal: listening.signal });
+        const unsubscribe = useDeviceState.subscribe(
+            (now, before) => now.airplaneMode !== before.airplaneMode && report(),
+        );
+        report();
+        return () => {
+            listening.abort();
+            unsubscribe();
+        };
+    },
+};

@@ -1,0 +1,17 @@
+import { availableParallelism } from "node:os";
+import { defineConfig } from "@playwright/test";
+import { LAUNCH_OPTIONS, PHONE } from "./tests/support/phone.js";
+
+export default defineConfig({
+    testDir: "tests/e2e",
+    outputDir: ".cache/e2e",
+    reporter: "list",
+    fullyParallel: true,
+    forbidOnly: Boolean(process.env.CI),
+    workers: Number(process.env.E2E_WORKERS) || Math.max(2, Math.floor(availableParallelism() / 2)),
+    retries: process.env.CI ? 2 : 0,
+    timeout: 180_000,
+    // The emulator starts a process for each function on its first use, and runs triggers one at a time.
+    expect: { timeout: 30_000 },
+    use: { ...PHONE, launchOptions: LAUNCH_OPTIONS, actionTimeout: 30_000, screenshot: "only-on-failure" },
+});

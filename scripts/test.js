@@ -1,0 +1,51 @@
+// `node scripts/test.js` runs every stage; `node scripts/test.js STAGE [files or flags]` runs one.
+import { readdirSync } from "node:fs";
+import { fromRoot } from "./lib/paths.js";
+import { findChromium } from "./lib/prerequisites.js";
+import { run, runScript } from "./lib/processes.js";
+import { serveWebBuild, startTestEmulators } from "./lib/testStack.js";
+
+const [onlyStage, ...args] = process.argv.slice(2);
+
+let emulators;
+const emulatorEnv = async () => (await (emulators ??= startTestEmulators())).env;
+
+function runNodeTests(folder, env) {
+    const flags = args.filter((arg) => arg.startsWith("--"));
+    const named = args.filter((arg) => !arg.startsWith("--"));
+    const all = readdirSync(fromRoot(folder), { recursive: true }).filter((name) => name.endsWith(".test.js"));
+    const files = named.length > 0 ? named : all.map((name) => `${folder}/${name}`);
+    // Firebase clients keep their connections open, so a finished file is ended by force.
+    const options = ["--test", "--test-reporter=spec", "--test-force-exit", "--test-concurrency=3"];
+    return run(process.execPath, [...options, ...flags, ...files], { env });
+}
+
+const STAGES = {
+    async lint() {
+        const targets = args.length > 0 ? args : ["."];
+        await Promise.all([
+            run("prettier", ["--check", "--log-level=warn", ...targets]),
+            run("eslint", ["--max-warnings=0", ...targets]),
+        ]);
+    },
+    unit: () => runNodeTests("tests/unit"),
+    native: () => run("jest", ["--forceExit", ...args]),
+    release: () => runNodeTests("tests/release"),
+    rules: async () => runNodeTests("tests/rules", await emulatorEnv()),
+    functions: async () => runNodeTests("tests/functions", await emulatorEnv()),
+    async e2e() {
+        findChromium();
+        const [env, app] = await Promise.all([emulatorEnv(), serveWebBuild({ development: true })]);
+        await run("playwright", ["test", ...args], { env: { ...env, ...app } });
+    },
+};
+
+await runScript(async () => {
+    for (const stage of onlyStage ? [onlyStage] : Object.keys(STAGES)) {
+        if (!STAGES[stage])
+            throw new Error(`There is no stage "${stage}". Choose from: ${Object.keys(STAGES).join(", ")}.`);
+        const startedAt = Date.now();
+        await STAGES[stage]();
+        console.log(`✔ ${stage} passed in ${Math.round((Date.now() - startedAt) / 1000)} s`);
+    }
+});
