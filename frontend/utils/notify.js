@@ -9,9 +9,9 @@ function show(type, message, visibilityTime, action) {
     AccessibilityInfo.announceForAccessibility(message);
 }
 
-export function notifyError(errorOrText) {
+export function notifyError(errorOrText, { action } = {}) {
     const message = typeof errorOrText === "string" ? errorOrText : errorOrText?.message;
-    show("error", message || "Something went wrong. Try again.", LONG_MS);
+    show("error", message || "Something went wrong. Try again.", LONG_MS, action);
 }
 
 /** `action` is `{ label, onPress }`, such as an undo. */

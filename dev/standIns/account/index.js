@@ -1,3 +1,4 @@
 import DatePicker from "./DatePicker.js";
+import providerSignIn from "./providerSignIn.js";
 
-export default { services: { DatePicker } };
+export default { services: { DatePicker, providerSignIn } };

@@ -1,0 +1,48 @@
+import { sizeFields } from "../../../shared/account/profileForms.js";
+import { addDays } from "../../../shared/time/days.js";
+import useToday from "../../hooks/session/useToday.js";
+import ChoiceField from "../forms/ChoiceField.js";
+import DateField from "../forms/DateField.js";
+import FieldRow from "../forms/FieldRow.js";
+import TextField from "../forms/TextField.js";
+
+const THIRTY_YEARS = 30 * 365;
+
+const SEXES = [
+    { value: "female", label: "Female" },
+    { value: "male", label: "Male" },
+    { value: "other", label: "Other" },
+];
+
+export default function BodyFields({ control, athlete }) {
+    const today = useToday();
+    const { heightCm, weightKg } = sizeFields(athlete.units);
+    return (
+        <>
+            <DateField
+                control={control}
+                name="birthDate"
+                label="Date of birth"
+                max={today}
+                opensOn={addDays(today, -THIRTY_YEARS)}
+            />
+            <ChoiceField control={control} name="sex" label="Sex" options={SEXES} />
+            <FieldRow>
+                <TextField
+                    control={control}
+                    name="heightCm"
+                    label="Height"
+                    unit={heightCm.unit}
+                    keyboardType={heightCm.keyboardType}
+                />
+                <TextField
+                    control={control}
+                    name="weightKg"
+                    label="Weight"
+                    unit={weightKg.unit}
+                    keyboardType={weightKg.keyboardType}
+                />
+            </FieldRow>
+        </>
+    );
+}

@@ -1,0 +1,31 @@
+import { useWatch } from "react-hook-form";
+
+import { ESTIMABLE, estimateLimits } from "../../../shared/account/estimates.js";
+import { LIMIT_FIELDS } from "../../../shared/account/profileForms.js";
+import useToday from "../../hooks/session/useToday.js";
+import Tag from "../common/Tag.js";
+import TextField from "../forms/TextField.js";
+
+const WORDS = {
+    hrRest: { label: "Resting heart rate", term: "hrRest" },
+    hrMax: { label: "Maximum heart rate", term: "hrMax" },
+    ftpW: { label: "Threshold power (FTP)", term: "ftp" },
+};
+
+/** An empty field shows the estimate that stands in for it. */
+export default function LimitFields({ control, athlete }) {
+    const estimates = estimateLimits(athlete, useToday());
+    const typed = useWatch({ control, name: ESTIMABLE });
+    return ESTIMABLE.map((name, index) => (
+        <TextField
+            key={name}
+            control={control}
+            name={name}
+            keypad="integer"
+            unit={LIMIT_FIELDS[name].unit}
+            placeholder={String(estimates[name])}
+            trailing={typed[index].trim() === "" && <Tag label="Estimate" color="warning" />}
+            {...WORDS[name]}
+        />
+    ));
+}

@@ -1,0 +1,25 @@
+import renameHandle from "../../../backend/account/renameHandle.js";
+import updateAthlete from "../../../backend/account/updateAthlete.js";
+import updateProfile from "../../../backend/account/updateProfile.js";
+import { withEstimates } from "../../../shared/account/estimates.js";
+
+function changesTo(before, after) {
+    const changed = Object.entries(after).filter(
+        ([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name]),
+    );
+    return changed.length > 0 ? Object.fromEntries(changed) : null;
+}
+
+/**
+ * Saves what the form changed in the `athlete` and `profile` that it opened with, so that a weight synced meanwhile is
+ * kept. A new handle goes first: it alone needs the server, and can be refused.
+ */
+export default async function saveProfileEdits({ athlete, profile }, { handle, displayName, bio, ...body }, today) {
+    if (handle !== profile.handle) await renameHandle(handle);
+
+    const profileChanges = changesTo(profile, { displayName, bio });
+    if (profileChanges) await updateProfile({ ...profile, handle }, profileChanges);
+
+    const athleteChanges = changesTo(athlete, withEstimates(body, today));
+    if (athleteChanges) await updateAthlete(athleteChanges);
+}
