@@ -23,8 +23,11 @@ export const PHONE = {
     timezoneId: "UTC",
 };
 
-export const pointAtEmulators = (context) =>
-    context.addInitScript(`globalThis.TERCET_PORTS = ${JSON.stringify(ports)}`);
+export async function pointAtEmulators(context) {
+    await context.addInitScript(`globalThis.TERCET_PORTS = ${JSON.stringify(ports)}`);
+    // A development build looks for the bundler's sockets, which a static server lacks.
+    await context.routeWebSocket(/\/(hot|message)$/, () => null);
+}
 
 /** Opens a deep link on a phone on which the athlete is already signed in. */
 export async function openAs(page, athlete, path = "/") {

@@ -6,8 +6,6 @@ const { getState, setState } = useDeviceState;
 /** The real clock, which can be moved forward so that a long track plays in seconds. */
 export default {
     ...phoneClock,
-    now: () => (getState().clockFrozenAt ?? phoneClock.now()) + getState().clockAheadMs,
+    now: () => phoneClock.now() + getState().clockAheadMs,
     advance: (ms) => void setState({ clockAheadMs: getState().clockAheadMs + Math.round(ms) }),
-    /** From here on, only `advance` moves it. */
-    freeze: () => void setState({ clockFrozenAt: getState().clockFrozenAt ?? phoneClock.now() }),
 };

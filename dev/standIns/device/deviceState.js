@@ -3,7 +3,7 @@ import { createJSONStorage, persist } from "zustand/middleware";
 
 // Reloading the page stands for restarting the app, which changes none of the phone's own state.
 export const useDeviceState = create(
-    persist(() => ({ airplaneMode: false, diskFull: false, clockAheadMs: 0, clockFrozenAt: null }), {
+    persist(() => ({ airplaneMode: false, diskFull: false, clockAheadMs: 0 }), {
         name: "stand-ins/device",
         storage: createJSONStorage(() => localStorage),
     }),

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { colors, radius, sizes, space, tint } from "../../theme/index.js";
 import AppText from "../common/AppText.js";
 import Tappable from "../common/Tappable.js";
+import RecordingStrip from "../recording/RecordingStrip.js";
 
 function FooterTab({ tab, selected, onPress }) {
     const ink = selected ? colors.text : colors.muted;
@@ -29,6 +30,7 @@ export default function TabFooter({ tabs, state, navigation, insets }) {
     ));
     return (
         <View style={styles.dock}>
+            <RecordingStrip />
             <View
                 role="navigation"
                 aria-label="Main"
