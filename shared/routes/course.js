@@ -15,16 +15,23 @@ function boxStretches(points) {
     return boxes;
 }
 
+/** The distance from the start of a line to each of its places. */
+export function distancesAlong(line) {
+    let alongM = 0;
+    return line.map(({ lat, lng }, index) => {
+        if (index > 0) alongM += metresBetween(line[index - 1].lat, line[index - 1].lng, lat, lng);
+        return alongM;
+    });
+}
+
 /** A route's line laid flat and measured, so that a position can be looked up without walking all of it. */
 export function layCourse(line) {
     const plane = planeAround(line[line.length >> 1]);
-    let alongM = 0;
-    const points = line.map((place, index) => {
-        if (index > 0) alongM += metresBetween(line[index - 1].lat, line[index - 1].lng, place.lat, place.lng);
-        const { x, y } = plane.project(place);
+    const points = distancesAlong(line).map((alongM, index) => {
+        const { x, y } = plane.project(line[index]);
         return { x, y, alongM };
     });
-    return { plane, points, lengthM: alongM, boxes: boxStretches(points) };
+    return { plane, points, lengthM: points[points.length - 1].alongM, boxes: boxStretches(points) };
 }
 
 /** Every spot where the course passes within `reachM` of `point`, in route order: one for each pass. */

@@ -1,1 +1,3 @@
-export default { services: {} };
+import BrowserMap from "./BrowserMap.js";
+
+export default { services: { MapView: BrowserMap } };

@@ -1,0 +1,3 @@
+export const routesPage = ({ uid }) => ({ from: `users/${uid}/routes`, orderBy: [["createdAt", "desc"]], limit: 50 });
+
+export const allRoutes = ({ uid }) => ({ from: `users/${uid}/routes` });
