@@ -30,6 +30,8 @@ export function createRecording({ version, at, setup, options }) {
         finished: false,
         // Spans are { startSec, endSec }, and an open one ends at Infinity. Holds are the pauses made by hand.
         holds: [],
+        // The same to the millisecond, so that what happens to a fix does not depend on when it is delivered.
+        exactHolds: [],
         autoPauseSpans: options.autoPause ? [{ startSec: 0, endSec: Infinity }] : [],
         laps: [{ startSec: 0, zone: null, stepIndex: null }],
         // Stages come in a fixed order: a triathlon's segments, or a fitness race's runs and stations.
@@ -67,6 +69,12 @@ function switchSpan(spans, on, second) {
     else lastOf(spans).endSec = second;
 }
 
+function switchHold(recording, on, at) {
+    const second = recording.lastPressSec;
+    switchSpan(recording.holds, on, second);
+    switchSpan(recording.exactHolds, on, Math.max((at - recording.startAt) / 1000, second - 0.5));
+}
+
 function speedLimitAt(recording, timeSec) {
     const { stageStarts } = recording;
     let index = stageStarts.length - 1;
@@ -76,12 +84,12 @@ function speedLimitAt(recording, timeSec) {
 
 // A fix can be delivered after a later press, so it is judged by how things stood at its own time.
 function applyFix(recording, { at, lat, lng, accuracyM, altitudeM, speedMps }) {
-    const { holds } = recording;
+    const holds = recording.exactHolds;
     const timeSec = (at - recording.startAt) / 1000;
     let index = holds.length - 1;
     while (index >= 0 && holds[index].startSec >= timeSec) index -= 1;
     const resumedSec = index < 0 ? 0 : holds[index].endSec;
-    if (timeSec < resumedSec) return;
+    if (index < 0 ? timeSec < 0 : timeSec <= resumedSec) return;
     const maxSpeedMps = speedLimitAt(recording, timeSec);
     offerFix(recording.gps, { timeSec, lat, lng, accuracyM, altitudeM, speedMps, maxSpeedMps, resumedSec });
 }
@@ -97,13 +105,13 @@ function applyReading(recording, event) {
 }
 
 const PRESSES = {
-    pause: (recording, event, second) => switchSpan(recording.holds, true, second),
-    resume(recording, event, second) {
-        switchSpan(recording.holds, false, second);
+    pause: (recording, event) => switchHold(recording, true, event.at),
+    resume(recording, event) {
+        switchHold(recording, false, event.at);
         recording.finished = false;
     },
-    finish(recording, event, second) {
-        switchSpan(recording.holds, true, second);
+    finish(recording, event) {
+        switchHold(recording, true, event.at);
         recording.finished = true;
         recording.restUntilAt = null;
     },

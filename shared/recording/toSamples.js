@@ -22,15 +22,20 @@ function sensorColumns({ readings, holds }, elapsedSec) {
     });
 }
 
-/** The sample columns of a draft: a row for both ends and for each second that has a fix or a reading. */
+/** The sample columns of a draft: a row for each second that has a fix, a reading or a press. */
 export default function toSamples(recording, elapsedSec) {
     const columns = [...gpsColumns(recording, elapsedSec), ...sensorColumns(recording, elapsedSec)].filter(
         ([, column]) => !column.every(Number.isNaN),
     );
     if (columns.length === 0) return null;
 
-    const hasRow = (second) =>
-        second === 0 || second === elapsedSec || columns.some((entry) => !Number.isNaN(entry[1][second]));
+    const pressed = new Set([
+        ...recording.stageStarts,
+        ...recording.laps.map((lap) => lap.startSec),
+        ...recording.holds.flatMap((hold) => [hold.startSec, hold.endSec]),
+        elapsedSec,
+    ]);
+    const hasRow = (second) => pressed.has(second) || columns.some((entry) => !Number.isNaN(entry[1][second]));
     const timeSec = emptyColumn(elapsedSec)
         .map((_, second) => second)
         .filter(hasRow);

@@ -63,7 +63,8 @@ async function load(uid, firstFix) {
     if (!recording) return;
     hold(recording, nextNumber);
     const wasRunning = !isHeld(recording);
-    record(recoveryEvents(recording, Math.min(now(), firstFix ? firstFix.at + recording.skewMs : Infinity)));
+    // The silence ended just before the fix that woke the app, however late that was delivered.
+    record(recoveryEvents(recording, Math.min(now(), firstFix ? firstFix.at + recording.skewMs - 1 : Infinity)));
     if (wasRunning) useRecordingStore.setState({ recovery: isHeld(recording) ? "paused" : "continued" });
 }
 
