@@ -1,3 +1,4 @@
+import PushBanner from "../../components/social/inbox/PushBanner.js";
 import recheckOnCircleChange from "../../logic/social/recheckOnCircleChange.js";
 import AthleteProfile from "../../screens/social/AthleteProfile.js";
 import BlockedAthletes from "../../screens/social/BlockedAthletes.js";
@@ -26,4 +27,5 @@ export default {
     ],
     pages: [{ tab: "Feed", name: "Feed", label: "Feed", component: FeedPage }],
     whileSignedIn: [recheckOnCircleChange],
+    overlays: [PushBanner],
 };
