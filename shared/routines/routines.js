@@ -41,6 +41,12 @@ export const STARTER_ROUTINES = {
     },
 };
 
+/** A routine to start from; a blank one for any name that is not a starter's. */
+export function routineFromStarter(starter, newId) {
+    const { kind = "pre", title = "", texts = [""] } = STARTER_ROUTINES[starter] ?? {};
+    return { kind, title, items: texts.map((text) => ({ id: newId(), text })) };
+}
+
 export const tickedCount = (routine, race) => routine.items.filter(({ id }) => race.ticks[id]).length;
 
 export const nextPosition = (routines) => routines.reduce((next, { position }) => Math.max(next, position + 1), 0);

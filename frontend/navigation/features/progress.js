@@ -1,7 +1,25 @@
 import GearScreen from "../../screens/gear/GearScreen.js";
 import ProgressPage from "../../screens/progress/ProgressPage.js";
+import EditRaceScreen from "../../screens/races/EditRaceScreen.js";
+import NewRaceScreen from "../../screens/races/NewRaceScreen.js";
+import RaceScreen from "../../screens/races/RaceScreen.js";
+import RacesPage from "../../screens/races/RacesPage.js";
+import EditRoutineScreen from "../../screens/routines/EditRoutineScreen.js";
+import NewRoutineScreen from "../../screens/routines/NewRoutineScreen.js";
+import RoutinesScreen from "../../screens/routines/RoutinesScreen.js";
 
 export default {
-    routes: [{ name: "Gear", component: GearScreen, path: "gear" }],
-    pages: [{ tab: "Progress", name: "progress", label: "Progress", component: ProgressPage }],
+    routes: [
+        { name: "Gear", component: GearScreen, path: "gear" },
+        { name: "Race", component: RaceScreen, path: "races/:raceId" },
+        { name: "NewRace", component: NewRaceScreen, path: "races/new", composer: true },
+        { name: "EditRace", component: EditRaceScreen, path: "races/:raceId/edit", composer: true },
+        { name: "Routines", component: RoutinesScreen, path: "routines" },
+        { name: "NewRoutine", component: NewRoutineScreen, path: "routines/new", composer: true },
+        { name: "EditRoutine", component: EditRoutineScreen, path: "routines/:routineId", composer: true },
+    ],
+    pages: [
+        { tab: "Progress", name: "progress", label: "Progress", component: ProgressPage },
+        { tab: "Progress", name: "races", label: "Races", component: RacesPage },
+    ],
 };

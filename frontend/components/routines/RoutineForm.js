@@ -1,0 +1,48 @@
+import { z } from "zod";
+import { deleteRoutine, saveRoutine } from "../../../backend/routines/routineEntries.js";
+import requiredText from "../../../shared/input/requiredText.js";
+import { nextPosition, ROUTINE_KINDS, ROUTINE_LIMITS } from "../../../shared/routines/routines.js";
+import useRoutines from "../../hooks/routines/useRoutines.js";
+import useScreenForm from "../../hooks/useScreenForm.js";
+import ChoiceField from "../forms/ChoiceField.js";
+import DeleteButton from "../forms/DeleteButton.js";
+import FormScreen from "../forms/FormScreen.js";
+import TextField from "../forms/TextField.js";
+import RoutineItemsField from "./RoutineItemsField.js";
+
+const KIND_OPTIONS = Object.entries(ROUTINE_KINDS).map(([value, label]) => ({ value, label }));
+
+const schema = z.object({
+    kind: z.string(),
+    title: requiredText(ROUTINE_LIMITS.title, "Give the routine a title."),
+    items: z
+        .array(z.object({ id: z.string(), text: z.string().trim() }))
+        .transform((items) => items.filter(({ text }) => text !== ""))
+        .refine((items) => items.length > 0, "Write at least one item."),
+});
+
+export default function RoutineForm({ routine }) {
+    const routines = useRoutines().data;
+    const { kind, title, items } = routine;
+    const { control, formState, saveButton, close } = useScreenForm({
+        defaultValues: { kind, title, items },
+        schemaFor: () => schema,
+        save: (fields) => saveRoutine({ position: nextPosition(routines), ...routine, ...fields }),
+    });
+    const itemsError = formState.errors.items;
+
+    return (
+        <FormScreen noun="routine" isNew={!routine.id} saveButton={saveButton}>
+            <TextField control={control} name="title" label="Title" placeholder="The night before" />
+            <ChoiceField control={control} name="kind" label="When" options={KIND_OPTIONS} />
+            <RoutineItemsField control={control} error={(itemsError?.root ?? itemsError)?.message} />
+            {Boolean(routine.id) && (
+                <DeleteButton
+                    noun="routine"
+                    message="It goes from every race."
+                    onDelete={() => deleteRoutine(routine).then(close)}
+                />
+            )}
+        </FormScreen>
+    );
+}

@@ -1,0 +1,5 @@
+import RaceForm from "../../components/races/RaceForm.js";
+
+export default function NewRaceScreen() {
+    return <RaceForm race={null} />;
+}
