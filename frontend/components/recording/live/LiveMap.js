@@ -1,0 +1,29 @@
+import { useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+
+import liveTrack from "../../../../shared/recording/liveTrack.js";
+import useDecodedTrack from "../../../hooks/maps/useDecodedTrack.js";
+import { space } from "../../../theme/index.js";
+import AppText from "../../common/AppText.js";
+import TrackMap from "../../maps/TrackMap.js";
+
+export default function LiveMap({ recording }) {
+    const route = useDecodedTrack(recording.setup.route?.trackPolyline);
+    const track = useMemo(() => liveTrack(recording), [recording]);
+    const position = track.at(-1)?.at(-1);
+
+    if (position || route)
+        return <TrackMap track={track} route={route} position={position} follow style={styles.map} />;
+    return (
+        <View style={[styles.map, styles.waiting]}>
+            <AppText color="secondary" align="center">
+                The map appears with the first GPS fix. Open sky helps.
+            </AppText>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    map: { flexGrow: 20, minHeight: 180 },
+    waiting: { justifyContent: "center", padding: space.xxl },
+});

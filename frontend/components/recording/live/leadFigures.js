@@ -1,0 +1,50 @@
+import { detailsDistanceM, detailsKind, hardestSends, strengthTotals } from "../../../../shared/recording/details.js";
+import { completedExercises } from "../../../../shared/recording/strength.js";
+import { inUnit, weightUnit } from "../../../../shared/units/conversions.js";
+import { distanceParts, formatDuration, formatNumber, tempoParts } from "../../../../shared/units/format.js";
+
+const distanceOf = (distanceM, units, sport) => ({
+    label: "Distance",
+    term: "distance",
+    ...distanceParts(distanceM, units, sport),
+});
+
+const BY_KIND = {
+    exercises({ details }, figures, units) {
+        const { sets, volumeKg } = strengthTotals(completedExercises(details?.exercises ?? []));
+        const unit = weightUnit(units);
+        return [
+            { label: "Sets done", term: "sets", value: sets },
+            { label: "Volume", term: "liftedVolume", value: formatNumber(inUnit(volumeKg, unit)), unit: unit.label },
+        ];
+    },
+    climbs({ details }) {
+        const climbs = details?.climbs ?? [];
+        return [
+            { label: "Sends", term: "sends", value: climbs.filter((climb) => climb.sent).length },
+            { label: "Hardest", term: "hardestSend", value: hardestSends(climbs).at(-1)?.grade },
+        ];
+    },
+    pool({ details }, { whole }) {
+        // A swimmer counts in the pool's own unit.
+        const units = details?.pool.unit === "yd" ? "imperial" : "metric";
+        const distanceM = detailsDistanceM(details) ?? 0;
+        return [distanceOf(distanceM, units, "swimming"), tempoParts("swimming", distanceM / whole.movingSec, units)];
+    },
+    stations: ({ stages }, { stage }) => [
+        { label: "Split", term: "stageTime", value: formatDuration(stage.movingSec) },
+        { label: "Part", value: `${stage.index + 1}/${stages.length}` },
+    ],
+};
+
+/** The two large figures under the timer, as Stat's props. Indoors, where nothing is counted, there are none. */
+export default function leadFigures(recording, figures, units) {
+    const kind = detailsKind(recording.setup.sport, recording.setup.indoor);
+    if (kind) return BY_KIND[kind](recording, figures, units);
+    if (recording.setup.indoor) return [];
+    const { sport, speedMps, stage, whole } = figures;
+    return [
+        distanceOf((stage ?? whole).distanceM, units, sport),
+        { ...tempoParts(sport, speedMps, units), term: "currentTempo" },
+    ];
+}
