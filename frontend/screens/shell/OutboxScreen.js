@@ -42,7 +42,7 @@ function EntryRow({ entry }) {
 export default function OutboxScreen() {
     const entries = useStore(outbox, (state) => state.entries);
     return (
-        <Screen title="Waiting to send" back scroll={false}>
+        <Screen title="Waiting to send" scroll={false}>
             {entries.length > 0 ? (
                 <FlatList data={entries} renderItem={({ item }) => <EntryRow entry={item} />} />
             ) : (
