@@ -1,5 +1,6 @@
 // Drives Record in the browser.
 import { expect, openTab } from "./browser.js";
+import { liveContext } from "./server.js";
 
 const control = (page, name, argument) =>
     page.evaluate(([method, value]) => void globalThis.standIns.location[method](value), [name, argument]);
@@ -45,4 +46,13 @@ export async function recordWalk(page, title) {
     await play(page, 300);
     await press(page, "Finish");
     return saveRecording(page, title);
+}
+
+export const figure = (scope, name) => scope.getByRole("group", { name, exact: true });
+
+/** The athlete's activities on the server, once there are `count` of them. */
+export async function savedActivities(athlete, count = 1) {
+    const read = () => liveContext.db.collection("activities").where("ownerId", "==", athlete.id).get();
+    await expect.poll(async () => (await read()).size).toBe(count);
+    return (await read()).docs.map((document) => document.data());
 }

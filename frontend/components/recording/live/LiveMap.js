@@ -8,11 +8,11 @@ import AppText from "../../common/AppText.js";
 import TrackMap from "../../maps/TrackMap.js";
 
 export default function LiveMap({ recording }) {
-    const route = useDecodedTrack(recording.setup.route?.trackPolyline);
+    const route = useDecodedTrack(recording.setup.route?.trackPolyline ?? "");
     const track = useMemo(() => liveTrack(recording), [recording]);
     const position = track.at(-1)?.at(-1);
 
-    if (position || route)
+    if (position || route.length > 0)
         return <TrackMap track={track} route={route} position={position} follow style={styles.map} />;
     return (
         <View style={[styles.map, styles.waiting]}>
