@@ -1,16 +1,16 @@
 // Everything about the viewer's ties is in one document, so a query over 30 owners still needs only that look-up.
 function viewerCircle() {
     let circle = /databases/$(database)/documents/circles/$(request.auth.uid);
-    return exists(circle) ? get(circle).data : { 'following': [], 'blocked': [], 'blockedBy': [] };
+    return exists(circle) ? get(circle).data : {};
 }
 
 function follows(uid) {
-    return uid in viewerCircle().following;
+    return uid in viewerCircle().get('following', []);
 }
 
 function blockedWith(uid) {
     let circle = viewerCircle();
-    return uid in circle.blocked || uid in circle.blockedBy;
+    return uid in circle.get('blocked', []) || uid in circle.get('blockedBy', []);
 }
 
 // A day's grace, because a phone's clock may run ahead.
