@@ -16,6 +16,8 @@ const NO_FIGURES = { movingSec: 0, distanceM: null, elevGainM: null, avgHr: null
 const NO_HEART_RATE = { bins: [], coveredSec: 0 };
 // A strap that worked for less of the time than this says too little about the whole.
 const LEAST_HR_COVERAGE = 0.5;
+// A leg that starts later than this in a race shows fatigue rather than fitness.
+const TIRED_AFTER_SEC = 45 * 60;
 const ENDURANCE_SPORTS = ["running", "cycling", "xcSkiing", "paddling"];
 
 function samplesOf(whole, { startSec, durationSec }) {
@@ -71,6 +73,6 @@ export default function analyseLeg(stretch, { timeline: whole, pauses }, limits)
         avgCadence: timeline && meanOf(timeline, "cadence"),
         gradeAdjustedMps: speedMps && cost ? speedMps * cost : null,
         decouplingPct: isEndurance ? decouplingOf(timeline, leg.weightedPowerW !== null) : null,
-        vo2max: estimateVo2max(leg, timeline, limits),
+        vo2max: startSec < TIRED_AFTER_SEC ? estimateVo2max(leg, timeline, limits) : null,
     };
 }

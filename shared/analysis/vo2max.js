@@ -3,7 +3,7 @@ import { reserveShare } from "./heartRate.js";
 import { meanOf } from "./timeline.js";
 
 export const RESTING_VO2 = 3.5;
-const BELIEVABLE = { lowest: 15, highest: 95 };
+const BELIEVABLE = { lowest: 20, highest: 95 };
 const HARD_RUN = { shortestM: 3000, lowestShare: 0.8, lowestEffort: 7 };
 const STEADY = { warmUpSec: 600, untilSec: 3600, stretchSec: 120, fewest: 3, steepest: 0.015, slowestMps: 1.8 };
 // Five minutes that are barely above threshold were not all-out.

@@ -6,6 +6,7 @@ import { colors, radius, space } from "../../theme/index.js";
 import AppText from "../common/AppText.js";
 import Stat from "../common/Stat.js";
 import Tappable from "../common/Tappable.js";
+import RecordMedals from "../progress/RecordMedals.js";
 import DetailsSummary from "../recording/details/DetailsSummary.js";
 import ActivityByline from "./ActivityByline.js";
 import { statsOf } from "./activityStats.js";
@@ -54,6 +55,7 @@ export default function ActivityCard({ activity, footer }) {
                     {Boolean(activity.notes) && <AppText numberOfLines={3}>{activity.notes}</AppText>}
                 </View>
                 <ActivityTags activity={activity} />
+                <RecordMedals activity={activity} compact />
                 <Figures activity={activity} />
                 {activity.isMultisport && <SegmentTable legs={activity.legs} />}
                 <DetailsSummary details={activity.details} compact />

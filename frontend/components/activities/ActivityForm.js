@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useEffect, useEffectEvent } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { z } from "zod";
 
@@ -13,6 +14,7 @@ import Screen from "../common/Screen.js";
 import ChoiceField from "../forms/ChoiceField.js";
 import SwitchField from "../forms/SwitchField.js";
 import TextField from "../forms/TextField.js";
+import GearFields from "../gear/GearFields.js";
 import EffortField from "./EffortField.js";
 import { VISIBILITY_OPTIONS, visibilityOption } from "./visibilities.js";
 
@@ -27,15 +29,16 @@ function startingValues(saved, athlete) {
 }
 
 /**
- * The whole screen on which an activity is described, for Save, manual entry and edit. `draft` is its draft, or the
- * activity itself, and `saved` holds starting values. `onSave(fields, allowLeave)` stores it, and calls `allowLeave()`
+ * The whole screen on which an activity is described, for Save, manual entry and edit. `draft` is its draft, or an
+ * outline of it, and `saved` holds starting values. `onSave(fields, allowLeave)` stores it, and calls `allowLeave()`
  * before it navigates. `children` go above the fields and `after` below them; `dirty` says that they hold unsaved input.
- * Other props go to the Screen.
+ * `onFieldsChange(values)` hears of every change. Other props go to the Screen.
  */
 export default function ActivityForm({
     draft,
     saved,
     onSave,
+    onFieldsChange,
     submitLabel = "Save activity",
     dirty = false,
     after,
@@ -43,11 +46,20 @@ export default function ActivityForm({
     ...screenProps
 }) {
     const athlete = useAthlete();
-    const { control, handleSubmit, formState } = useForm({ resolver, defaultValues: startingValues(saved, athlete) });
+    const { control, handleSubmit, formState, resetField, subscribe } = useForm({
+        resolver,
+        defaultValues: startingValues(saved, athlete),
+    });
     const visibility = useWatch({ control, name: "visibility" });
     const allowLeave = useLeaveGuard(dirty || formState.isDirty);
     const save = useAction(handleSubmit((fields) => onSave(fields, allowLeave)));
     const offsetMin = draft.utcOffsetMin ?? utcOffsetMin(draft.startAt, athlete.timeZone);
+
+    const reportChange = useEffectEvent((values) => onFieldsChange?.(values));
+    useEffect(
+        () => subscribe({ formState: { values: true }, callback: ({ values }) => reportChange(values) }),
+        [subscribe],
+    );
 
     return (
         <Screen
@@ -64,6 +76,14 @@ export default function ActivityForm({
             />
             <TextField control={control} name="notes" label="Notes" placeholder="How did it go?" multiline />
             <EffortField control={control} name="effort" />
+            <GearFields
+                control={control}
+                resetField={resetField}
+                sport={draft.sport}
+                sports={draft.segments.map(({ sport }) => sport)}
+                isMultisport={draft.segments.length > 0}
+                isNew={saved?.gearId === undefined}
+            />
             <ChoiceField
                 control={control}
                 name="visibility"

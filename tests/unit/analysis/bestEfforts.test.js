@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { seededRandom } from "../../../dev/seed/drafts/random.js";
+import seededRandom from "../../../dev/seed/drafts/random.js";
 import analyseDraft from "../../../shared/activities/analyseDraft.js";
 import { assertNear, ATHLETE, sampledDraft, secondsUpTo, typedDraft } from "../../support/drafts.js";
 

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { seededRandom } from "../../../dev/seed/drafts/random.js";
+import seededRandom from "../../../dev/seed/drafts/random.js";
 import { COLUMNS, COLUMN_NAMES, sliceSamples } from "../../../shared/samples/columns.js";
 import createSampleBuilder from "../../../shared/samples/createSampleBuilder.js";
 import { packSamples, unpackSamples } from "../../../shared/samples/packing.js";
