@@ -2,11 +2,12 @@ import { planeAround, wrapDegrees } from "./plane.js";
 
 // A region is the part of the world that a map must show: { lat, lng, latSpan, lngSpan }, in degrees.
 const SMALLEST_SPAN_M = 250;
+const NEIGHBOURHOOD_M = 2400;
 const ROOM = 1.3;
 
 export const WHOLE_WORLD = Object.freeze({ lat: 25, lng: 0, latSpan: 100, lngSpan: 160 });
 
-export function regionAround({ lat, lng }, spanM) {
+export function regionAround({ lat, lng }, spanM = NEIGHBOURHOOD_M) {
     const corner = planeAround({ lat, lng: 0 }).unproject({ x: spanM, y: spanM });
     return { lat, lng, latSpan: corner.lat - lat, lngSpan: corner.lng };
 }

@@ -1,5 +1,6 @@
 import { metresBetween } from "../geo/distance.js";
 import { nearestOnStretch, planeAround } from "../geo/plane.js";
+import { valueAt } from "../samples/columns.js";
 
 const STRETCHES_PER_BOX = 40;
 
@@ -62,4 +63,11 @@ export function metresToCourse(course, point) {
         reachM = Math.min(reachM, Math.hypot(point.x - corner.x, point.y - corner.y));
     }
     return passesNear(course, point, reachM).reduce((least, pass) => Math.min(least, pass.awayM), reachM);
+}
+
+/** The place that lies `alongM` from the start. */
+export function placeAlong({ plane, points }, alongM) {
+    const column = (name) => points.map((point) => point[name]);
+    const [x, y] = ["x", "y"].map((axis) => valueAt(column(axis), column("alongM"), alongM));
+    return plane.unproject({ x, y });
 }

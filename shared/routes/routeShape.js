@@ -65,12 +65,20 @@ export function pointsOfRoute({ trackPolyline, profileM }) {
     }));
 }
 
-/** The places that an activity passed, in all or during one of its segments. */
-export function pointsOfSamples({ timeSec, lat, lng, altitudeM }, { startSec = 0, durationSec = Infinity } = {}) {
+function pointsDuring({ timeSec, lat, lng, altitudeM }, { startSec, durationSec }) {
     const points = [];
     timeSec.forEach((second, index) => {
         if (second < startSec || second > startSec + durationSec || Number.isNaN(lat[index] + lng[index])) return;
         points.push({ lat: lat[index], lng: lng[index], altitudeM: altitudeM?.[index] });
     });
     return points;
+}
+
+/** The `{ sport, points }` that a route can be made from: the whole activity, then each leg that has positions. */
+export function pathsOfDraft({ sport, samples, segments }) {
+    if (!samples?.lat) return [];
+    return [{ sport, startSec: 0, durationSec: Infinity }, ...segments]
+        .filter((span) => span.sport !== "transition")
+        .map((span) => ({ sport: span.sport, points: pointsDuring(samples, span) }))
+        .filter(({ points }) => points.length > 1);
 }

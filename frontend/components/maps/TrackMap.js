@@ -55,7 +55,7 @@ export default function TrackMap({
         const shown = [...(route ?? NONE), ...(track ?? NONE), ...circles.map(cornersOf)];
         return regionOf(shown) ?? regionOf(backdrop?.slice(0, 1) ?? NONE);
     }, [isFitting, route, track, circles, backdrop]);
-    const wanted = followed ?? focus ?? fitted ?? (position ? regionAround(position, FOLLOW_SPAN_M) : WHOLE_WORLD);
+    const wanted = followed ?? focus ?? fitted ?? (position ? regionAround(position) : WHOLE_WORLD);
     const { region, isHeld, hold, release } = useMapRegion(wanted, focus);
 
     const dots = [

@@ -1,0 +1,92 @@
+import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import FileDown from "lucide-react-native/icons/file-down";
+import Navigation from "lucide-react-native/icons/navigation";
+import Pencil from "lucide-react-native/icons/pencil";
+import RouteOff from "lucide-react-native/icons/route-off";
+import Trash from "lucide-react-native/icons/trash";
+import { useState } from "react";
+
+import deleteRoute from "../../../backend/routes/deleteRoute.js";
+import editRoute from "../../../backend/routes/editRoute.js";
+import { pointsOfRoute, reversedShape } from "../../../shared/routes/routeShape.js";
+import ActionSheet from "../../components/common/ActionSheet.js";
+import Button from "../../components/common/Button.js";
+import IconButton from "../../components/common/IconButton.js";
+import Loaded from "../../components/common/Loaded.js";
+import Screen from "../../components/common/Screen.js";
+import RouteNameSheet from "../../components/routes/RouteNameSheet.js";
+import RouteOverview from "../../components/routes/RouteOverview.js";
+import useRoute from "../../hooks/routes/useRoute.js";
+import useAction from "../../hooks/useAction.js";
+import useGoBack from "../../hooks/useGoBack.js";
+import shareRouteGpx from "../../logic/files/shareRouteGpx.js";
+import { confirm } from "../../state/overlayStore.js";
+import { notifyDone } from "../../utils/notify.js";
+
+const GONE = { icon: RouteOff, title: "Route not found", message: "It may have been deleted." };
+
+export default function RouteDetail({ navigation, route: { params } }) {
+    const result = useRoute(params.routeId);
+    const route = result.data;
+    const [sheet, setSheet] = useState(null);
+    const closeSheet = (name) => setSheet((open) => (open === name ? null : open));
+    const goBack = useGoBack();
+
+    const share = useAction(() => shareRouteGpx({ ...route, points: pointsOfRoute(route) }));
+    const reverse = useAction(async () => {
+        await editRoute(route, reversedShape(route));
+        notifyDone("Route reversed");
+    });
+    const remove = useAction(async () => {
+        const question = { title: `Delete “${route.name}”?`, message: "Activities that followed it are kept." };
+        if (!(await confirm({ ...question, confirmLabel: "Delete", destructive: true }))) return;
+        await deleteRoute(route);
+        goBack();
+    });
+
+    async function rename(changes) {
+        await editRoute(route, changes);
+        setSheet(null);
+    }
+
+    const actions = [
+        { label: "Rename", icon: Pencil, onPress: () => setSheet("rename") },
+        { label: "Reverse", icon: ArrowLeftRight, onPress: reverse.run },
+        {
+            label: "Export as GPX",
+            icon: FileDown,
+            subtitle: "The whole route, inside privacy zones too",
+            onPress: share.run,
+        },
+        { label: "Delete", icon: Trash, destructive: true, onPress: remove.run },
+    ];
+    const follow = () => navigation.navigate("Record", { routeId: route.id }, { pop: true });
+
+    return (
+        <Screen
+            title={route?.name ?? "Route"}
+            scroll={false}
+            actions={route && <IconButton icon={Ellipsis} label="Route options" onPress={() => setSheet("options")} />}
+            footer={route && <Button label="Follow this route" icon={Navigation} onPress={follow} />}
+        >
+            <Loaded result={result} empty={GONE}>
+                {() => <RouteOverview key={route.previewPolyline} route={route} />}
+            </Loaded>
+            <ActionSheet
+                open={sheet === "options"}
+                onClose={() => closeSheet("options")}
+                title="Route options"
+                actions={actions}
+            />
+            <RouteNameSheet
+                open={sheet === "rename"}
+                onClose={() => closeSheet("rename")}
+                title="Rename route"
+                name={route?.name}
+                sport={route?.sport}
+                onSave={rename}
+            />
+        </Screen>
+    );
+}
