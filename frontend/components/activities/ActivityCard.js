@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
+import useAthlete from "../../hooks/session/useAthlete.js";
 import useUnits from "../../hooks/session/useUnits.js";
 import { colors, radius, space } from "../../theme/index.js";
 import AppText from "../common/AppText.js";
 import Stat from "../common/Stat.js";
 import Tappable from "../common/Tappable.js";
+import ActivityPicture from "../privacy/ActivityPicture.js";
 import RecordMedals from "../progress/RecordMedals.js";
 import DetailsSummary from "../recording/details/DetailsSummary.js";
 import ActivityByline from "./ActivityByline.js";
@@ -17,7 +19,8 @@ const PICTURE_HEIGHT = 200;
 
 function Figures({ activity }) {
     const stats = statsOf(activity, useUnits()).map(({ note, ...stat }) => stat);
-    if (!activity.hasTrack || activity.hideMap) {
+    const isOwn = useAthlete().id === activity.ownerId;
+    if (!activity.hasTrack || (activity.hideMap && !isOwn)) {
         return (
             <View style={styles.statRow}>
                 {stats.slice(0, 3).map((stat) => (
@@ -28,7 +31,9 @@ function Figures({ activity }) {
     }
     return (
         <View style={styles.pictureRow}>
-            <View style={styles.picture} />
+            <View style={styles.picture}>
+                <ActivityPicture activity={activity} />
+            </View>
             <View style={styles.statColumn}>
                 {stats.slice(0, 4).map((stat) => (
                     <Stat key={stat.label} size="small" align="right" {...stat} />

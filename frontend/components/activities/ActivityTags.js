@@ -18,8 +18,8 @@ export default function ActivityTags({ activity, more = [] }) {
     return (
         <View style={styles.row}>
             {activity.pending && <WaitingTag />}
-            {tags.map((tag) => (
-                <Tag key={tag.label} {...tag} />
+            {tags.map((tag, index) => (
+                <Tag key={index} style={styles.tag} {...tag} />
             ))}
         </View>
     );
@@ -27,4 +27,5 @@ export default function ActivityTags({ activity, more = [] }) {
 
 const styles = StyleSheet.create({
     row: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+    tag: { maxWidth: "100%" },
 });
