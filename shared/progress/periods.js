@@ -1,7 +1,7 @@
 // The server keeps a ledger document for each month, and totals by day in a document for each year.
 import { addDays } from "../time/days.js";
 
-export const RECENT_DAYS = 90;
+const RECENT_DAYS = 90;
 
 export const monthOf = (day) => day.slice(0, 7);
 
@@ -19,8 +19,8 @@ export const entriesOf = (month) =>
 
 /** The entries of the last 90 days. One dated tomorrow, by a clock further east, counts too. */
 export function recentEntries(months, today) {
-    const fromDay = firstRecentDay(today);
-    return months.flatMap(entriesOf).filter(({ day }) => day >= fromDay);
+    const [fromDay, toDay] = [firstRecentDay(today), addDays(today, 1)];
+    return months.flatMap(entriesOf).filter(({ day }) => day >= fromDay && day <= toDay);
 }
 
 /** `{ [day]: total }` out of year documents. */

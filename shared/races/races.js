@@ -4,8 +4,6 @@ import { SPORTS } from "../sports.js";
 import { daysBetween } from "../time/days.js";
 import { TRIATHLONS } from "./triathlons.js";
 
-export const LONGEST_RACE_NAME = 80;
-
 // Outside these, Riegel's formula is too far off to show.
 const PREDICTABLE_M = { shortest: 1500, longest: 50_000 };
 

@@ -1,18 +1,10 @@
+import { RACE_PRESET } from "../../../shared/recording/details.js";
 import { TRIATHLON_SEGMENTS } from "../../../shared/sports.js";
 
 const POOL_LENGTH_M = 25;
 const LIFTS_KG = { "Back squat": 90, Deadlift: 115, "Bench press": 67.5, "Overhead press": 42.5 };
 const BOULDER_GRADES = ["5", "5+", "6A", "6A+", "6B", "6B+", "6C"];
-const STATIONS = [
-    ["Ski erg", 1000, 275],
-    ["Sled push", 50, 185],
-    ["Sled pull", 50, 290],
-    ["Burpee broad jumps", 80, 305],
-    ["Row", 1000, 285],
-    ["Farmer's carry", 200, 125],
-    ["Sandbag lunges", 100, 290],
-    ["Wall balls", null, 380],
-];
+const STATION_SEC = [275, 185, 290, 305, 285, 125, 290, 380];
 
 const repeat = (count, blocks) => Array.from({ length: count }, () => blocks).flat();
 
@@ -106,10 +98,10 @@ function climbing({ random, fitness }) {
 
 function fitnessRace({ random, fitness }) {
     const timed = (usualSec) => 5 * Math.round((usualSec * random.between(0.95, 1.05)) / fitness / 5);
-    const stations = STATIONS.flatMap(([name, distanceM, usualSec], index) => [
-        { name: `Run ${index + 1}`, kind: "run", durationSec: timed(285 + 4 * index), distanceM: 1000 },
-        { name, kind: "station", durationSec: timed(usualSec), distanceM },
-    ]);
+    const stations = RACE_PRESET.map((station, index) => ({
+        ...station,
+        durationSec: timed(station.kind === "run" ? 285 + 2 * index : STATION_SEC[index >> 1]),
+    }));
     const blocks = stations.map(({ kind, durationSec }) => ({ durationSec, effort: kind === "run" ? 0.82 : 0.88 }));
     return { sport: "fitnessRacing", indoor: true, blocks, details: { stations } };
 }

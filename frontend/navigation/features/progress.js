@@ -19,7 +19,7 @@ export default {
         { name: "EditRoutine", component: EditRoutineScreen, path: "routines/:routineId", composer: true },
     ],
     pages: [
-        { tab: "Progress", name: "progress", label: "Progress", component: ProgressPage },
-        { tab: "Progress", name: "races", label: "Races", component: RacesPage },
+        { tab: "Progress", name: "Progress", label: "Progress", component: ProgressPage },
+        { tab: "Progress", name: "Races", label: "Races", component: RacesPage },
     ],
 };
