@@ -4,12 +4,14 @@ import PreferencesSection from "../../components/account/settings/PreferencesSec
 import PrivacySection from "../../components/account/settings/PrivacySection.js";
 import ProfileSection from "../../components/account/settings/ProfileSection.js";
 import Screen from "../../components/common/Screen.js";
+import SocialSettings from "../../components/social/SocialSettings.js";
 
 export default function Settings() {
     return (
         <Screen title="Settings">
             <ProfileSection />
             <PrivacySection />
+            <SocialSettings />
             <PreferencesSection />
             <DataSection />
             <AccountSection />

@@ -3,6 +3,7 @@ import { useRef, useState } from "react";
 import { RefreshControl, StyleSheet, View } from "react-native";
 import ChipRow from "../../components/common/ChipRow.js";
 import OfflineBanner from "../../components/common/OfflineBanner.js";
+import RaceDayBanner from "../../components/races/RaceDayBanner.js";
 import ActivityList from "../../components/social/ActivityList.js";
 import EmptyFeed from "../../components/social/feed/EmptyFeed.js";
 import FeedTopBar from "../../components/social/feed/FeedTopBar.js";
@@ -44,6 +45,7 @@ export default function FeedPage() {
                 role="feed"
                 paged={feed}
                 empty={<EmptyFeed days={days} onShowAllTime={() => choosePeriod(null)} />}
+                ListHeaderComponent={RaceDayBanner}
                 refreshControl={
                     <RefreshControl refreshing={feed.refreshing} onRefresh={feed.refresh} tintColor={colors.primary} />
                 }
