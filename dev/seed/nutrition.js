@@ -3,9 +3,9 @@ import readDailyLoads from "../../functions/src/progress/readDailyLoads.js";
 import { addDays, dayRange, instantAt } from "../../shared/time/days.js";
 import demoFood from "./demoFood.js";
 
-export default async function seed(context, { athlete: { id: uid, timeZone }, today }) {
+export default async function seed(context, { athlete: { id: uid, timeZone }, today }, earlierDays = 20) {
     const { db, clock } = context;
-    const days = dayRange(addDays(today, -20), today);
+    const days = dayRange(addDays(today, -earlierDays), today);
     const loads = await readDailyLoads(db, uid, days[0], today);
     const entries = days
         .flatMap((day) => demoFood(day, instantAt(day, 0, timeZone), loads[day]))

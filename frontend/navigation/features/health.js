@@ -3,5 +3,5 @@ import RecoveryPage from "../../screens/health/RecoveryPage.js";
 
 export default {
     routes: [{ name: "HealthEntry", component: HealthEntryScreen, path: "readings/:day?", composer: true }],
-    pages: [{ tab: "Health", name: "recovery", label: "Recovery", component: RecoveryPage }],
+    pages: [{ tab: "Health", name: "Recovery", label: "Recovery", component: RecoveryPage }],
 };

@@ -7,5 +7,5 @@ export default {
         { name: "AddFood", component: AddFoodScreen, path: "food/add", composer: true },
         { name: "EditFood", component: EditFoodScreen, path: "food/:day/:entryId", composer: true },
     ],
-    pages: [{ tab: "Health", name: "nutrition", label: "Nutrition", component: NutritionPage }],
+    pages: [{ tab: "Health", name: "Nutrition", label: "Nutrition", component: NutritionPage }],
 };

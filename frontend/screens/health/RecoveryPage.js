@@ -16,8 +16,7 @@ import ReadinessBand from "../../components/health/ReadinessBand.js";
 import TrendsSection from "../../components/health/TrendsSection.js";
 import useChosenDay from "../../hooks/health/useChosenDay.js";
 import useHealthDays from "../../hooks/health/useHealthDays.js";
-import useDailyLoads from "../../hooks/progress/useDailyLoads.js";
-import useAthlete from "../../hooks/session/useAthlete.js";
+import useLoadsWithWaiting from "../../hooks/health/useLoadsWithWaiting.js";
 
 export default function RecoveryPage() {
     const navigation = useNavigation();
@@ -25,7 +24,7 @@ export default function RecoveryPage() {
     const { day, today } = choice;
     const [spanDays, setSpanDays] = useState(30);
     const { days, document, results } = useHealthDays(day, { allYears: spanDays === null });
-    const loads = useDailyLoads(useAthlete().id, addDays(day, -REPORT_LOAD_DAYS), day);
+    const loads = useLoadsWithWaiting(addDays(day, -REPORT_LOAD_DAYS), day);
     const report = useMemo(() => dayReport({ days, loads: loads.data, day }), [days, loads.data, day]);
     const trendDays = useDeferredValue(days);
     // A score from half of its inputs would show, and then jump.

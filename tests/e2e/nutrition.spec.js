@@ -1,0 +1,113 @@
+import seedFood from "../../dev/seed/nutrition.js";
+import readRows from "../../functions/src/common/readRows.js";
+import { latestBurns, latestFood } from "../../shared/queries/nutrition.js";
+import { dayAtOffset } from "../../shared/time/days.js";
+import { expect, openAs, openTab, setAirplaneMode, shoot, test } from "../support/browser.js";
+import unreliableAcknowledgements from "../support/lostAcknowledgement.js";
+import { pick, press, recordWalk } from "../support/recording.js";
+import { liveContext } from "../support/server.js";
+
+const band = (page, name) => page.getByRole("region", { name, exact: true });
+const field = (page, name) => page.getByRole("textbox", { name, exact: true });
+const part = (page, name) => page.getByRole("group", { name, exact: true });
+const figure = async (page, name) =>
+    Number((await part(page, name).innerText()).replace("−", "-").replace(/[^\d-]/g, ""));
+
+test("acceptance 7: food and a walk logged in airplane mode sync once, through a restart and lost acknowledgements", async ({
+    page,
+    athlete,
+}) => {
+    const onServer = () =>
+        Promise.all(
+            [latestFood, latestBurns].map(
+                async (query) => (await readRows(liveContext.db, query({ uid: athlete.id }))).length,
+            ),
+        );
+    const acknowledgements = await unreliableAcknowledgements(page);
+    await openAs(page, athlete);
+    await openTab(page, "Feed");
+    await setAirplaneMode(page, true);
+
+    await openTab(page, "Health", "Nutrition");
+    await press(band(page, "Lunch"), "Add food");
+    await field(page, "Name").fill("Lentil soup");
+    await field(page, "Calories").fill("1 200");
+    await press(page, "Save");
+    await expect(band(page, "Lunch")).toContainText("Lentil soup");
+    await recordWalk(page, "Walk in airplane mode");
+
+    await test.step("case: both outlast a restart offline, and the waiting walk already counts", async () => {
+        await acknowledgements.restart(0);
+        await expect(page.getByRole("article", { name: "Walk in airplane mode" })).toBeVisible();
+        await openTab(page, "Health", "Nutrition");
+        await expect(band(page, "Lunch")).toContainText("Waiting to sync");
+        await expect.poll(() => figure(page, "Activity")).toBeGreaterThan(0);
+        expect(await figure(page, "Balance")).toBe(
+            1200 - (await figure(page, "Basal")) - (await figure(page, "Activity")),
+        );
+        expect(await onServer()).toEqual([0, 0]);
+        await shoot(page, "nutrition-offline");
+    });
+
+    await test.step("the server stores each, but the phone never hears so and sends it again", async () => {
+        await setAirplaneMode(page, false);
+        await acknowledgements.lost();
+        expect(await onServer()).toEqual([1, 0]);
+        await expect(band(page, "Lunch")).toContainText("Waiting to sync");
+        await acknowledgements.restart(1);
+        await acknowledgements.lost();
+        expect(await onServer()).toEqual([1, 1]);
+    });
+
+    await page.goto("/outbox");
+    await expect(page.getByText("Everything is sent")).toBeVisible();
+    expect(await onServer()).toEqual([1, 1]);
+    await press(page, "Back");
+    await expect(page.getByRole("article", { name: "Walk in airplane mode" })).toHaveCount(1);
+    await openTab(page, "Health", "Nutrition");
+    await expect(page.getByRole("button", { name: "Edit Lentil soup" })).toHaveCount(1);
+    await expect(band(page, "Lunch")).not.toContainText("Waiting to sync");
+});
+
+test("food is copied, re-added in two taps, entered, edited, and deleted with undo", async ({ page, athlete }) => {
+    await seedFood(liveContext, { athlete, today: dayAtOffset(Date.now(), 0) }, 2);
+    await openAs(page, athlete, "/health/nutrition");
+    const dinner = band(page, "Dinner");
+    const entries = dinner.getByRole("button", { name: /^Edit / });
+    await expect(dinner).toContainText("Copy yesterday");
+    await shoot(page, "nutrition", { tall: true });
+    await dinner.getByRole("button", { name: "Copy yesterday" }).click();
+    await expect(entries).toHaveCount(1);
+    const eatenBefore = await figure(page, "Eaten");
+
+    await press(dinner, "Add food");
+    await press(page, "New food");
+    await field(page, "Name").fill("Crème brûlée");
+    await field(page, "Carbohydrate").fill("30,5");
+    await field(page, "Fat").fill("2000");
+    await press(page, "Save");
+    await expect(page.getByText("Enter a value from 0 to 1000 g.")).toBeVisible();
+    await shoot(page, "food-form");
+    await field(page, "Fat").fill("20 g");
+    await expect(page.getByText("302 kcal from the macros")).toBeVisible();
+    await press(page, "Save");
+
+    await press(dinner, "Add food");
+    await press(page, "Add Crème brûlée");
+    await shoot(page, "food-picker");
+    await page.getByRole("searchbox").fill("CREME");
+    await expect(page.getByRole("button", { name: /^Adjust / })).toHaveCount(1);
+    await pick(page, "× 0.5");
+    await press(page, "Add Crème brûlée");
+    await press(page, "Done");
+    await press(dinner, "Edit Crème brûlée, 151 kcal");
+    await field(page, "Portions").fill("2");
+    await press(page, "Save");
+    await expect.poll(() => figure(page, "Eaten")).toBe(eatenBefore + 4 * 302);
+
+    await dinner.getByRole("button", { name: "Delete Crème brûlée" }).last().click();
+    await expect(entries).toHaveCount(3);
+    await press(page, "Undo");
+    await expect(entries.last()).toHaveAccessibleName("Edit Crème brûlée, 604 kcal");
+    await expect(dinner).not.toContainText("Waiting to sync");
+});
