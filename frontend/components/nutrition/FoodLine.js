@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
         flexDirection: "row",
         alignItems: "center",
         gap: space.md,
-        paddingLeft: space.gutter,
+        paddingHorizontal: space.gutter,
         paddingVertical: space.sm,
     },
     words: { flex: 1, gap: space.xxs },

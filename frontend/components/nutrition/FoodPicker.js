@@ -113,7 +113,6 @@ const styles = StyleSheet.create({
     food: {
         flexDirection: "row",
         alignItems: "center",
-        gap: space.md,
         paddingRight: space.gutter,
         paddingVertical: space.xs,
         backgroundColor: colors.card,
