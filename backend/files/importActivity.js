@@ -37,7 +37,7 @@ defineSender(KIND, ({ payload, writes }) =>
 );
 
 /** A first look, which saves analysing a duplicate. Where it cannot tell, the sender's transaction decides. */
-async function isKnown(claim) {
+export async function isImported(claim) {
     if (unsentImports().some(({ payload }) => payload?.externalId === claim.externalId)) return true;
     if (!isOnline(connectivity.getState())) return false;
     const read = (path) => (isBeingDeleted(path) ? null : fetchDocument(path));
@@ -53,7 +53,7 @@ async function isKnown(claim) {
  */
 export default async function importActivity({ draft, athlete, fields = {}, isAutomatic = false }) {
     const claim = { uid: athlete.id, externalId: draft.externalId, isAutomatic };
-    if (await isKnown(claim)) return null;
+    if (await isImported(claim)) return null;
     if (connection.uid !== athlete.id) throw new Error("Sign in again to import this.");
 
     const activityId = newActivityId();

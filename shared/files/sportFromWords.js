@@ -10,7 +10,7 @@ const SPORT_WORDS = [
     ["walking", /\b(walk|hik(e|ing)|snowshoe|mountaineering|rucking)/],
     ["paddling", /\b(paddl|kayak|canoe|rafting|(row|rowing|sup)\b)/],
     ["strength", /\b(strength|weight ?(training|lifting))/],
-    ["climbing", /\b(climbing|indoor climb|bouldering)\b/],
+    ["climbing", /\b(climbing|(indoor|rock) climb|bouldering)\b/],
 ];
 const INDOOR_WORDS = /\b(indoor|treadmill|virtual|spin|lap swimming|pool|fitness equipment|elliptical)\b/;
 const ASSISTED_WORDS = /\be ?(mountain )?bik/;

@@ -47,3 +47,18 @@ export const healthDaysOfImport = ({ uid, fromDay, toDay }) => ({
         ["date", "<=", toDay],
     ],
 });
+
+export const ownRecords = ({ uid, collection }) => ({ from: `users/${uid}/${collection}` });
+
+export const allChallengeEntriesOf = ({ uid }) => ({ group: "entries", where: [["userId", "==", uid]] });
+
+export const routesOfLength = ({ uid, distanceM }) => ({
+    from: `users/${uid}/routes`,
+    where: [["distanceM", "==", distanceM]],
+});
+
+export const routesOfImport = ({ uid, importId }) => ({
+    from: `users/${uid}/routes`,
+    where: [["importId", "==", importId]],
+    limit: 100,
+});

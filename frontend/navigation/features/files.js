@@ -1,1 +1,11 @@
-export default { routes: [] };
+import { keepImport } from "../../logic/files/importControls.js";
+import ExportDataScreen from "../../screens/files/ExportDataScreen.js";
+import ImportScreen from "../../screens/files/ImportScreen.js";
+
+export default {
+    routes: [
+        { name: "Import", component: ImportScreen, path: "import" },
+        { name: "ExportData", component: ExportDataScreen, path: "settings/export" },
+    ],
+    whileSignedIn: [keepImport],
+};

@@ -18,7 +18,7 @@ async function inTurn(walk, items, [from, to], step) {
     for (const item of items) {
         if (walk.isStopped()) return;
         const span = [reached, (reached += ((to - from) * (item.size + 1)) / total)];
-        await step(item, span);
+        if (span[1] > walk.resumeAfter) await step(item, span);
     }
 }
 
@@ -77,8 +77,8 @@ async function walkInner(walk, outer, entry, archive, span) {
 
 /**
  * Calls `walk.visit({ name, progress, read, inArchive, listed })` for each picked file and each workout file in a
- * picked archive, always in the same order, until `walk.isStopped()`. Nothing is unpacked before `read()`, so only
- * one file is in memory at a time. `walk.breathe()` is awaited during long stretches of unpacking.
+ * picked archive, from the `progress` given as `walk.resumeAfter` until `walk.isStopped()`. Nothing is unpacked before
+ * `read()`, so only one file is in memory at a time. `walk.breathe()` is awaited during long stretches of unpacking.
  */
 export default function walkFiles(picked, walk) {
     return inTurn(walk, picked, [0, 1], async (file, span) => {

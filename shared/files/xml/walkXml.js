@@ -6,6 +6,12 @@ const ENDS_EARLY = /unexpected end|unclosed/;
 // The parser drops an attribute with blanks around its equals sign, which XML allows.
 const closeUpAttributes = (xml) => xml.replace(/\b(lat|lon|Sport|StartTime)(\s+=\s*|=\s+)(?=["'])/g, "$1=");
 
+// Its decoder cuts a character code to 16 bits, which spoils an emoji.
+const decodeText = (text) =>
+    decode(
+        text.replace(/&#(x[1-9a-f][\da-f]{4}|[1-9]\d{4,5});/gi, (_, code) => String.fromCodePoint(Number(`0${code}`))),
+    );
+
 /**
  * Calls `open(name, getAttributes)` and `close(name, text, parentName)` for every element. Names come in lower
  * case and without their namespace prefix. Returns false if the document ends before its last element does.
@@ -24,7 +30,7 @@ export default function walkXml(xml, { open, close }) {
         text = "";
         open(name, getAttributes);
     });
-    parser.on("text", (piece) => (text += decode(piece)));
+    parser.on("text", (piece) => (text += piece.includes("&") ? decodeText(piece) : piece));
     parser.on("cdata", (piece) => (text += piece));
     parser.on("closeTag", () => {
         close(parents.pop(), text, parents[parents.length - 1]);

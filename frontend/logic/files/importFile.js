@@ -1,0 +1,76 @@
+import newId from "../../../backend/data/newId.js";
+import importActivity, { isImported } from "../../../backend/files/importActivity.js";
+import importRoute from "../../../backend/files/importRoute.js";
+import FileError from "../../../shared/files/FileError.js";
+import { withListing } from "../../../shared/files/archive/stravaListing.js";
+import combineReadings from "../../../shared/files/combineReadings.js";
+import readWorkoutFile from "../../../shared/files/readWorkoutFile.js";
+import { DAY_MS } from "../../../shared/time/days.js";
+import { getServices } from "../../state/services.js";
+
+export async function addActivity(job, draft, athlete) {
+    const fields = { visibility: job.visibility, importId: job.id, isHistory: true };
+    const id = await importActivity({ draft, athlete, fields });
+    count(job, "activities", id);
+    job.lastActivityId = id ?? job.lastActivityId;
+    return id;
+}
+
+function count(job, kind, isNew) {
+    if (isNew) job.added[kind] += 1;
+    else job.duplicates += 1;
+}
+
+/** A date in the future is no better than none. */
+const hasDate = ({ startAt }) => startAt !== null && startAt < getServices().clock.now() + DAY_MS;
+
+async function setAside(job, { externalId, sport, totals }, { name, bytes }) {
+    const isWaiting = job.undated.some((other) => other.externalId === externalId);
+    if (isWaiting || (await isImported({ uid: job.uid, externalId }))) return count(job, "activities", false);
+    const { uri, append } = await getServices().documents.createScratch(`undated-${newId()}`);
+    await append(bytes);
+    job.undated.push({ name, uri, size: bytes.length, externalId, sport, elapsedSec: totals.elapsedSec });
+}
+
+async function addContents(job, { name, listed, bytes }, { activities, routes, workouts, health, isWhole }, athlete) {
+    const duplicatesBefore = job.duplicates;
+    for (const draft of activities) {
+        if (hasDate(draft)) await addActivity(job, listed ? withListing(draft, listed) : draft, athlete);
+        else await setAside(job, draft, { name, bytes });
+    }
+    for (const route of routes) {
+        const named = { ...route, name: route.name ?? name.replace(/(\.\w+)+$/, "") };
+        count(job, "routes", await importRoute(named, { uid: job.uid, importId: job.id }));
+    }
+    for (const workout of workouts) {
+        job.failures.push({ name, reason: `"${workout.name}" is a planned workout, not a recorded one.` });
+    }
+    for (const reading of health) job.health[reading.date] = combineReadings(job.health[reading.date], reading);
+    if (!isWhole && job.duplicates === duplicatesBefore) {
+        job.partial.push({ name, reason: "The file is cut short or damaged. All that it holds was read." });
+    }
+}
+
+async function readContents({ read, inArchive }, { timeZone }) {
+    try {
+        const bytes = await read();
+        const contents = readWorkoutFile(bytes, { timeZone });
+        // A watch's archive has thousands of files of settings and step counts, which are no failures.
+        if (inArchive || Object.values(contents).some((list) => list.length > 0)) return { bytes, contents };
+    } catch (cause) {
+        throw cause instanceof FileError ? cause : new FileError("This file could not be read.", { cause });
+    }
+    throw new FileError("This file holds no activity, route or health readings.");
+}
+
+/** Imports what one file holds and notes the outcome in the job. Rejects only if the phone cannot save. */
+export default async function importFile(job, file, athlete) {
+    try {
+        const { bytes, contents } = await readContents(file, athlete);
+        await addContents(job, { ...file, bytes }, contents, athlete);
+    } catch (error) {
+        // Analysis refuses what is past its limits with a RangeError.
+        if (!(error instanceof FileError || error instanceof RangeError)) throw error;
+        job.failures.push({ name: file.name, reason: error.message });
+    }
+}

@@ -1,0 +1,53 @@
+// An import's state is kept in a file as it runs, so that it can be resumed after the app was closed.
+import newId from "../../../backend/data/newId.js";
+import saveImportRecord from "../../../backend/files/saveImportRecord.js";
+import { useImportStore } from "../../state/importStore.js";
+import { getServices } from "../../state/services.js";
+import { currentAthlete } from "../../state/sessionStore.js";
+
+const jobFile = (uid) => `users/${uid}/import.json`;
+
+export const newJob = (files, visibility) => ({
+    id: newId(),
+    uid: currentAthlete().id,
+    name: files.length === 1 ? files[0].name : `${files.length} files`,
+    startedAt: getServices().clock.now(),
+    files,
+    visibility,
+    progress: 0,
+    isFinished: false,
+    added: { activities: 0, routes: 0, workouts: 0, healthDays: 0 },
+    duplicates: 0,
+    lastActivityId: null,
+    // By day. They are saved at the end, when every file of a day has been seen.
+    health: {},
+    // Each `{ name, reason }`.
+    failures: [],
+    partial: [],
+    // Each `{ name, uri, size, externalId, sport, elapsedSec }`, set aside until the athlete gives a date.
+    undated: [],
+});
+
+/** False once its athlete has signed out, after which nothing of it may be shown or saved. */
+export const isCurrent = (job) => currentAthlete()?.id === job.uid;
+
+export function showJob(job, state) {
+    if (isCurrent(job)) useImportStore.setState({ job: { ...job }, ...state });
+}
+
+export async function storeJob(job) {
+    await getServices().files.write(jobFile(job.uid), JSON.stringify(job));
+    if (isCurrent(job) && Object.values(job.added).some(Boolean)) await saveImportRecord(job);
+}
+
+export const loadJob = (uid) =>
+    getServices()
+        .files.read(jobFile(uid))
+        .then(JSON.parse)
+        .catch(() => null);
+
+export async function removeJob({ uid, files, undated }) {
+    const { documents, files: storage } = getServices();
+    await storage.remove(jobFile(uid));
+    for (const { uri } of [...files, ...undated]) await documents.discard(uri);
+}

@@ -1,0 +1,25 @@
+// What an export holds beside the FIT files. It lists what goes in, so a collection of secrets never gets in by default.
+import { activitiesOwnedBy } from "../../../shared/queries/account.js";
+import { allChallengeEntriesOf, ownRecords } from "../../../shared/queries/files.js";
+import * as social from "../../../shared/queries/social.js";
+
+const OWN_COLLECTIONS = ["settings", "healthDays", "foodEntries", "gear", "races", "goals", "routines", "routes"];
+
+/** By the name of its JSON file: a document's `path(uid)`, or a `query({ uid })` with equality filters alone. */
+export default {
+    account: { path: (uid) => `users/${uid}` },
+    profile: { path: (uid) => `profiles/${uid}` },
+    activities: { query: activitiesOwnedBy },
+    ...Object.fromEntries(
+        OWN_COLLECTIONS.map((collection) => [collection, { query: ({ uid }) => ownRecords({ uid, collection }) }]),
+    ),
+    following: { query: social.followsFrom },
+    followers: { query: social.followsTo },
+    kudos: { query: social.kudosGivenBy },
+    comments: { query: social.commentsWrittenBy },
+    commentLikes: { query: social.likesGivenBy },
+    clubs: { query: social.clubsOwnedBy },
+    clubMemberships: { query: social.clubMembershipsOf },
+    challenges: { query: social.challengesOwnedBy },
+    challengeEntries: { query: allChallengeEntriesOf },
+};

@@ -1,0 +1,33 @@
+import { Zip, ZipDeflate, strToU8 } from "fflate";
+import joinBytes from "./joinBytes.js";
+
+/** A zip archive that goes to `append` as it is made. Finish each entry with `end` before opening the next. */
+export default function createZipWriter(append) {
+    const unwritten = [];
+    let size = 0;
+    const zip = new Zip((error, piece) => {
+        if (error) throw error;
+        unwritten.push(piece);
+        size += piece.length;
+    });
+    const flush = () => append(joinBytes(unwritten.splice(0)));
+
+    return {
+        open(path) {
+            const entry = new ZipDeflate(path, { level: 1 });
+            zip.add(entry);
+            function push(content, isLast) {
+                entry.push(typeof content === "string" ? strToU8(content) : content, isLast);
+                return flush();
+            }
+            return { write: (content) => push(content, false), end: (content) => push(content, true) };
+        },
+
+        /** Resolves with the archive's size in bytes. */
+        async close() {
+            zip.end();
+            await flush();
+            return size;
+        },
+    };
+}

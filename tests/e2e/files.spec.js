@@ -1,0 +1,113 @@
+import { readFile } from "node:fs/promises";
+import { unzipSync } from "fflate";
+import readWorkoutFile from "../../shared/files/readWorkoutFile.js";
+import { expect, openAs, setAirplaneMode, shoot, test } from "../support/browser.js";
+import { T0, runFit } from "../support/fitFiles.js";
+import { figure, press, savedActivities } from "../support/recording.js";
+import { runGpx } from "../support/xmlFiles.js";
+
+async function chooseFiles(page, files) {
+    const [chooser] = await Promise.all([page.waitForEvent("filechooser"), press(page, "Choose files")]);
+    const asUpload = ([name, content]) => ({
+        name,
+        mimeType: "application/octet-stream",
+        buffer: Buffer.from(content),
+    });
+    await chooser.setFiles(Object.entries(files).map(asUpload));
+}
+
+async function download(page, button) {
+    const [file] = await Promise.all([
+        page.waitForEvent("download"),
+        page.getByRole("button", { name: button }).click(),
+    ]);
+    return readFile(await file.path());
+}
+
+test("case: of four files two import and two are listed with reasons; a second run adds nothing", async ({
+    page,
+    athlete,
+}) => {
+    const files = {
+        "good.fit": runFit(),
+        "cut-off.fit": runFit().slice(0, 9),
+        "shopping-list-with-a-very-long-name-that-goes-on-and-on-2024-05-04.txt": "Oats, bananas",
+        "good.gpx": runGpx({ from: 86_400 }),
+    };
+    await openAs(page, athlete, "/import");
+    await expect(page.getByRole("radio", { name: "Only me" })).toBeChecked();
+    await shoot(page, "import");
+    await chooseFiles(page, files);
+    await expect(page.getByText("Added 2 activities.")).toBeVisible();
+    const failures = page.getByRole("region", { name: "Not imported" });
+    await expect(failures).toContainText(/cut-off\.fit.*cut off.*\.txt.*not a FIT, GPX or TCX file/);
+    await shoot(page, "import-finished");
+    expect(await savedActivities(athlete, 2)).toMatchObject(Array(2).fill({ visibility: "private", isHistory: true }));
+
+    await press(page, "Done");
+    await chooseFiles(page, files);
+    await expect(page.getByText("Nothing new")).toBeVisible();
+    await expect(figure(page, "Already here")).toContainText("2");
+    await press(page, "Done");
+    await shoot(page, "import-earlier");
+    await press(page, "Undo the import of 4 files");
+    await press(page.getByRole("alertdialog"), "Undo import");
+    await savedActivities(athlete, 0);
+});
+
+test("offline, a file without a date waits through a restart for one, and is sent on reconnecting", async ({
+    page,
+    athlete,
+}) => {
+    await openAs(page, athlete, "/import");
+    await expect(page.getByText("Bring your history along")).toBeVisible();
+    await setAirplaneMode(page, true);
+    await chooseFiles(page, { "treadmill.fit": runFit({ from: 5000 - T0 }) });
+    await expect(page.getByText("One more step")).toBeVisible();
+    await page.reload();
+    await expect(page.getByRole("region", { name: "Needs a date" })).toBeVisible();
+    await shoot(page, "import-undated");
+    await press(page, "Set date");
+    await press(page, "Import activity");
+    await expect(page.getByText("Choose the day.")).toBeVisible();
+    await shoot(page, "import-date");
+    await page.getByLabel("Date", { exact: true }).fill("2019-03-02");
+    await press(page, "Import activity");
+    await expect(page.getByText("Added 1 activity.")).toBeVisible();
+    await setAirplaneMode(page, false);
+    expect(await savedActivities(athlete)).toMatchObject([
+        { startAt: Date.parse("2019-03-02T12:00Z"), elapsedSec: 600 },
+    ]);
+});
+
+test("a run from two devices counts once, and exports alone or with everything", async ({ page, athlete }) => {
+    await openAs(page, athlete, "/import");
+    await chooseFiles(page, {
+        "watch.fit": runFit(),
+        "phone.gpx": runGpx({ from: 2, seconds: 590, name: "Phone run" }),
+    });
+    await press(page, "Open the last one imported");
+    await expect(page.getByText("Not counted", { exact: true })).toBeVisible();
+    await shoot(page, "duplicate");
+    await press(page, "Review");
+    await shoot(page, "duplicate-review");
+    await press(page, "Count this one instead");
+    await expect(page.getByText("This one counts.")).toBeVisible();
+
+    for (const format of ["GPX", "FIT"]) {
+        await press(page, "More");
+        const [draft] = readWorkoutFile(await download(page, `Export as ${format}`)).activities;
+        expect([draft.title, draft.samples.lat.length]).toEqual(["Phone run", 591]);
+        await expect(page.getByRole("dialog")).toBeHidden();
+    }
+
+    await page.goto("/settings/export");
+    await expect(page.getByText("Take everything with you")).toBeVisible();
+    await shoot(page, "export");
+    await press(page, "Create archive");
+    await expect(page.getByText("Your archive is ready")).toBeVisible();
+    await shoot(page, "export-ready");
+    const names = Object.keys(unzipSync(await download(page, "Save or share")));
+    expect(names.filter((name) => name.endsWith(".fit"))).toHaveLength(2);
+    expect(names).toContain("profile.json");
+});
