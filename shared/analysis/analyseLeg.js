@@ -1,4 +1,3 @@
-import { sliceSamples } from "../samples/columns.js";
 import caloriesOf from "./caloriesOf.js";
 import decouplingOf from "./decouplingOf.js";
 import { courseCost, elevationGain, elevationProfile } from "./elevation.js";
@@ -9,7 +8,7 @@ import { loadOf } from "./load.js";
 import { speedOf, weightedMeanOf } from "./numbers.js";
 import { powerCurve, weightedPower, workDone } from "./power.js";
 import { statedFigures } from "./statedFigures.js";
-import { distanceBetween, meanOf } from "./timeline.js";
+import { distanceBetween, legTimeline, meanOf } from "./timeline.js";
 import { estimateVo2max } from "./vo2max.js";
 
 const NO_FIGURES = { movingSec: 0, distanceM: null, elevGainM: null, avgHr: null, avgPowerW: null, kcal: null };
@@ -19,11 +18,6 @@ const LEAST_HR_COVERAGE = 0.5;
 // A leg that starts later than this in a race shows fatigue rather than fitness.
 const TIRED_AFTER_SEC = 45 * 60;
 const ENDURANCE_SPORTS = ["running", "cycling", "xcSkiing", "paddling"];
-
-function samplesOf(whole, { startSec, durationSec }) {
-    const timeline = whole && sliceSamples(whole, startSec, startSec + durationSec);
-    return timeline?.timeSec.length > 0 ? timeline : null;
-}
 
 function heartRatesForLoad({ bins, coveredSec }, { avgHr, movingSec }) {
     if (bins.length > 0) return coveredSec >= LEAST_HR_COVERAGE * movingSec ? bins : [];
@@ -37,7 +31,7 @@ function heartRatesForLoad({ bins, coveredSec }, { avgHr, movingSec }) {
 export default function analyseLeg(stretch, { timeline: whole, pauses }, limits) {
     const { sport, startSec, durationSec, assisted, effort } = stretch;
     const endSec = startSec + durationSec;
-    const timeline = samplesOf(whole, stretch);
+    const timeline = legTimeline(whole, stretch);
     // In the water, altitude is only noise.
     const profile = timeline && sport !== "swimming" ? elevationProfile(timeline) : [];
     const spread = timeline?.hr ? heartRateSpread(timeline) : NO_HEART_RATE;

@@ -1,11 +1,10 @@
-import { sliceSamples } from "../samples/columns.js";
 import { SPORTS } from "../sports.js";
 import { paceUnit } from "../units/conversions.js";
 import chartSeries from "./chartSeries.js";
 import closeUpHidden from "./closeUpHidden.js";
 import splitsOf from "./splitsOf.js";
 import stretchesOf from "./stretchesOf.js";
-import { timelineOf } from "./timeline.js";
+import { legTimeline, timelineOf } from "./timeline.js";
 
 const MOST_SPLITS = 60;
 const SPLIT_MULTIPLES = [1, 5, 10, 50, 100, 500, 1000];
@@ -35,12 +34,11 @@ function viewOf(timeline, { sport, totals }, isCut) {
  */
 export default function legViews(draft, { hidden = null, positions = true } = {}) {
     const { timeline } = timelineOf(draft);
+    const { lat, lng, ...placeless } = timeline ?? {};
+    const shown = timeline && { ...(positions ? timeline : placeless), ...(hidden && { hidden }) };
     return stretchesOf(draft).map((stretch) => {
-        if (!timeline) return null;
-        const { lat, lng, ...placeless } = timeline;
-        const shown = { ...(positions ? timeline : placeless), ...(hidden && { hidden }) };
-        const leg = sliceSamples(shown, stretch.startSec, stretch.startSec + stretch.durationSec);
-        const isCut = Boolean(leg.hidden?.some(Boolean));
+        const leg = legTimeline(shown, stretch);
+        const isCut = Boolean(leg?.hidden?.some(Boolean));
         return viewOf(isCut ? closeUpHidden(leg) : leg, stretch, isCut);
     });
 }

@@ -22,9 +22,12 @@ function finishOf({ distanceM, movingSec }, lengthM, totals) {
         : sampled;
 }
 
+const altitudeNear = (timeline, index) =>
+    meanOf(timeline, "altitudeM", Math.max(0, index - 2), Math.min(timeline.timeSec.length, index + 3)) ?? NaN;
+
 /** A row for every `lengthM` and one for the rest: `{ distanceM, movingSec, elevChangeM, avgHr }`. */
 export default function splitsOf(timeline, lengthM, totals) {
-    const { distanceM, movingSec, altitudeM } = timeline;
+    const { distanceM, movingSec } = timeline;
     const finish = finishOf(timeline, lengthM, totals);
     const count = Math.max(1, Math.ceil(finish.metres / lengthM - SMALLEST_REST));
     const marks = Array.from({ length: count }, (_, index) => {
@@ -40,7 +43,7 @@ export default function splitsOf(timeline, lengthM, totals) {
         return {
             distanceM: rounded(to.metres - from.metres, 2),
             movingSec: Math.round(to.seconds) - Math.round(from.seconds),
-            elevChangeM: altitudeM ? rounded(altitudeM[to.index] - altitudeM[from.index], 1) : null,
+            elevChangeM: rounded(altitudeNear(timeline, to.index) - altitudeNear(timeline, from.index), 1),
             avgHr: rounded(meanOf(timeline, "hr", from.index, to.index)),
         };
     });

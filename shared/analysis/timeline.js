@@ -1,6 +1,6 @@
 // A timeline is an activity's samples made ready for analysis. Its distance has no gaps, and it has two more columns:
 // `movingSec`, the timer at each sample, and `weightSec`, the moving time that each sample's readings stand for.
-import { indexAtLeast, valueAt } from "../samples/columns.js";
+import { indexAtLeast, sliceSamples, valueAt } from "../samples/columns.js";
 import { findPauses } from "./findPauses.js";
 import runningDistance from "./runningDistance.js";
 
@@ -36,12 +36,23 @@ export function timelineOf(draft) {
     if (!samples) return { pauses, timeline: null };
     const movingSec = timerAt(samples.timeSec, pauses);
     const timeline = { ...samples, distanceM, movingSec, weightSec: weightsOf(movingSec) };
-    // Devices write zeros for a sensor that they do not have.
     if (!(distanceM?.at(-1) > 0)) delete timeline.distanceM;
-    for (const name of ["hr", "powerW", "cadence"]) {
-        if (!timeline[name]?.some((value) => value > 0)) delete timeline[name];
-    }
     return { pauses, timeline };
+}
+
+/**
+ * One leg of a timeline without the sensors that it lacks, or null when it has no samples. Devices write zeros for a
+ * sensor that is not there, and a reading on the leg's very edge is its neighbour's.
+ */
+export function legTimeline(whole, { startSec, durationSec }) {
+    const leg = whole && sliceSamples(whole, startSec, startSec + durationSec);
+    if (!(leg?.timeSec.length > 0)) return null;
+    const hasNeighbours = leg.timeSec.length < whole.timeSec.length;
+    for (const name of ["hr", "powerW", "cadence"]) {
+        const inner = hasNeighbours ? leg[name]?.subarray(1, -1) : leg[name];
+        if (!inner?.some((value) => value > 0)) delete leg[name];
+    }
+    return leg;
 }
 
 // Coasting at 0 W is part of a ride's power; a heart rate or a cadence of 0 is not part of their averages.

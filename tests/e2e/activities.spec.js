@@ -155,7 +155,7 @@ test("the log totals each week by sport, and filters, searches and shows a calen
     await page.getByRole("searchbox").fill("");
     await press(page, "All sports", "radio");
 
-    await press(page, "Calendar", "radio");
+    await press(page, "Show calendar");
     const raceDay = named(page, "group", "Calendar").getByRole("button", { name: /Triathlon/ });
     if (addDays(monday, 6).slice(0, 7) !== localDay(Date.now(), "UTC").slice(0, 7)) await press(page, "Previous month");
     await raceDay.click();

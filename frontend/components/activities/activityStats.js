@@ -11,7 +11,6 @@ import {
 } from "../../../shared/units/format.js";
 
 const LOAD_NOTES = {
-    hr: "TRIMP",
     power: "From power",
     effort: "From effort",
     sport: "From the sport",
@@ -24,15 +23,18 @@ const counted = (label, term, value, unit, digits) =>
 
 const timed = (label, term, seconds) => ({ label, term, value: formatDuration(seconds) });
 
-/** Every stat, the most telling first. */
+/** The totals and averages, the most telling first. */
 export function statsOf(figures, units) {
-    const { sport, isMultisport, distanceM, movingSec, elevGainM, gradeAdjustedMps, loadSource } = figures;
+    const { sport, isMultisport, distanceM, movingSec, elevGainM, loadSource } = figures;
     const elapsedSec = figures.elapsedSec ?? figures.durationSec;
     const speedMps = SPORTS[sport].tempo && speedOf(distanceM, movingSec);
     const moving = timed("Moving time", "movingTime", movingSec);
     const elapsed = timed(isMultisport ? "Total time" : "Elapsed time", "elapsedTime", elapsedSec);
     const [mainTime, otherTime] = isMultisport ? [elapsed, moving] : [moving, elapsed];
-    const load = counted(loadSource === "hr" ? "Load" : "Estimated load", "load", figures.load);
+    const load =
+        loadSource === "hr"
+            ? counted("Load", "load", figures.load, "TRIMP")
+            : counted("Estimated load", "load", figures.load);
     return [
         distanceM > 0 && { label: "Distance", term: "distance", ...distanceParts(distanceM, units, sport) },
         distanceM > 0 || isMultisport ? mainTime : { ...mainTime, label: "Time" },
@@ -43,15 +45,23 @@ export function statsOf(figures, units) {
         counted("Calories", "calories", figures.kcal, "kcal"),
         { ...load, note: LOAD_NOTES[loadSource] },
         elapsedSec !== movingSec && otherTime,
+        counted("Perceived effort", "effort", figures.effort, "of 10"),
+    ].filter(Boolean);
+}
+
+/** What only a closer look at a leg gives. */
+export function deeperStatsOf(leg, units) {
+    const { sport, gradeAdjustedMps } = leg;
+    return [
         gradeAdjustedMps && {
             label: "Grade-adjusted pace",
             term: "gradeAdjustedPace",
             ...paceParts(gradeAdjustedMps, units, sport),
         },
-        counted("Weighted power", "weightedPower", figures.weightedPowerW, "W"),
-        counted("Max heart rate", "heartRate", figures.maxHr, "bpm"),
-        counted("Cadence", "cadence", figures.avgCadence, cadenceUnit(sport)),
-        counted("Decoupling", "decoupling", figures.decouplingPct, "%", 1),
-        counted("Perceived effort", "effort", figures.effort, "of 10"),
+        counted("Weighted power", "weightedPower", leg.weightedPowerW, "W"),
+        counted("Max heart rate", "heartRate", leg.maxHr, "bpm"),
+        counted("Cadence", "cadence", leg.avgCadence, cadenceUnit(sport)),
+        counted("Decoupling", "decoupling", leg.decouplingPct, "%", 1),
+        counted("Estimated VO₂ max", "vo2max", leg.vo2max),
     ].filter(Boolean);
 }

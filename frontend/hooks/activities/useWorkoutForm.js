@@ -9,6 +9,11 @@ import useAthlete from "../session/useAthlete.js";
 
 const now = () => getServices().clock.now();
 
+function segmentsOf(sport, activity) {
+    if (activity && activity.source !== "manual") return activity.isMultisport ? activity.legs : [];
+    return sport === "triathlon" ? TRIATHLON_SEGMENTS : [];
+}
+
 /**
  * The state of WorkoutFields, for a new entry (`sport`, `day`) or for an `activity`. `outline` is enough of a draft for
  * ActivityForm. `read()` resolves with the draft or its changes, and rejects when a field is wrong.
@@ -42,8 +47,7 @@ export default function useWorkoutForm({ activity, sport, day }) {
         });
 
     const outline = {
-        segments: values.sport === "triathlon" ? TRIATHLON_SEGMENTS : [],
-        ...(activity?.source !== "manual" && activity?.isMultisport && { segments: activity.legs }),
+        segments: segmentsOf(values.sport, activity),
         sport: values.sport,
         assisted: values.assisted && values.sport === "cycling",
         hasTrack: activity?.hasTrack ?? false,

@@ -5,7 +5,7 @@ import { SPORTS } from "../../../shared/sports.js";
 import ActivityByline from "../../components/activities/ActivityByline.js";
 import ActivityTags from "../../components/activities/ActivityTags.js";
 import ActivityMenu from "../../components/activities/detail/ActivityMenu.js";
-import AllStats from "../../components/activities/detail/AllStats.js";
+import Totals from "../../components/activities/detail/Totals.js";
 import LegAnalysis from "../../components/activities/detail/LegAnalysis.js";
 import OwnerTags from "../../components/activities/detail/OwnerTags.js";
 import PreviewBanner from "../../components/activities/detail/PreviewBanner.js";
@@ -23,6 +23,7 @@ import useActivity from "../../hooks/activities/useActivity.js";
 import useAthlete from "../../hooks/session/useAthlete.js";
 import { space } from "../../theme/index.js";
 
+const MEDALS_IN_SUMMARY = 2;
 const DETAILS_TITLES = { exercises: "Exercises", climbs: "Climbs", stations: "Runs and stations", pool: "Pool" };
 
 function Summary({ activity, isOwner, show }) {
@@ -41,8 +42,8 @@ function Summary({ activity, isOwner, show }) {
                 )}
             </View>
             {isOwner ? <OwnerTags activity={activity} /> : <ActivityTags activity={activity} />}
-            <RecordMedals activity={activity} />
-            <AllStats figures={figures} />
+            <RecordMedals activity={activity} compact />
+            <Totals figures={figures} />
             <ReactionBar key={show} activity={activity} show={show} />
         </Band>
     );
@@ -80,6 +81,11 @@ function Detail({ activity, show, navigation }) {
                 </>
             ) : (
                 <LegAnalysis order={0} {...viewProps} />
+            )}
+            {activity.medals?.length > MEDALS_IN_SUMMARY && (
+                <Band title="Personal records" term="records">
+                    <RecordMedals activity={activity} />
+                </Band>
             )}
         </Screen>
     );

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import legLabels from "../../../shared/activities/legLabels.js";
 import { SPORTS } from "../../../shared/sports.js";
-import AllStats from "../../components/activities/detail/AllStats.js";
+import Totals from "../../components/activities/detail/Totals.js";
 import LegAnalysis from "../../components/activities/detail/LegAnalysis.js";
 import PreviewBanner from "../../components/activities/detail/PreviewBanner.js";
 import MissingActivity from "../../components/activities/MissingActivity.js";
@@ -36,7 +36,7 @@ export default function ActivitySegment({ navigation, route }) {
             />
             {asOthers && <PreviewBanner onEnd={() => setAsOthers(false)} />}
             <Band title={SPORTS[leg.sport].label}>
-                <AllStats figures={leg} />
+                <Totals figures={leg} />
             </Band>
             <LegAnalysis
                 activity={activity}

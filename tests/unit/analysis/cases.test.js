@@ -101,6 +101,15 @@ test("case: an e-bike ride has no best efforts", () => {
     assert.deepEqual([leg.best, leg.vo2max], [{ fastestSec: {}, powerW: {} }, null]);
 });
 
+test("the last watts of the bike leg are not the transition's power", () => {
+    const race = triathlonDraft();
+    race.samples.powerW = race.samples.timeSec.map((t) => (t >= 1980 && t <= 6180 ? 200 : NaN));
+    assert.deepEqual(
+        analyse(race).legs.map((leg) => leg.avgPowerW),
+        [null, null, 200, null, null],
+    );
+});
+
 test("a tunnel is moving time, and a stop is not unless the source's timer ran through it", () => {
     const tunnel = sampledDraft("running", [...secondsUpTo(600), ...secondsUpTo(900, 1, 660)], (t) => ({
         distanceM: 3 * t,

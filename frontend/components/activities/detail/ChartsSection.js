@@ -5,9 +5,9 @@ import { formatDuration } from "../../../../shared/units/format.js";
 import useUnits from "../../../hooks/session/useUnits.js";
 import LineChart from "../../charts/LineChart.js";
 import Band from "../../common/Band.js";
-import ChipRow from "../../common/ChipRow.js";
 import TermLabel from "../../common/TermLabel.js";
 import chartMetrics from "./chartMetrics.js";
+import EdgeChips from "./EdgeChips.js";
 
 // Low enough for the map above to stay in view on a small phone.
 const CHART_HEIGHT = 180;
@@ -51,7 +51,7 @@ function ChartsSection({ sport, series, onScrub }) {
                 {...along}
             />
             {metrics.length > 1 && (
-                <ChipRow
+                <EdgeChips
                     label="Chart"
                     options={metrics.map(({ key, label, color }) => ({ value: key, label, color }))}
                     value={metric.key}

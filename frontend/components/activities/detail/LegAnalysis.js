@@ -3,11 +3,14 @@ import { useState } from "react";
 import useOwnViews from "../../../hooks/activities/useOwnViews.js";
 import useSharedSeries from "../../../hooks/privacy/useSharedSeries.js";
 import useAthlete from "../../../hooks/session/useAthlete.js";
+import useUnits from "../../../hooks/session/useUnits.js";
 import Band from "../../common/Band.js";
 import Banner from "../../common/Banner.js";
 import Loaded from "../../common/Loaded.js";
 import Skeleton from "../../common/Skeleton.js";
+import StatGrid from "../../common/StatGrid.js";
 import ActivityMap from "../../privacy/ActivityMap.js";
+import { deeperStatsOf } from "../activityStats.js";
 import BestEffortsSection from "./BestEffortsSection.js";
 import ChartsSection from "./ChartsSection.js";
 import LapsSection from "./LapsSection.js";
@@ -25,7 +28,9 @@ function MapAndCharts({ activity, order, series, ...viewProps }) {
                 marker={marker}
                 {...viewProps}
             />
-            {series && <ChartsSection sport={activity.legs[order].sport} series={series} onScrub={setMarker} />}
+            {series && (
+                <ChartsSection key={order} sport={activity.legs[order].sport} series={series} onScrub={setMarker} />
+            )}
         </>
     );
 }
@@ -50,6 +55,7 @@ export default function LegAnalysis({ activity, order, asOthers, onChangeView })
     const shared = useSharedSeries(activity.hasSamples && !seesAll ? activity : null);
     const views = seesAll ? own : shared;
     const view = views.data?.legs[order];
+    const deeperStats = deeperStatsOf(leg, useUnits());
     const zoneSec = views.data?.own?.legs[order].zoneSec;
 
     return (
@@ -62,8 +68,13 @@ export default function LegAnalysis({ activity, order, asOthers, onChangeView })
                 onChangeView={onChangeView}
             />
             {activity.hasSamples && views.status !== "ready" && <MissingViews result={views} />}
+            {deeperStats.length > 0 && (
+                <Band title="Analysis">
+                    <StatGrid stats={deeperStats} />
+                </Band>
+            )}
             {view?.splits && <SplitsSection sport={leg.sport} splits={view.splits} />}
-            <LapsSection activity={activity} order={order} canRetag={seesAll} />
+            <LapsSection key={order} activity={activity} order={order} canRetag={seesAll} />
             {zoneSec && <ZonesSection zoneSec={zoneSec} limits={views.data.own.limits} movingSec={leg.movingSec} />}
             <PowerCurveSection powerW={leg.best.powerW} />
             <BestEffortsSection sport={leg.sport} fastestSec={leg.best.fastestSec} />

@@ -106,7 +106,13 @@ const styles = StyleSheet.create({
     title: { flex: 1 },
     grid: { flexDirection: "row", flexWrap: "wrap" },
     cell: { width: "14.28%" },
-    day: { minHeight: 50, alignItems: "center", paddingTop: space.xs, gap: space.xs, borderRadius: radius.md },
+    day: {
+        minHeight: sizes.control,
+        alignItems: "center",
+        paddingTop: space.xs,
+        gap: space.xs,
+        borderRadius: radius.md,
+    },
     chosen: { backgroundColor: colors.selected },
     icons: { flexDirection: "row", alignItems: "center", gap: space.xxs },
 });

@@ -7,8 +7,8 @@ import { statsOf } from "../activityStats.js";
 
 const LARGE_STATS = 4;
 
-/** Every figure of an activity or a leg: the first few large, the rest small. */
-export default function AllStats({ figures }) {
+/** The totals of an activity or a leg: the first few large, the rest small. */
+export default function Totals({ figures }) {
     const stats = statsOf(figures, useUnits());
     return (
         <>
