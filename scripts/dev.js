@@ -56,7 +56,7 @@ await runScript(async () => {
         onLine: (line) => /Error\b/.test(line) && console.error(line),
     });
     await run(process.execPath, ["dev/seed/index.js", DATA], { env: emulators.env });
-    reloadServerOnChange(emulators.rulesFolder);
+    reloadServerOnChange(emulators.env.TERCET_RUN_FOLDER);
     await Promise.race([untilBundled(), bundlerStopped]);
 
     console.log(`\nTercet is running at ${ADDRESS}\n\nTest logins (password: ${DEMO_PASSWORD})`);

@@ -7,6 +7,6 @@ export default async function updateProfile(profile, changes) {
     const { displayName, handle } = { ...profile, ...changes };
     const renamed = displayName !== profile.displayName;
     const terms = renamed && { searchTerms: searchTerms(`${displayName} ${handle}`) };
-    await updateDocument(`profiles/${profile.id}`, { ...changes, ...terms }, "Your profile");
+    await updateDocument(`profiles/${profile.id}`, { ...changes, ...terms }, "Your profile", { perField: true });
     if (renamed) await updateAthlete({ displayName });
 }

@@ -1,27 +1,44 @@
-import { doc, getDocFromServer, increment, writeBatch } from "firebase/firestore";
+import { doc, getDocFromServer, increment, runTransaction, writeBatch } from "firebase/firestore";
 import { tombstonePath } from "./logEntryWrites.js";
+
+/** Notes in the document's `edits` map when each field was changed. */
+const withStamps = ({ editedAt, ...fields }) => ({
+    ...fields,
+    ...Object.fromEntries(Object.keys(fields).map((field) => [`edits.${field}`, editedAt])),
+});
 
 /** Adds one outbox write to a batch or a transaction. */
 export function addToBatch(batch, ref, write) {
-    const counters = Object.fromEntries((write.counters ?? []).map((name) => [name, increment(0)]));
-    if (write.remove) batch.delete(ref);
-    else if (write.update) batch.update(ref, write.update);
+    if (write.remove) return batch.delete(ref);
+    if (write.update) return batch.update(ref, { ...write.update, ...(write.perField && withStamps(write.update)) });
     // Adding zero creates a counter, and leaves alone one that others have raised since a first try.
-    else
-        batch.set(
-            ref,
-            { ...(write.set ?? write.merge), ...counters },
-            { merge: Boolean(write.merge ?? write.counters) },
-        );
+    const counters = Object.fromEntries((write.counters ?? []).map((name) => [name, increment(0)]));
+    return batch.set(
+        ref,
+        { ...(write.set ?? write.merge), ...counters },
+        { merge: Boolean(write.merge ?? write.counters) },
+    );
 }
 
-/** Rules refuse a write to something deleted or edited since. Such an entry has nothing left to do. */
-async function isOvertaken({ db, uid }, { subject, writes }) {
+/** Another phone edited the document later, but perhaps other fields: "private" must survive a later rename. */
+const applyUncontested = (db, { path, update: { editedAt, ...fields } }) =>
+    runTransaction(db, async (transaction) => {
+        const current = await transaction.get(doc(db, path));
+        const uncontested = Object.entries(fields).filter(([field]) => (current.get(`edits.${field}`) ?? 0) < editedAt);
+        if (uncontested.length > 0)
+            transaction.update(current.ref, withStamps({ ...Object.fromEntries(uncontested), editedAt }));
+    });
+
+/** Rules refuse a write to something deleted or edited since. Says whether that, and no fault, was the cause. */
+async function yieldToLaterChange({ db, uid }, { subject, writes }) {
     const tombstone = await getDocFromServer(doc(db, tombstonePath(uid, subject.split("/").at(-1))));
     if (tombstone.exists()) return true;
     const write = writes.find(({ path }) => path === subject);
     const editedAt = (write?.set ?? write?.merge ?? write?.update)?.editedAt;
-    return editedAt !== undefined && (await getDocFromServer(doc(db, subject))).get("editedAt") >= editedAt;
+    if (editedAt === undefined) return false;
+    const overtaken = (await getDocFromServer(doc(db, subject))).get("editedAt") >= editedAt;
+    if (overtaken && write.perField) await applyUncontested(db, write);
+    return overtaken;
 }
 
 export default async function sendDocuments({ db, uid }, entry) {
@@ -31,6 +48,6 @@ export default async function sendDocuments({ db, uid }, entry) {
         await batch.commit();
     } catch (error) {
         const mayBeOvertaken = error.code === "permission-denied" || error.code === "not-found";
-        if (!mayBeOvertaken || !(await isOvertaken({ db, uid }, entry))) throw error;
+        if (!mayBeOvertaken || !(await yieldToLaterChange({ db, uid }, entry))) throw error;
     }
 }

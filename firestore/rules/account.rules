@@ -21,7 +21,7 @@ match /users/{uid} {
     allow get: if isUser(uid);
     allow update: if writesAs(uid) && notOlder() && isValidAthlete(incoming())
         && changesOnly(['displayName', 'birthDate', 'sex', 'heightCm', 'weightKg', 'hrRest', 'hrMax', 'ftpW',
-            'estimated', 'sports', 'units', 'timeZone', 'defaultVisibility', 'editedAt']);
+            'estimated', 'sports', 'units', 'timeZone', 'defaultVisibility', 'editedAt', 'edits']);
 }
 
 match /users/{uid}/tombstones/{id} {
@@ -42,7 +42,7 @@ match /profiles/{uid} {
 
     allow read: if signedIn();
     allow update: if writesAs(uid) && notOlder() && isValidProfile(incoming())
-        && changesOnly(['displayName', 'bio', 'picture', 'searchTerms', 'approvesFollowers', 'editedAt']);
+        && changesOnly(['displayName', 'bio', 'picture', 'searchTerms', 'approvesFollowers', 'editedAt', 'edits']);
 }
 
 match /handles/{handle} {

@@ -32,6 +32,7 @@ function changesOnly(keys) {
 // A replayed write must not undo a later edit…
 function notOlder() {
     return request.resource.data.editedAt is int
+        && request.resource.data.get('edits', {}).keys().hasOnly(request.resource.data.keys())
         && (resource == null || request.resource.data.editedAt >= resource.data.editedAt);
 }
 

@@ -83,9 +83,9 @@ export default async function startEmulators({ ports, host = LOOPBACK, logFile, 
     return {
         stop,
         stopped,
-        rulesFolder: fromRoot(folder),
         env: {
             ...env,
+            TERCET_RUN_FOLDER: fromRoot(folder),
             FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${ports.firestore}`,
             FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${ports.auth}`,
         },

@@ -34,7 +34,8 @@ function applyWrite(row, write) {
     if (write.merge) return { ...mergeMaps(row, write.merge), ...marks };
     if (write.update) return { ...row, ...write.update, ...marks };
     if (!write.counters) return { ...write.set, ...marks };
-    return { ...Object.fromEntries(write.counters.map((name) => [name, 0])), ...row, ...write.set, ...marks };
+    const counts = Object.fromEntries(write.counters.map((name) => [name, row?.[name] ?? 0]));
+    return { ...row, ...write.set, ...counts, ...marks };
 }
 
 export const overlayDocument = (path, row, writes) =>

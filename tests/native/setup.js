@@ -6,3 +6,5 @@ jest.mock("react-native-keyboard-controller", () => require("react-native-keyboa
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
 // Its compiled build has lost the worklet marks that Reanimated needs.
 jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("@gorhom/bottom-sheet/src"));
+// react-native-maps ships no mock, so only its native module is replaced.
+jest.mock("react-native-maps/src/specs/NativeAirMapsModule", () => ({}));

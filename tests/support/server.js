@@ -41,15 +41,20 @@ export async function eventually(check, timeoutMs = 60_000) {
     }
 }
 
-/** Every document below `parent` as path → data, also those whose own parent is gone. */
+/** Every document of a database, or below one document, as path → data, also those whose parent is gone. */
 export async function dumpDatabase(parent) {
-    const collections = await parent.listCollections();
-    const refs = (await Promise.all(collections.map((collection) => collection.listDocuments()))).flat();
-    const dumps = await Promise.all(
-        refs.map(async (ref) => {
-            const [snapshot, below] = await Promise.all([ref.get(), dumpDatabase(ref)]);
-            return snapshot.exists ? { [ref.path]: snapshot.data(), ...below } : below;
-        }),
+    const db = parent.firestore ?? parent;
+    const root = ["documents", parent.path].filter(Boolean).join("/");
+    // Only the REST interface can ask for all collections at once.
+    const structuredQuery = { from: [{ allDescendants: true }], select: { fields: [{ fieldPath: "__name__" }] } };
+    const response = await fetch(
+        `http://${process.env.FIRESTORE_EMULATOR_HOST}/v1/projects/${db.projectId}/databases/(default)/${root}:runQuery`,
+        { method: "POST", headers: { authorization: "Bearer owner" }, body: JSON.stringify({ structuredQuery }) },
     );
-    return Object.assign({}, ...dumps);
+    const names = (await response.json()).flatMap(({ document }) => document?.name ?? []);
+    const refs = names.map((name) => db.doc(name.replace(/^.*?\/documents\//, "")));
+    const snapshots = refs.length > 0 ? await db.getAll(...refs) : [];
+    return Object.fromEntries(
+        snapshots.filter(({ exists }) => exists).map((snapshot) => [snapshot.ref.path, snapshot.data()]),
+    );
 }

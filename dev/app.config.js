@@ -1,0 +1,3 @@
+import { tercetConfig } from "../app.config.js";
+
+export default { ...tercetConfig("../assets"), platforms: ["ios", "android", "web"], web: { output: "single" } };
