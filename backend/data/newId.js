@@ -1,4 +1,4 @@
-import uuid from "react-native-uuid";
+import uuid from "./uuid.js";
 
 export default function newId() {
     return uuid.v4();

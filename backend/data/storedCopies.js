@@ -1,6 +1,6 @@
 // The last answer to each read, kept in files so that screens paint at once and offline. A copy is only a cache:
 // one that cannot be written or read is simply absent.
-import uuid from "react-native-uuid";
+import uuid from "./uuid.js";
 import { connection } from "../connection.js";
 
 // The athlete's own records have their own allowance, so that scrolling the Feed never evicts a route.

@@ -2,14 +2,7 @@ import backOffMs from "../data/backOffMs.js";
 import newId from "../data/newId.js";
 
 // Sending again cannot change these answers. Anything else is worth another try.
-const REFUSALS = [
-    "permission-denied",
-    "invalid-argument",
-    "failed-precondition",
-    "not-found",
-    "out-of-range",
-    "data-loss",
-];
+const REFUSALS = ["permission-denied", "invalid-argument", "not-found", "out-of-range", "data-loss"];
 
 const dependsOn = (entry, earlier) =>
     entry.subject === earlier.subject ||

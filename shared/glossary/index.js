@@ -1,6 +1,7 @@
 import account from "./account.js";
 import activities from "./activities.js";
 import coaching from "./coaching.js";
+import files from "./files.js";
 import health from "./health.js";
 import insights from "./insights.js";
 import nutrition from "./nutrition.js";
@@ -16,6 +17,7 @@ export default Object.assign(
     account,
     activities,
     recording,
+    files,
     routes,
     privacy,
     progress,

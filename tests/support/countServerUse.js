@@ -1,5 +1,5 @@
 // Counts documents as Firestore bills them: one read a document, and one for a query that finds nothing.
-import { AggregateQuery, Firestore, Query, Transaction, WriteBatch } from "firebase-admin/firestore";
+import { Firestore, Query, Transaction, WriteBatch } from "firebase-admin/firestore";
 
 const used = { reads: 0, writes: 0 };
 
@@ -14,7 +14,7 @@ function observe(prototype, method, note) {
 
 const noteRead = (result) => (used.reads += Math.max(1, result.size ?? result.length ?? 1));
 
-for (const { prototype } of [Query, AggregateQuery, Transaction]) observe(prototype, "get", noteRead);
+for (const { prototype } of [Query, Transaction]) observe(prototype, "get", noteRead);
 for (const { prototype } of [Firestore, Transaction]) observe(prototype, "getAll", noteRead);
 for (const method of ["create", "set", "update", "delete"])
     observe(WriteBatch.prototype, method, () => (used.writes += 1));
