@@ -14,7 +14,7 @@ jest.mock("../../backend/data/fetchRows.js", () => require("./support/demoServer
 jest.mock("../../backend/data/fetchDocument.js", () => require("./support/demoServer.js").fetchSource);
 jest.mock("../../backend/data/callFunction.js", () => () => new Promise(() => {}));
 jest.mock("firebase/auth", () => ({ onAuthStateChanged: require("./support/demoServer.js").onAuthStateChanged }));
-jest.mock("firebase/firestore", () => ({ doc: () => null, onSnapshot: () => () => null }));
+jest.mock("firebase/firestore", () => ({ doc: () => null, onSnapshot: () => () => null, updateDoc: async () => null }));
 
 const { demo } = demoDatabase;
 let errors;
