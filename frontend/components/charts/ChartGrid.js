@@ -2,7 +2,7 @@ import Svg, { G, Line, Text } from "react-native-svg";
 import { colors, fontFaces } from "../../theme/index.js";
 
 export const LABEL_GAP = 8;
-export const LETTER_WIDTH = 6.2;
+export const LETTER_WIDTH = 7.2;
 
 const LABEL = { fill: colors.muted, fontSize: 11, fontFamily: fontFaces.regular };
 

@@ -1,0 +1,38 @@
+import { demoDraft } from "../../dev/seed/demoDrafts.js";
+import { demoSeason } from "../../dev/seed/demoSeason.js";
+import { monthWrites } from "../../functions/src/progress/ledger.js";
+import ledgerEntry from "../../shared/progress/ledgerEntry.js";
+import { recordsPath } from "../../shared/progress/paths.js";
+import { entriesOf, monthOf, yearOf } from "../../shared/progress/periods.js";
+import { bestsOf, mergeBests } from "../../shared/progress/records.js";
+import { addDays } from "../../shared/time/days.js";
+import { activityOf, noonOf } from "./progress.js";
+
+const DAYS_BETWEEN = 365 / 500;
+
+/** Stores `count` activities, 500 a year up to `today`, with the ledger and totals that their events would leave. */
+export default async function addHistory(db, athlete, count, today) {
+    const samples = demoSeason(today).map(({ kind, fitness }, seed) =>
+        activityOf(demoDraft(kind, { startAt: noonOf(today), seed, fitness, stepSec: 10 }), {}, athlete),
+    );
+    const writer = db.bulkWriter({ throttling: false });
+    const months = {};
+    for (let index = 0; index < count; index++) {
+        const day = addDays(today, -Math.floor(index * DAYS_BETWEEN));
+        const activity = { ...samples[index % samples.length], day, startAt: noonOf(day) - index };
+        const id = `${athlete.id}_${crypto.randomUUID()}`;
+        writer.set(db.doc(`activities/${id}`), activity);
+        (months[monthOf(day)] ??= {})[id] = ledgerEntry(activity);
+    }
+    await writer.close();
+
+    const byYear = {};
+    for (const [month, entries] of Object.entries(months)) {
+        byYear[yearOf(month)] = mergeBests([byYear[yearOf(month)] ?? {}, bestsOf(entriesOf({ entries }))]);
+        const writes = monthWrites(athlete.id, { month, entries });
+        await Promise.all(
+            writes.map(({ path, fields, mergeFields }) => db.doc(path).set(fields, mergeFields && { mergeFields })),
+        );
+    }
+    await db.doc(recordsPath(athlete.id)).set({ byYear });
+}
