@@ -28,11 +28,11 @@ export function countPoints(track) {
 }
 
 /** The same shape in at most `maxPoints` of its own points. A track in very many pieces keeps the fullest ones. */
-export function simplifyTrack(track, maxPoints) {
+export function simplifyTrack(track, maxPoints, finestM = FINEST_TOLERANCE_M) {
     const drawable = track.filter((line) => line.length > 1);
     const fullest = new Set([...drawable].sort((a, b) => b.length - a.length).slice(0, Math.ceil(maxPoints / 4)));
     let lines = drawable.filter((line) => fullest.has(line)).map(projectLine);
-    let toleranceM = FINEST_TOLERANCE_M;
+    let toleranceM = finestM;
     do {
         lines = lines.map((line) => simplifyRuns(line, toleranceM));
         toleranceM *= COARSENING;

@@ -10,6 +10,8 @@ export const MIN_ROUTE_M = 50;
 
 const MAX_ROUTE_M = 5_000_000;
 const MAX_POINTS = 8000;
+// Any coarser, and tight bends become corners.
+const TOLERANCE_M = 0.7;
 const PREVIEW_POINTS = 80;
 const PROFILE_POINTS = 200;
 const GAIN_STEP_M = 30;
@@ -31,7 +33,7 @@ export function routeShape(points) {
     const distanceM = Math.round(alongM.at(-1));
     if (!(distanceM >= MIN_ROUTE_M)) throw new RangeError(`A route must be at least ${MIN_ROUTE_M} m long.`);
     if (distanceM > MAX_ROUTE_M) throw new RangeError("A route can be at most 5,000 km long.");
-    const track = simplifyTrack([points], MAX_POINTS);
+    const track = simplifyTrack([points], MAX_POINTS, TOLERANCE_M);
     const heights = heightsAlong(points, alongM, Math.min(MAX_POINTS, Math.ceil(distanceM / GAIN_STEP_M)));
     return {
         trackPolyline: encodeTrack(track),

@@ -50,3 +50,11 @@ export function closestApproachM(track, place) {
     );
     return Math.min(...distances);
 }
+
+export const zoneAt = (spot, radiusM = 200, id = "home") => ({
+    id,
+    name: "Home",
+    ...placeAt(spot),
+    radiusM,
+    editedAt: 1,
+});
