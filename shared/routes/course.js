@@ -1,6 +1,5 @@
 import { metresBetween } from "../geo/distance.js";
 import { nearestOnStretch, planeAround } from "../geo/plane.js";
-import { valueAt } from "../samples/columns.js";
 
 const STRETCHES_PER_BOX = 40;
 
@@ -65,9 +64,15 @@ export function metresToCourse(course, point) {
     return passesNear(course, point, reachM).reduce((least, pass) => Math.min(least, pass.awayM), reachM);
 }
 
+export function spotBetween(from, to, alongM) {
+    const share = (alongM - from.alongM) / (to.alongM - from.alongM || Infinity);
+    return { x: from.x + share * (to.x - from.x), y: from.y + share * (to.y - from.y) };
+}
+
 /** The place that lies `alongM` from the start. */
 export function placeAlong({ plane, points }, alongM) {
-    const column = (name) => points.map((point) => point[name]);
-    const [x, y] = ["x", "y"].map((axis) => valueAt(column(axis), column("alongM"), alongM));
-    return plane.unproject({ x, y });
+    const next = points.findIndex(
+        (point, index) => index === points.length - 1 || (index > 0 && point.alongM >= alongM),
+    );
+    return plane.unproject(spotBetween(points[next - 1], points[next], alongM));
 }

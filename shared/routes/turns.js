@@ -1,4 +1,5 @@
 import { wrapDegrees } from "../geo/plane.js";
+import { spotBetween } from "./course.js";
 
 // A junction changes direction within a few metres and then holds it. A bend spreads the change out, and GPS
 // noise does not hold it, so each point is judged over a near and a wide span.
@@ -22,10 +23,7 @@ function spotFrom(points, index, offsetM) {
     const alongM = points[index].alongM + offsetM;
     let at = index;
     while (points[at + step] && (alongM - points[at + step].alongM) * step > 0) at += step;
-    const from = points[at];
-    const to = points[at + step] ?? from;
-    const share = (alongM - from.alongM) / (to.alongM - from.alongM || Infinity);
-    return { x: from.x + share * (to.x - from.x), y: from.y + share * (to.y - from.y) };
+    return spotBetween(points[at], points[at + step] ?? points[at], alongM);
 }
 
 /** The change of direction at a point, positive to the right. */

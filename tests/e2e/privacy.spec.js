@@ -4,8 +4,8 @@ import cutActivity from "../../functions/src/privacy/cutActivity.js";
 import { decodeTrack } from "../../shared/geo/track.js";
 import { sharedCopyPath } from "../../shared/privacy/sharedCopies.js";
 import { zonesPath } from "../../shared/privacy/zones.js";
-import { expect, openAs, shoot, test } from "../support/browser.js";
-import { closestApproachM, corners, placeAt, runAlong } from "../support/ground.js";
+import { expect, openAs, setAirplaneMode, shoot, test } from "../support/browser.js";
+import { closestApproachM, corners, placeAt, runAlong, zoneAt } from "../support/ground.js";
 import { pick, press } from "../support/recording.js";
 import { liveContext, newAthlete } from "../support/server.js";
 import { follow } from "../support/social.js";
@@ -63,8 +63,18 @@ test("acceptance 5: a second account sees no track point inside a privacy zone",
     await expect(mapOn(page).getByTestId("map-line")).toHaveCount(2);
     await shoot(page, "preview-map");
     await press(page, "Open the full map");
-    await press(page, "Zoom in");
+    await expect(page.getByRole("button", { name: "Zoom in" })).toBeVisible();
+    const leftEdge = async () => Math.round((await mapOn(page).last().getByTestId("map-line").first().boundingBox()).x);
+    const fitted = await leftEdge();
+    await page.mouse.move(100, 400);
+    await page.mouse.down();
+    await page.mouse.move(250, 400, { steps: 10 });
+    await page.mouse.up();
+    await expect.poll(leftEdge).toBeGreaterThan(fitted + 100);
+    await page.mouse.wheel(0, 300);
+    await expect(mapOn(page).last().getByText("1 km")).toBeVisible();
     await press(page, "Recentre the map");
+    await expect.poll(leftEdge).toBe(fitted);
     await shoot(page, "full-map");
 });
 
@@ -77,7 +87,7 @@ test("a refused track reads as not ready and recovers, and a hidden map shows a 
 
     await openAs(page, follower, `/activities/${id}`);
     await expect(page.getByText("Map not ready").last()).toBeVisible();
-    await shoot(page, "map-not-ready");
+    await shoot(page, "map-not-ready", { tall: true });
     await marker.ref.set(marker.data());
     await cutActivity(liveContext, { activityId: id, ownerId: athlete.id });
     await expect(mapOn(page).getByTestId("map-line")).toHaveCount(1);
@@ -86,4 +96,27 @@ test("a refused track reads as not ready and recovers, and a hidden map shows a 
     await expect(page.getByText("Map hidden").last()).toBeVisible();
     await expect(page.getByTestId("map-line")).toHaveCount(0);
     await expect(page.getByRole("group", { name: "Distance", exact: true })).toContainText("12.00");
+});
+
+test("a zone changed offline says that it is not in force yet, and removing one asks first", async ({ page }) => {
+    const athlete = await newAthlete(liveContext, { units: "imperial" });
+    const stored = liveContext.db.doc(zonesPath(athlete.id));
+    await stored.set({ zones: [zoneAt([0, 0], 900)], revision: "first" });
+    await openAs(page, athlete, "/settings/privacy-zones");
+    await page.getByRole("button", { name: "Home" }).click();
+    await setAirplaneMode(page, true);
+    await press(page, "Larger radius");
+    await expect(page.getByRole("button", { name: "Larger radius" })).toBeDisabled();
+    await shoot(page, "zone-imperial");
+    await press(page, "Save zone");
+    await expect(page.getByText("Not in force yet")).toBeVisible();
+    await shoot(page, "zone-waiting");
+    await setAirplaneMode(page, false);
+    await expect.poll(async () => (await stored.get()).get("zones")[0].radiusM).toBe(1000);
+
+    await page.getByRole("button", { name: "3,281 ft radius" }).click();
+    await press(page, "Remove zone");
+    await press(page.getByRole("alertdialog"), "Remove");
+    await expect(page.getByText("No privacy zones yet")).toBeVisible();
+    await expect.poll(async () => (await stored.get()).get("zones")).toEqual([]);
 });

@@ -7,11 +7,10 @@ import { contourTile, TILE_CELLS } from "./contours.js";
 const WIDEST_TILE = 300;
 
 const Tile = memo(function Tile({ column, row, zoom }) {
-    const { water, wood, minor, major } = contourTile(column, row, zoom);
+    const { wood, minor, major } = contourTile(column, row, zoom);
     return (
         <>
             <Path d={wood} fill="#3FD396" fillOpacity={0.04} />
-            <Path d={water} fill="#2D7BD6" fillOpacity={0.16} />
             <Path d={minor} stroke="#9DBBE0" strokeOpacity={0.09} vectorEffect="non-scaling-stroke" />
             <Path d={major} stroke="#9DBBE0" strokeOpacity={0.19} vectorEffect="non-scaling-stroke" />
         </>

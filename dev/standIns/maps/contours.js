@@ -8,7 +8,6 @@ const OCTAVES = [
     { shift: 2, weight: 0.07 },
 ];
 const INTERVAL = 0.055;
-const WATER_LEVEL = -7;
 const WOOD_LEVEL = 3;
 const MAJOR_EVERY = 4;
 
@@ -47,21 +46,20 @@ function walkCell(corners, level, keeps = () => false) {
 
 const area = (spots) => (spots.length > 0 ? `M${spots.join("L")}Z` : "");
 
-/** SVG paths, in cells, for one tile: `{ water, wood, minor, major }`. */
+/** SVG paths, in cells, for one tile: `{ wood, minor, major }`. */
 export function contourTile(column, row, zoom) {
     const side = Array.from({ length: TILE_CELLS + 1 }, (_, index) => index);
     const grid = side.map((y) =>
         side.map((x) => ({ x, y, height: heightAt(column + x / TILE_CELLS, row + y / TILE_CELLS, zoom) })),
     );
-    const paths = { water: "", wood: "", minor: "", major: "" };
+    const paths = { wood: "", minor: "", major: "" };
     for (let y = 0; y < TILE_CELLS; y++) {
         for (let x = 0; x < TILE_CELLS; x++) {
             const corners = [grid[y][x], grid[y][x + 1], grid[y + 1][x + 1], grid[y + 1][x]];
             const heights = corners.map((corner) => corner.height);
             const [low, high] = [Math.min(...heights), Math.max(...heights)];
-            if (low < WATER_LEVEL) paths.water += area(walkCell(corners, WATER_LEVEL, (at) => at.height < WATER_LEVEL));
             if (high > WOOD_LEVEL) paths.wood += area(walkCell(corners, WOOD_LEVEL, (at) => at.height >= WOOD_LEVEL));
-            for (let level = Math.max(WATER_LEVEL, Math.ceil(low)); level <= high; level++) {
+            for (let level = Math.ceil(low); level <= high; level++) {
                 const steps = walkCell(corners, level).map((at, index) => (index % 2 ? "L" : "M") + at);
                 paths[level % MAJOR_EVERY ? "minor" : "major"] += steps.join("");
             }

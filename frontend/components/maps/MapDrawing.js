@@ -2,7 +2,7 @@ import { memo } from "react";
 import { Circle, G, Path } from "react-native-svg";
 
 import { metresPerPoint, pathThrough, toScreen } from "../../../shared/geo/camera.js";
-import { HALO_OPACITY, mapColors, RING_WIDTH } from "../../theme/mapLook.js";
+import { ARROW, HALO_OPACITY, mapColors, RING_WIDTH } from "../../theme/mapLook.js";
 
 // Drawn around its own first point, so that panning moves a line without working it out again.
 const Stroke = memo(function Stroke({ line: { places, color, width }, scale }) {
@@ -16,11 +16,12 @@ const Stroke = memo(function Stroke({ line: { places, color, width }, scale }) {
     );
 });
 
-function Dot({ dot: { color, ring, size, halo } }) {
+function Dot({ dot: { color, ring, size, halo, heading } }) {
     return (
         <>
             {halo && <Circle r={size * 1.5} fill={color} fillOpacity={HALO_OPACITY} />}
             <Circle r={(size + RING_WIDTH) / 2} fill={color} stroke={ring} strokeWidth={RING_WIDTH} />
+            {heading !== undefined && <Path {...ARROW} transform={`rotate(${heading})`} />}
         </>
     );
 }

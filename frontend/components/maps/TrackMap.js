@@ -10,7 +10,7 @@ import { space } from "../../theme/index.js";
 import DrawnMap from "./DrawnMap.js";
 import MapButton from "./MapButton.js";
 import { mapColors } from "../../theme/mapLook.js";
-import { dotAt, endDots, linesOf } from "./mapMarks.js";
+import { arrowDots, dotAt, endDots, linesOf } from "./mapMarks.js";
 
 const FOLLOW_SPAN_M = 500;
 const NONE = [];
@@ -46,6 +46,7 @@ export default function TrackMap({
         [backdrop],
     );
     const planned = useMemo(() => linesOf("route", route ?? NONE, { color: mapColors.route, width: 4.5 }), [route]);
+    const arrows = useMemo(() => arrowDots(route ?? NONE), [route]);
     const travelled = useMemo(() => linesOf("track", track ?? NONE, { color, width: 3.5 }), [track, color]);
 
     const followed = follow && position ? regionAround(position, FOLLOW_SPAN_M) : null;
@@ -59,6 +60,7 @@ export default function TrackMap({
     const { region, isHeld, hold, release } = useMapRegion(wanted, focus);
 
     const dots = [
+        ...arrows,
         ...waypoints.map((place, index) => dotAt("waypoint", place, `waypoint${index}`)),
         ...endDots(route ?? (ends && track ? track : NONE)),
         dotAt("marker", marker),

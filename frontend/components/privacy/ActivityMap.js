@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import Maximize2 from "lucide-react-native/icons/maximize-2";
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 
 import useActivityTrack from "../../hooks/privacy/useActivityTrack.js";
 import { colors, space } from "../../theme/index.js";
@@ -37,7 +37,9 @@ export default function ActivityMap({ activity, leg = null, marker, asOthers = f
                 interactive={false}
                 buttons={<MapButton icon={Maximize2} label="Open the full map" onPress={enlarge} />}
                 style={styles.map}
-            />
+            >
+                <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={enlarge} />
+            </ActivityTrackMap>
             {onChangeView && activity.visibility !== "private" && (
                 <SegmentedControl
                     label="Whose view"

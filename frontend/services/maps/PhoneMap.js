@@ -1,9 +1,10 @@
 import { memo, useEffect, useRef, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import NativeMap, { Circle, Marker, Polyline } from "react-native-maps";
+import Svg, { Path } from "react-native-svg";
 
 import { tint } from "../../theme/index.js";
-import { HALO_OPACITY, mapColors, RING_WIDTH } from "../../theme/mapLook.js";
+import { ARROW, HALO_OPACITY, mapColors, RING_WIDTH } from "../../theme/mapLook.js";
 
 const GLIDE_MS = 400;
 const CENTRED = { x: 0.5, y: 0.5 };
@@ -35,8 +36,14 @@ function Dot({ dot, order }) {
     const core = { ...disc(dot.size + 2 * RING_WIDTH), backgroundColor: dot.color, borderColor: dot.ring };
     return (
         <Marker coordinate={coordinateOf(dot)} anchor={CENTRED} zIndex={order}>
-            <View collapsable={false} style={[styles.halo, halo]}>
-                <View style={[styles.core, core]} />
+            <View collapsable={false} style={[styles.centred, halo]}>
+                <View style={[styles.centred, styles.core, core]}>
+                    {dot.heading !== undefined && (
+                        <Svg width={dot.size} height={dot.size} viewBox="-5 -5 10 10">
+                            <Path {...ARROW} transform={`rotate(${dot.heading})`} />
+                        </Svg>
+                    )}
+                </View>
             </View>
         </Marker>
     );
@@ -107,6 +114,6 @@ export default function PhoneMap({ region, lines, dots, circles, interactive, on
 
 const styles = StyleSheet.create({
     still: { pointerEvents: "none" },
-    halo: { alignItems: "center", justifyContent: "center" },
+    centred: { alignItems: "center", justifyContent: "center" },
     core: { borderWidth: RING_WIDTH },
 });
