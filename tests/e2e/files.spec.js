@@ -95,7 +95,7 @@ test("a run from two devices counts once, and exports alone or with everything",
     await expect(page.getByText("This one counts.")).toBeVisible();
 
     for (const format of ["GPX", "FIT"]) {
-        await press(page, "More");
+        await press(page, "Activity menu");
         const [draft] = readWorkoutFile(await download(page, `Export as ${format}`)).activities;
         expect([draft.title, draft.samples.lat.length]).toEqual(["Phone run", 591]);
         await expect(page.getByRole("dialog")).toBeHidden();

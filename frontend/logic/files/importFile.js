@@ -21,6 +21,12 @@ function count(job, kind, isNew) {
     else job.duplicates += 1;
 }
 
+/** GPX need not name a sport and TCX knows only two, so the file's own name may have to tell. */
+function described(draft, name, listed) {
+    if (listed) return withListing(draft, listed);
+    return draft.sport === "other" && /\.(gpx|tcx)/i.test(name) ? withListing(draft, { type: name }) : draft;
+}
+
 /** A date in the future is no better than none. */
 const hasDate = ({ startAt }) => startAt !== null && startAt < getServices().clock.now() + DAY_MS;
 
@@ -35,7 +41,7 @@ async function setAside(job, { externalId, sport, totals }, { name, bytes }) {
 async function addContents(job, { name, listed, bytes }, { activities, routes, workouts, health, isWhole }, athlete) {
     const duplicatesBefore = job.duplicates;
     for (const draft of activities) {
-        if (hasDate(draft)) await addActivity(job, listed ? withListing(draft, listed) : draft, athlete);
+        if (hasDate(draft)) await addActivity(job, described(draft, name, listed), athlete);
         else await setAside(job, draft, { name, bytes });
     }
     for (const route of routes) {

@@ -7,10 +7,10 @@ import { multisportOf, tileLegs, tiledReadings, tiledSecond } from "./tileLegs.j
 const LAST_RECORD_SLACK_SEC = 3;
 
 function singleSport([leg], readings) {
-    const { sport, indoor, assisted, start, durationSec, totals } = leg;
+    const { sport, indoor, assisted, start, durationSec, totals, slackSec = LAST_RECORD_SLACK_SEC } = leg;
     return {
         secondOf: (time) => Math.min(Math.max(0, time - start), durationSec),
-        readings: sliceSamples(readings, start, legEnd(leg) + LAST_RECORD_SLACK_SEC),
+        readings: sliceSamples(readings, start, legEnd(leg) + slackSec),
         totals: { ...totals, elapsedSec: durationSec },
         sport: sport === "transition" ? "other" : sport,
         indoor,

@@ -7,6 +7,8 @@ import { secondsOf } from "./fitUnits.js";
 const VAGUE_SPORTS = [undefined, "generic", "training", "fitness_equipment", "all"];
 const CLOCK_SLACK_SEC = 60;
 const FEW_RECORDS = 10;
+// A clock that is corrected on the way leaves the last records past the stated end. They are still part of the track.
+const LONGEST_CORRECTION_SEC = 300;
 
 function sportOf({ sport, sub_sport: subSport, sport_profile_name: profileName, name }) {
     // The name of the watch's profile is the athlete's own text, so it speaks only where the sport says nothing.
@@ -44,7 +46,7 @@ function fittedToRecords(stated, timeSec) {
     const omitsPauses =
         !(leg.durationSec > leg.totals.movingSec + 1) &&
         timeSec.length - indexAtLeast(timeSec, legEnd(leg) + CLOCK_SLACK_SEC) > FEW_RECORDS;
-    return omitsPauses ? { ...leg, durationSec: last - leg.start } : leg;
+    return omitsPauses ? { ...leg, durationSec: last - leg.start } : { ...leg, slackSec: LONGEST_CORRECTION_SEC };
 }
 
 const isUsable = (leg) => leg.start >= 0 && leg.durationSec >= 1;
