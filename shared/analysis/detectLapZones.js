@@ -37,7 +37,10 @@ export default function detectLapZones(laps, sport) {
     if (telling.length < FEWEST_LAPS) return steady;
     const byPower = sport !== "running" && telling.filter((lap) => lap.avgPowerW).length > telling.length / 2;
     const levelOf = (lap) => (byPower ? lap.avgPowerW : speedOf(lap.distanceM, lap.movingSec)) ?? 0;
-    const threshold = thresholdOf(telling.map(levelOf), byPower ? CONTRAST.power : CONTRAST.speed);
+    const levels = telling.map(levelOf);
+    // Between rests at the wall every swim is a repeat: a slower one is usually just another stroke.
+    const restsAtWall = sport === "swimming" && levels.includes(0);
+    const threshold = restsAtWall ? 0 : thresholdOf(levels, byPower ? CONTRAST.power : CONTRAST.speed);
     if (threshold === null) return steady;
 
     const isHard = laps.map((lap) => lap.movingSec >= SHORTEST_LAP_SEC && levelOf(lap) > threshold);

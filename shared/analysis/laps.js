@@ -74,7 +74,14 @@ function zonesOf(laps, { source, sport, segments }) {
 
 /** The draft's laps as they are stored, with the figures and zones that the source left out. */
 export function analyseLaps(draft, timed) {
-    const laps = withinLimit((draft.laps ?? []).map((lap) => lapFigures(lap, timed, draft.totals.elapsedSec)));
+    const given = draft.laps ?? [];
+    // In a pool, a lap without a distance among laps that have one is a rest, whatever the samples smear into it.
+    const hasRests = draft.sport === "swimming" && given.some((lap) => lap.distanceM > 0);
+    const figuresOf = (lap) => ({
+        ...lapFigures(lap, timed, draft.totals.elapsedSec),
+        ...(hasRests && !lap.distanceM && { distanceM: null }),
+    });
+    const laps = withinLimit(given.map(figuresOf));
     const zones = zonesOf(laps, draft);
     return laps.map((lap, index) => ({
         index,

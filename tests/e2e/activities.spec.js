@@ -70,6 +70,18 @@ test("a triathlon's segments open as their own sports, for a stranger too", asyn
     await press(page, "Power", "radio");
     await shoot(page, "activity-bike", { tall: true });
 
+    const chart = page.getByRole("img", { name: /^Power chart/ });
+    const dots = page.getByRole("group", { name: /map/i }).locator("circle");
+    const unmarked = await dots.count();
+    await chart.click({ position: { x: 100, y: 80 } });
+    await expect.poll(() => dots.count()).toBeGreaterThan(unmarked);
+    const early = await dots.last().boundingBox();
+    await chart.hover({ position: { x: 120, y: 80 } });
+    await page.mouse.down();
+    await page.mouse.move(260, (await chart.boundingBox()).y + 80, { steps: 4 });
+    await expect.poll(() => dots.last().boundingBox()).not.toEqual(early);
+    await page.mouse.up();
+
     const stranger = await newAthlete(liveContext, { units: "imperial" });
     await openAs(otherPage, stranger, `/activities/${id}/segments/0`);
     await expect(stat(otherPage, "Pace")).toContainText("/100 yd");

@@ -6,6 +6,7 @@ import useUnits from "../../hooks/session/useUnits.js";
 import { colors, radius, space } from "../../theme/index.js";
 import AppText from "../common/AppText.js";
 import Stat from "../common/Stat.js";
+import StatGrid from "../common/StatGrid.js";
 import Tappable from "../common/Tappable.js";
 import ActivityPicture from "../privacy/ActivityPicture.js";
 import RecordMedals from "../progress/RecordMedals.js";
@@ -21,13 +22,7 @@ function Figures({ activity }) {
     const stats = statsOf(activity, useUnits()).map(({ note, ...stat }) => stat);
     const isOwn = useAthlete().id === activity.ownerId;
     if (!activity.hasTrack || (activity.hideMap && !isOwn)) {
-        return (
-            <View style={styles.statRow}>
-                {stats.slice(0, 3).map((stat) => (
-                    <Stat key={stat.label} {...stat} />
-                ))}
-            </View>
-        );
+        return <StatGrid stats={stats.slice(0, 3)} columns={3} size="medium" />;
     }
     return (
         <View style={styles.pictureRow}>
@@ -80,7 +75,6 @@ const styles = StyleSheet.create({
     },
     body: { gap: space.md, paddingTop: space.sm, paddingBottom: space.md },
     words: { gap: space.xxs },
-    statRow: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", gap: space.md },
     pictureRow: { flexDirection: "row", gap: space.lg, minHeight: PICTURE_HEIGHT },
     picture: { flex: 1, borderRadius: radius.md, overflow: "hidden" },
     statColumn: { justifyContent: "space-around", gap: space.sm, maxWidth: "50%" },

@@ -27,6 +27,22 @@ test("repeats are found from power on a trainer", () => {
     assert.equal(initials(ride), "wiric");
 });
 
+test("in a pool, rests at the wall are recoveries without a distance, and every swim between them is a repeat", () => {
+    const swim = lappedRun(
+        [
+            [50, 1],
+            [20, 0.1],
+            [70, 0.7],
+            [20, 0.1],
+            [50, 1],
+        ],
+        { sport: "swimming" },
+    );
+    swim.laps = swim.laps.map((lap, index) => (index % 2 === 0 ? { ...lap, distanceM: 50 } : lap));
+    assert.equal(initials(swim), "iriri");
+    assert.equal(lapsOf(swim)[1].distanceM, null);
+});
+
 test("steady laps have no zone, nor have automatic laps over hills; kilometres on and off do", () => {
     assert.equal(initials(lappedRun(kilometresIn(300, 305, 296, 310, 299))), "-----");
     assert.equal(initials(lappedRun(kilometresIn(400, 280, 290, 420, 410, 285, 400))), "-------");
