@@ -1,8 +1,6 @@
 import { create } from "zustand";
 
-export const NO_IMPORT = Object.freeze({
-    // The import on this phone that is under way, stopped or just finished; logic/files/importJob.js has its fields.
-    job: null,
+export const NOT_RUNNING = Object.freeze({
     isRunning: false,
     isStopping: false,
     fileName: null,
@@ -11,5 +9,8 @@ export const NO_IMPORT = Object.freeze({
     // Why the import stopped by itself.
     fault: null,
 });
+
+/** `job` is the import that is under way, stopped or just finished; logic/files/importJob.js has its fields. */
+export const NO_IMPORT = Object.freeze({ job: null, ...NOT_RUNNING });
 
 export const useImportStore = create(() => NO_IMPORT);

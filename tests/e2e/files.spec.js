@@ -1,5 +1,5 @@
 import { readFile } from "node:fs/promises";
-import { unzipSync } from "fflate";
+import { unzipSync, zipSync } from "fflate";
 import readWorkoutFile from "../../shared/files/readWorkoutFile.js";
 import { expect, openAs, setAirplaneMode, shoot, test } from "../support/browser.js";
 import { T0, runFit } from "../support/fitFiles.js";
@@ -78,6 +78,30 @@ test("offline, a file without a date waits through a restart for one, and is sen
     expect(await savedActivities(athlete)).toMatchObject([
         { startAt: Date.parse("2019-03-02T12:00Z"), elapsedSec: 600 },
     ]);
+});
+
+test("offline, a long archive waits for a connection, and can be stopped and undone", async ({ page, athlete }) => {
+    const runs = Array.from({ length: 120 }, (_, day) => [
+        `activities/${day}.fit`,
+        runFit({ from: day * 86_400, seconds: 5 }),
+    ]);
+    await openAs(page, athlete, "/import");
+    await expect(page.getByText("Bring your history along")).toBeVisible();
+    await setAirplaneMode(page, true);
+    await chooseFiles(page, { "export.zip": zipSync({ "part1.zip": zipSync(Object.fromEntries(runs)) }) });
+    await expect(page.getByText("Waiting for a connection")).toBeVisible();
+    await expect(figure(page, "Activities")).toContainText("100");
+    await shoot(page, "import-running");
+    await press(page, "Stop");
+    await expect(page.getByRole("button", { name: "Resume" })).toBeVisible();
+    await shoot(page, "import-stopped");
+    await press(page, "Undo this import");
+    await press(page.getByRole("alertdialog"), "Undo import");
+    await expect(page.getByText("Bring your history along")).toBeVisible();
+    await setAirplaneMode(page, false);
+    await page.goto("/outbox");
+    await expect(page.getByText("Everything is sent")).toBeVisible();
+    await savedActivities(athlete, 0);
 });
 
 test("a run from two devices counts once, and exports alone or with everything", async ({ page, athlete }) => {

@@ -49,16 +49,19 @@ async function addActivities(zip, { isStopped, onDone }) {
 export default async function exportEverything({ today, onProgress, isStopped }) {
     const { sections, activityCount } = await fetchExportPlan();
     const name = `tercet-${today}.zip`;
-    const file = await getServices().sharing.createFile(name, MIME_TYPES.zip);
+    const { sharing, keepAwake } = getServices();
+    const file = await sharing.createFile(name, MIME_TYPES.zip);
     const zip = createZipWriter(file.append);
     let done = 0;
     const onDone = () => onProgress((done += 1), sections.length + activityCount);
     let archive = null;
+    keepAwake.set(true, "export");
     try {
         const leftOut = await addActivities(zip, { isStopped, onDone });
         for (const section of sections) if (!isStopped()) await addRecords(zip, section, isStopped).then(onDone);
         if (!isStopped()) archive = { name, size: await zip.close(), activityCount, leftOut, share: file.share };
     } finally {
+        keepAwake.set(false, "export");
         if (!archive) await file.discard();
     }
     return archive;

@@ -1,15 +1,15 @@
 // An import's state is kept in a file as it runs, so that it can be resumed after the app was closed.
+import { connection } from "../../../backend/connection.js";
 import newId from "../../../backend/data/newId.js";
 import saveImportRecord from "../../../backend/files/saveImportRecord.js";
 import { useImportStore } from "../../state/importStore.js";
 import { getServices } from "../../state/services.js";
-import { currentAthlete } from "../../state/sessionStore.js";
 
 const jobFile = (uid) => `users/${uid}/import.json`;
 
 export const newJob = (files, visibility) => ({
     id: newId(),
-    uid: currentAthlete().id,
+    uid: connection.uid,
     name: files.length === 1 ? files[0].name : `${files.length} files`,
     startedAt: getServices().clock.now(),
     files,
@@ -29,7 +29,9 @@ export const newJob = (files, visibility) => ({
 });
 
 /** False once its athlete has signed out, after which nothing of it may be shown or saved. */
-export const isCurrent = (job) => currentAthlete()?.id === job.uid;
+export const isCurrent = (job) => connection.uid === job.uid;
+
+export const hasAdded = (job) => Object.values(job.added).some(Boolean);
 
 export function showJob(job, state) {
     if (isCurrent(job)) useImportStore.setState({ job: { ...job }, ...state });
@@ -37,7 +39,7 @@ export function showJob(job, state) {
 
 export async function storeJob(job) {
     await getServices().files.write(jobFile(job.uid), JSON.stringify(job));
-    if (isCurrent(job) && Object.values(job.added).some(Boolean)) await saveImportRecord(job);
+    if (isCurrent(job) && hasAdded(job)) await saveImportRecord(job);
 }
 
 export const loadJob = (uid) =>

@@ -1,10 +1,10 @@
 import saveHealthReadings from "../../../backend/health/saveHealthReadings.js";
 import walkFiles from "../../../shared/files/archive/walkFiles.js";
-import { NO_IMPORT, useImportStore } from "../../state/importStore.js";
+import { NOT_RUNNING, useImportStore } from "../../state/importStore.js";
 import { getServices } from "../../state/services.js";
 import { currentAthlete } from "../../state/sessionStore.js";
 import importFile from "./importFile.js";
-import { isCurrent, showJob, storeJob } from "./importJob.js";
+import { hasAdded, isCurrent, showJob, storeJob } from "./importJob.js";
 import waitForTurn from "./waitForTurn.js";
 
 const STORE_EVERY_MS = 10_000;
@@ -21,9 +21,11 @@ async function importRest(job) {
         showJob(job, { fileName: file.name });
         await breathe();
         if (isStopped()) return;
+        const hadAdded = hasAdded(job);
         await importFile(job, file, athlete);
         job.progress = file.progress;
-        if (clock.now() - storedAt < STORE_EVERY_MS) return;
+        // The first addition is stored at once, since only an import with a record can be undone.
+        if (hadAdded === hasAdded(job) && clock.now() - storedAt < STORE_EVERY_MS) return;
         storedAt = clock.now();
         await storeJob(job);
     }
@@ -43,12 +45,14 @@ export async function finishJob(job) {
 
 /** Runs a job from where it stands until it is finished or stopped. A fault stops it and shows on the Import screen. */
 export default async function runImport(job) {
-    const { job: none, ...idle } = NO_IMPORT;
-    showJob(job, { ...idle, isRunning: true });
+    const { keepAwake } = getServices();
+    keepAwake.set(true, "import");
+    showJob(job, { ...NOT_RUNNING, isRunning: true });
     try {
         await ((await importRest(job)) ? finishJob(job) : storeJob(job));
-        showJob(job, idle);
+        showJob(job, NOT_RUNNING);
     } catch (error) {
-        showJob(job, { ...idle, fault: error.message });
+        showJob(job, { ...NOT_RUNNING, fault: error.message });
     }
+    keepAwake.set(false, "import");
 }

@@ -1,3 +1,4 @@
+import clearExportsAtSignOut from "../../logic/files/clearExportsAtSignOut.js";
 import { keepImport } from "../../logic/files/importControls.js";
 import ExportDataScreen from "../../screens/files/ExportDataScreen.js";
 import ImportScreen from "../../screens/files/ImportScreen.js";
@@ -7,5 +8,5 @@ export default {
         { name: "Import", component: ImportScreen, path: "import" },
         { name: "ExportData", component: ExportDataScreen, path: "settings/export" },
     ],
-    whileSignedIn: [keepImport],
+    whileSignedIn: [keepImport, clearExportsAtSignOut],
 };

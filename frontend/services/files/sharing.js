@@ -16,4 +16,6 @@ export default {
             discard: async () => emptyCacheFolder(folder),
         };
     },
+
+    clear: async () => emptyCacheFolder(FOLDER),
 };
