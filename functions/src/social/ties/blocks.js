@@ -1,6 +1,7 @@
 import { HttpsError } from "firebase-functions/v2/https";
 import { commentsWrittenTo, inboxItemsFrom, kudosGivenTo, likesGivenTo } from "../../../../shared/queries/social.js";
 import { followPath, MOST_BLOCKED } from "../../../../shared/social/circle.js";
+import { formatNumber } from "../../../../shared/units/format.js";
 import readDocument from "../../common/readDocument.js";
 import deleteMatching from "../deleteMatching.js";
 import changeFollow from "./changeFollow.js";
@@ -24,7 +25,7 @@ export async function startBlock(context, uid, athleteId) {
             readDocument(db, followPath(athleteId, uid), transaction),
         ]);
         if (circle.blocked.length >= MOST_BLOCKED) {
-            throw new HttpsError("resource-exhausted", `You can block at most ${MOST_BLOCKED} athletes.`);
+            throw new HttpsError("resource-exhausted", `You can block at most ${formatNumber(MOST_BLOCKED)} athletes.`);
         }
         for (const follow of follows.filter(Boolean)) changeFollow(context, transaction, follow, null);
         changeCircle(db, transaction, uid, athleteId, { blocked: true });

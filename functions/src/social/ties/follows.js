@@ -1,5 +1,6 @@
 import { HttpsError } from "firebase-functions/v2/https";
 import { followPath, isBlockedWith, MOST_FOLLOWED } from "../../../../shared/social/circle.js";
+import { formatNumber } from "../../../../shared/units/format.js";
 import readDocument from "../../common/readDocument.js";
 import addToInbox from "../addToInbox.js";
 import removeFromInbox from "../removeFromInbox.js";
@@ -33,7 +34,10 @@ export async function startFollow(context, followerId, followeeId) {
             throw new HttpsError("permission-denied", "You can't follow this athlete.");
         }
         if (circle.following.length + circle.requested.length >= MOST_FOLLOWED) {
-            throw new HttpsError("resource-exhausted", `You can follow at most ${MOST_FOLLOWED} athletes.`);
+            throw new HttpsError(
+                "resource-exhausted",
+                `You can follow at most ${formatNumber(MOST_FOLLOWED)} athletes.`,
+            );
         }
         const next = followee.approvesFollowers ? "requested" : "active";
         changeFollow(context, transaction, { followerId, followeeId, status: null }, next);
