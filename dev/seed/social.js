@@ -4,7 +4,7 @@ import { followedActivitiesByStart } from "../../shared/queries/social.js";
 import { CHALLENGE, CLUB } from "../../shared/social/groups.js";
 import { addDays, DAY_MS, instantAt, MINUTE_MS } from "../../shared/time/days.js";
 import addActivity from "./addActivity.js";
-import { demoDraft } from "./demoDrafts.js";
+import { DEMO_HOME, demoDraft } from "./demoDrafts.js";
 import { addComment, addGroup, follow, giveKudos, likeComment } from "./socialActions.js";
 
 // In the order of `demo.friends`. An activity is [days ago, hour, kind, title, notes].
@@ -42,6 +42,9 @@ const FRIENDS = [
     },
 ];
 
+// Across town, so that no friend's track points at the demo athlete's door.
+const MEETING_POINT = { lat: DEMO_HOME.lat + 0.03, lng: DEMO_HOME.lng - 0.05 };
+
 const at = (context, instant) => ({ ...context, clock: { now: () => Math.min(instant, context.clock.now()) } });
 
 const minutesAfter = (context, { startAt, elapsedSec }, minutes) =>
@@ -51,7 +54,8 @@ async function addFriend(context, athlete, { bio, activities }, today) {
     await context.db.doc(`profiles/${athlete.id}`).update({ bio });
     const added = [];
     for (const [daysAgo, hour, kind, title, notes = ""] of activities) {
-        const draft = demoDraft(kind, { startAt: instantAt(addDays(today, -daysAgo), hour * 60, athlete.timeZone) });
+        const startAt = instantAt(addDays(today, -daysAgo), hour * 60 + 7 * daysAgo, athlete.timeZone);
+        const draft = demoDraft(kind, { startAt, seed: hour + daysAgo, home: MEETING_POINT });
         const visibility = added.length === 0 ? "public" : "followers";
         added.push(await addActivity(context, { draft, athlete, fields: { title, notes, visibility } }));
     }

@@ -115,5 +115,11 @@ test("only the activity's owner removes another's comment, and its likes, count 
     await triggers.commentWritten.run(context, { params, ...LEFT });
     await triggers.likeWritten.run(context, { params: { ...params, uid: fan.id }, ...LEFT });
     assert.equal((await read(`activities/${run.id}`)).commentCount, 0);
-    assert.equal(JSON.stringify(await dumpDatabase(context.db)).includes(comment.id), false);
+    const traces = Object.entries(await dumpDatabase(context.db)).filter((entry) =>
+        JSON.stringify(entry).includes(comment.id),
+    );
+    assert.deepEqual(
+        traces.map(([path]) => path),
+        [`users/${author.id}/tombstones/${comment.id}`],
+    );
 });

@@ -18,10 +18,12 @@ import HeartButton from "./HeartButton.js";
 
 const NO_KUDOS = { icon: Heart, title: "No kudos yet", message: "Tap the heart to give the first." };
 
-/** An activity's kudos and comments, with their sheets. `show` opens the "kudos" or the "comments" from the start. */
+/** An activity's kudos and comments, with their sheets. `show` opens the "kudos" or the "comments". */
 export default function ReactionBar({ activity, show = null }) {
     const { id: activityId, ownerId, title, reactionCount, commentCount = 0 } = activity;
-    const [sheet, setSheet] = useState(show);
+    const [choice, setChoice] = useState({ show, sheet: show });
+    const sheet = choice.show === show ? choice.sheet : show;
+    const setSheet = (next) => setChoice({ show, sheet: next });
     const path = kudosPath(activityId, useAthlete().id);
     const kudos = useReaction({ path, recipientId: ownerId, label: `Kudos for ${title}` }, reactionCount);
     const close = () => setSheet(null);

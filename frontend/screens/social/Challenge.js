@@ -8,7 +8,7 @@ import countOf from "../../components/social/countOf.js";
 import ChallengeProgress from "../../components/social/groups/ChallengeProgress.js";
 import GroupScreen from "../../components/social/groups/GroupScreen.js";
 import { CHALLENGES } from "../../components/social/groups/groupViews.js";
-import { challengeTiming, formatScore, sportLabel } from "../../components/social/groups/groupWords.js";
+import { challengeTiming, formatScore, formatTarget, sportLabel } from "../../components/social/groups/groupWords.js";
 import Ranking from "../../components/social/groups/Ranking.js";
 import useToday from "../../hooks/session/useToday.js";
 import useUnits from "../../hooks/session/useUnits.js";
@@ -23,7 +23,7 @@ function ChallengeBody({ challenge, entry }) {
     return (
         <>
             <Band flush>
-                <ListRow icon={Target} title={format(target)} subtitle={sportLabel(sport)} />
+                <ListRow icon={Target} title={formatTarget(challenge, units)} subtitle={sportLabel(sport)} />
                 <ListRow
                     icon={CalendarRange}
                     title={formatDayRange(startDate, endDate, today)}

@@ -1,9 +1,7 @@
-import { HttpsError } from "firebase-functions/v2/https";
 import { z } from "zod";
 import { reportFields } from "../../../shared/social/inputs.js";
-import { commentPath } from "../../../shared/social/reactionPaths.js";
-import readDocument from "../common/readDocument.js";
 import fileReport from "./fileReport.js";
+import removeComment from "./reactions/removeComment.js";
 import { endBlock, startBlock } from "./ties/blocks.js";
 import { approveFollow, endFollow, startFollow } from "./ties/follows.js";
 
@@ -28,14 +26,5 @@ export default {
         input: z.strictObject({ ...reportFields.shape, athleteId: documentId, comment: commentAddress.nullish() }),
         run: (context, { uid, input }) => fileReport(context, uid, input),
     },
-    removeComment: {
-        input: commentAddress,
-        async run({ db }, { uid, input: { activityId, commentId } }) {
-            const activity = await readDocument(db, `activities/${activityId}`);
-            if (activity?.ownerId !== uid) {
-                throw new HttpsError("permission-denied", "You can remove comments only from your own activities.");
-            }
-            await db.doc(commentPath(activityId, commentId)).delete();
-        },
-    },
+    removeComment: { input: commentAddress, run: (context, { uid, input }) => removeComment(context, uid, input) },
 };

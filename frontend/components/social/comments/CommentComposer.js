@@ -90,5 +90,5 @@ export default function CommentComposer({ activity, inputRef }) {
 const styles = StyleSheet.create({
     composer: { gap: space.sm, padding: space.md },
     capsule: { borderRadius: radius.sheet, paddingLeft: space.sm, paddingRight: space.xs },
-    input: { maxHeight: 120, verticalAlign: "middle" },
+    input: { minHeight: 0, maxHeight: 120, paddingVertical: space.xs, alignContent: "center" },
 });

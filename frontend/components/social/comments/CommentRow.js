@@ -66,7 +66,7 @@ export default function CommentRow({ activity, comment, onReplying, onLayout }) 
                     {comment.pending ? (
                         <WaitingTag />
                     ) : (
-                        <AppText variant="caption" color="muted">
+                        <AppText variant="caption" color="muted" style={styles.age}>
                             {age}
                         </AppText>
                     )}
@@ -106,5 +106,6 @@ const styles = StyleSheet.create({
     body: { flex: 1 },
     line: { flexDirection: "row", alignItems: "center", gap: space.sm },
     name: { flexShrink: 1 },
+    age: { flexShrink: 0 },
     action: { minWidth: sizes.target, minHeight: sizes.target, justifyContent: "center" },
 });

@@ -8,7 +8,7 @@ import AppText from "../../common/AppText.js";
 import LinkRow from "../../common/LinkRow.js";
 import countOf from "../countOf.js";
 import GroupEmblem from "./GroupEmblem.js";
-import { challengeTiming, formatScore, sportLabel } from "./groupWords.js";
+import { challengeTiming, formatTarget, sportLabel } from "./groupWords.js";
 
 /** A club or challenge in a list: either a `group`, or the athlete's `membership` of one. */
 export default function GroupRow({ view, group: given, membership }) {
@@ -23,7 +23,7 @@ export default function GroupRow({ view, group: given, membership }) {
     const facts =
         kind === CLUB
             ? [countOf(group.memberCount, "member")]
-            : [formatScore(group.target, group, units), challengeTiming(group, today)];
+            : [formatTarget(group, units), challengeTiming(group, today)];
     const percent = kind !== CLUB && membership ? Math.floor((100 * membership.progress) / group.target) : null;
 
     return (

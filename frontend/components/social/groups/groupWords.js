@@ -10,6 +10,8 @@ export function formatScore(score, { metric, sport }, units) {
     return metric === "time" ? formatDurationWords(score) : countOf(score, "activity", "activities");
 }
 
+export const formatTarget = (challenge, units) => formatScore(challenge.target, challenge, units).replace(".0 ", " ");
+
 export function challengeTiming({ startDate, endDate }, today) {
     if (today > endDate) return "Ended";
     if (today < startDate) return `Starts in ${countOf(daysBetween(today, startDate), "day")}`;

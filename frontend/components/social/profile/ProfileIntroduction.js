@@ -26,7 +26,11 @@ export default function ProfileIntroduction({ profile, isOwn }) {
     return (
         <View style={styles.introduction}>
             <View style={styles.top}>
-                <FollowCount label="Followers" count={profile.followerCount} onPress={opener("followers")} />
+                <FollowCount
+                    label={profile.followerCount === 1 ? "Follower" : "Followers"}
+                    count={profile.followerCount}
+                    onPress={opener("followers")}
+                />
                 <View style={styles.ring}>
                     <Avatar profile={profile} size={76} />
                 </View>
