@@ -88,7 +88,7 @@ match /activities/{activityId} {
     allow create: if writesAs(ownerOf(activityId)) && notDeleted(activityId) && notOlder()
         && incoming().keys().hasOnly(editableKeys().concat(fixedKeys()))
         && hasOrigin(incoming()) && hasFigures(incoming()) && hasChoices(incoming());
-    allow update: if writesAs(ownerOf(activityId)) && notOlder() && changesOnly(editableKeys())
+    allow update: if writesAs(ownerOf(activityId)) && notOlder() && changesOnly(editableKeys().concat(['edits']))
         && incoming().trackRevision >= resource.data.trackRevision
         && hasFigures(incoming()) && hasChoices(incoming());
     allow delete: if writesAs(ownerOf(activityId))

@@ -53,5 +53,5 @@ export default function editWrites({ activity, changes, draft, athlete, editedAt
         ...("visibility" in changes && { listed: isListed(edited) }),
         editedAt,
     };
-    return [{ path: activityPath(activity.id), update }, ...below];
+    return [{ path: activityPath(activity.id), update, perField: !draft }, ...below];
 }

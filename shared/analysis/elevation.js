@@ -51,7 +51,7 @@ export function elevationGain(profile) {
 }
 
 /** The energy that running takes on a grade, against the flat (Minetti). */
-export function gradeCost(grade) {
+function gradeCost(grade) {
     const i = Math.max(-STEEPEST_GRADE, Math.min(STEEPEST_GRADE, grade));
     return (((((155.4 * i - 30.4) * i - 43.3) * i + 46.3) * i + 19.5) * i + FLAT_COST) / FLAT_COST;
 }

@@ -7,7 +7,7 @@ const ASSISTED_SHARE = 0.65;
 export const typicalMet = ({ sport, assisted }) => SPORTS[sport].met * (assisted ? ASSISTED_SHARE : 1);
 
 /** Banister's training impulse for a time spent at a share of the heart-rate reserve. */
-export const trimp = (seconds, share, sex) =>
+const trimp = (seconds, share, sex) =>
     (seconds / 60) * share * bySex(sex, { male: 0.64 * Math.exp(1.92 * share), female: 0.86 * Math.exp(1.67 * share) });
 
 /** The share of the reserve that such an effort usually takes, from the best evidence at hand. */

@@ -15,15 +15,15 @@ export function oxygenCost(speedMps) {
     return -4.6 + 0.182258 * metresAMinute + 0.000104 * metresAMinute ** 2;
 }
 
-export function vo2maxFromHardRun(distanceM, seconds) {
+function vo2maxFromHardRun(distanceM, seconds) {
     const minutes = seconds / 60;
     const sustained = 0.8 + 0.1894393 * Math.exp(-0.012778 * minutes) + 0.2989558 * Math.exp(-0.1932605 * minutes);
     return oxygenCost(distanceM / seconds) / sustained;
 }
 
-export const vo2maxFromSteadyRun = (speedMps, share) => RESTING_VO2 + (oxygenCost(speedMps) - RESTING_VO2) / share;
+const vo2maxFromSteadyRun = (speedMps, share) => RESTING_VO2 + (oxygenCost(speedMps) - RESTING_VO2) / share;
 
-export const vo2maxFromCycling = (fiveMinuteW, weightKg) => 16.6 + (8.87 * fiveMinuteW) / weightKg;
+const vo2maxFromCycling = (fiveMinuteW, weightKg) => 16.6 + (8.87 * fiveMinuteW) / weightKg;
 
 function stretchEstimate(timeline, from, to, limits) {
     const { timeSec, movingSec, distanceM, altitudeM } = timeline;

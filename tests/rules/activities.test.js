@@ -7,6 +7,7 @@ import { tombstoneWrite } from "../../backend/outbox/logEntryWrites.js";
 import sendDocuments from "../../backend/outbox/sendDocuments.js";
 import { DEMO_KINDS, demoDraft } from "../../dev/seed/demoDrafts.js";
 import activityDocuments from "../../shared/activities/activityDocuments.js";
+import editWrites from "../../shared/activities/editWrites.js";
 import { logMatching, logOfAll, logOfDays, logOfSport } from "../../shared/queries/activities.js";
 import { ATHLETE, lappedRun, START_AT, triathlonDraft } from "../support/drafts.js";
 import { assertFails, assertSucceeds, openRules, PEOPLE } from "../support/rules.js";
@@ -92,6 +93,16 @@ test("a replayed save keeps the kudos and medals given since, and does not undo 
     await save();
     const { reactionCount, medals, visibility } = await read(PATH);
     assert.deepEqual([reactionCount, medals, visibility], [3, [{ key: "best" }], "private"]);
+});
+
+test("an offline change to private survives a later rename from another phone, but its older title does not", async () => {
+    await save();
+    const activity = { ...(await read(PATH)), id: "owner_1" };
+    const edit = (changes, editedAt) => send({ subject: PATH, writes: editWrites({ activity, changes, editedAt }) });
+    await edit({ title: "Later" }, 9);
+    await edit({ title: "Earlier", visibility: "private" }, 7);
+    const { title, visibility, listed } = await read(PATH);
+    assert.deepEqual([title, visibility, listed], ["Later", "private", false]);
 });
 
 test("a delete needs its tombstone, after which neither the activity nor a part of it comes back", async () => {
