@@ -39,8 +39,9 @@ export function moveTo(gps, fix, stepM) {
     const stepSec = fix.timeSec - last.timeSec;
     // A fix's own speed is the better measure, but says nothing about a gap before it.
     const speedMps = fix.speedMps === null || stepSec > SIGNAL_GAP_SEC ? stepM / stepSec : fix.speedMps;
-    const moving = motion.stopped ? speedMps > GO_ABOVE_MPS : speedMps >= STOP_BELOW_MPS;
     const fromAnchorM = anchor === last ? stepM : metresApart(anchor, fix);
+    const mayBeJitter = fix.speedMps === null && fromAnchorM <= fix.accuracyM;
+    const moving = motion.stopped ? speedMps > GO_ABOVE_MPS && !mayBeJitter : speedMps >= STOP_BELOW_MPS;
     // Android reports an unknown speed as 0, so a position beyond any jitter overrules it.
     const strayed = fromAnchorM > Math.max(LEAST_STRAY_M, 3 * fix.accuracyM);
 

@@ -3,7 +3,7 @@ import { SPORTS, TRIATHLON_SEGMENTS } from "../sports.js";
 import { createGps, offerFix } from "./gpsFilter.js";
 import { LOG_VERSION, readEvents } from "./log.js";
 
-export const UNDO_SEC = 8;
+const UNDO_SEC = 8;
 
 export const lastOf = (list) => list[list.length - 1];
 

@@ -120,7 +120,7 @@ test("each state of the location permission says what to do before the start", a
     await shoot(page, "record-foreground");
 
     await setOutdoors(page, { access: "denied" });
-    await expect(page.getByText("Tercet may not use your location").first()).toBeVisible();
+    await expect(page.getByText("Tercet may not use your location")).toBeVisible();
     await expect(page.getByRole("button", { name: "Open settings" })).toBeVisible();
     await expect(start).toBeHidden();
     await shoot(page, "record-denied");
@@ -141,7 +141,6 @@ test("a real watch's track, played through Record, gives the watch's own totals"
     await press(page, "Finish");
     await saveRecording(page, "From the watch");
     const [{ distanceM, elapsedSec, movingSec }] = await savedActivities(athlete);
-    console.log({ distanceM, elapsedSec, movingSec });
     expect(Math.abs(distanceM - 5125)).toBeLessThan(51.25);
     expect(Math.abs(elapsedSec - 1231)).toBeLessThanOrEqual(2);
     expect(Math.abs(movingSec - 1231)).toBeLessThanOrEqual(2);

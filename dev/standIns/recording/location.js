@@ -70,7 +70,7 @@ export default {
     async stopUpdates() {
         stopMoving?.();
         stopMoving = null;
-        setPlayback(() => 1);
+        setPlayback();
         if (hasTrackEnded()) useOutdoors.setState({ progress: 0 });
     },
 };

@@ -4,7 +4,15 @@ export const speech = { say: (text) => useOutputs.setState(({ said }) => ({ said
 
 export const vibration = { buzz: () => useOutputs.setState(({ buzzes }) => ({ buzzes: buzzes + 1 })) };
 
-export const keepAwake = { set: async (awake) => useOutputs.setState({ awake }) };
+const awakeTags = new Set();
+
+export const keepAwake = {
+    async set(awake, tag) {
+        if (awake) awakeTags.add(tag);
+        else awakeTags.delete(tag);
+        useOutputs.setState({ awake: awakeTags.size > 0 });
+    },
+};
 
 export const phoneSettings = {
     async open() {

@@ -10,6 +10,7 @@ import SegmentTable from "../activities/SegmentTable.js";
 import StatGrid from "../common/StatGrid.js";
 import TrackPicture from "../maps/TrackPicture.js";
 
+/** The load is left out, since the effort chosen below can change it. */
 export default function RecordedSummary({ draft }) {
     const athlete = useAthlete();
     const figures = useMemo(() => analyseDraft(draft, athlete), [draft, athlete]);
@@ -25,7 +26,7 @@ export default function RecordedSummary({ draft }) {
                 </View>
             )}
             <View style={styles.figures}>
-                <StatGrid stats={stats.slice(0, 6)} columns={3} />
+                <StatGrid stats={stats.filter(({ term }) => term !== "load").slice(0, 6)} columns={3} />
                 {isMultisport && <SegmentTable legs={figures.legs} />}
             </View>
         </View>

@@ -4,7 +4,7 @@ import Tag from "../common/Tag.js";
 
 const SIGNALS = {
     searching: { label: "Finding GPS", color: "warning" },
-    good: { label: "GPS ready", color: "success" },
+    good: { label: "GPS good", color: "success" },
     lost: { label: "GPS lost", color: "danger" },
 };
 

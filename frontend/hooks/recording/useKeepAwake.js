@@ -2,13 +2,13 @@ import { useEffect } from "react";
 
 import { getServices } from "../../state/services.js";
 
-export default function useKeepAwake(wanted) {
+export default function useKeepAwake(wanted, tag) {
     useEffect(() => {
         if (!wanted) return undefined;
         const { keepAwake } = getServices();
-        keepAwake.set(true);
+        keepAwake.set(true, tag);
         return () => {
-            keepAwake.set(false);
+            keepAwake.set(false, tag);
         };
-    }, [wanted]);
+    }, [wanted, tag]);
 }

@@ -1,8 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 
-const TAG = "recording";
-
-// Android refuses both calls while the app has no window, and then there is no screen to keep awake.
+// The screen stays on while any tag holds it. Android refuses both calls while the app has no window, which is harmless.
 export default {
-    set: (awake) => Promise.allSettled([awake ? activateKeepAwakeAsync(TAG) : deactivateKeepAwake(TAG)]),
+    set: (awake, tag) => Promise.allSettled([awake ? activateKeepAwakeAsync(tag) : deactivateKeepAwake(tag)]),
 };

@@ -1,6 +1,6 @@
 import * as Location from "expo-location";
 import * as TaskManager from "expo-task-manager";
-import { Linking } from "react-native";
+import { Linking, PermissionsAndroid, Platform } from "react-native";
 
 const TASK_NAME = "tercet-recording";
 
@@ -47,6 +47,10 @@ export default {
 
     /** The system asks only once; after that the choice is in the phone's settings. */
     async askForBackground() {
+        // From Android 13 the notice of a running recording is hidden without this.
+        if (Platform.OS === "android" && Platform.Version >= 33) {
+            await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
+        }
         const { canAskAgain } = await Location.getBackgroundPermissionsAsync();
         await (canAskAgain ? Location.requestBackgroundPermissionsAsync() : Linking.openSettings());
     },

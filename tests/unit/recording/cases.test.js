@@ -3,9 +3,9 @@ import { test } from "node:test";
 
 import analyseDraft from "../../../shared/activities/analyseDraft.js";
 import legViews from "../../../shared/analysis/legViews.js";
+import { ATHLETE } from "../../support/drafts.js";
 import recordingRig, { fixAt, instantOf, START_AT, steadyFixes } from "../../support/recordingRig.js";
 
-const ATHLETE = { sex: "male", birthDate: "1986-01-01", weightKg: 75, hrRest: 50, hrMax: 190 };
 const WEEK_MS = 7 * 86_400_000;
 
 const totalsOf = ({ totals }) => [totals.elapsedSec, totals.movingSec, Math.round(totals.distanceM)];
@@ -49,6 +49,11 @@ test("auto-pause ends only above 2 km/h", () => {
     assert.equal(rig.liveAt(20).status, "autoPaused");
     rig.feed(fixAt(21, 5.4, { speedMps: 2.1 / 3.6 }));
     assert.equal(rig.liveAt(21).status, "recording");
+});
+
+test("a fix without a speed does not end a stop by jitter alone", () => {
+    const draft = recorded([...steadyFixes(0, 10, 0), fixAt(11, 3), fixAt(12, -3)], 12);
+    assert.deepEqual(totalsOf(draft), [12, 0, 0]);
 });
 
 test("switching auto-pause midway changes only what follows", () => {

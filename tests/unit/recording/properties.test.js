@@ -6,9 +6,9 @@ import analyseDraft from "../../../shared/activities/analyseDraft.js";
 import { sumOf } from "../../../shared/analysis/numbers.js";
 import { replayLog } from "../../../shared/recording/recording.js";
 import { TRIATHLON_SEGMENTS } from "../../../shared/sports.js";
+import { ATHLETE } from "../../support/drafts.js";
 import recordingRig, { fixAt, instantOf } from "../../support/recordingRig.js";
 
-const ATHLETE = { sex: "female", birthDate: "1996-01-01", weightKg: 60, hrRest: 50, hrMax: 190 };
 const SEEDED = { seed: 20_260_501, numRuns: 400 };
 
 const between = (min, max) => integer({ min, max });

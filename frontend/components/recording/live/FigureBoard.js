@@ -1,65 +1,67 @@
 import { StyleSheet, View } from "react-native";
 
-import { SPORTS } from "../../../../shared/sports.js";
-import { DASH, formatDuration, tempoParts } from "../../../../shared/units/format.js";
+import { DASH, formatDuration } from "../../../../shared/units/format.js";
 import useSensorReadings from "../../../hooks/recording/useSensorReadings.js";
 import useUnits from "../../../hooks/session/useUnits.js";
 import { colors, sizes, space, text } from "../../../theme/index.js";
 import AppText from "../../common/AppText.js";
 import TermLabel from "../../common/TermLabel.js";
 import { CHANNEL_LOOKS } from "../sensors/sensorLooks.js";
-import leadFigures from "./leadFigures.js";
+import { averageFigures, leadFigures } from "./boardFigures.js";
 
-// Of the hero size, for a row of one, two and three figures.
-const SCALES = [1.25, 0.82, 0.52];
-
-function averageTempo({ sport, stage, whole }, units) {
-    const { distanceM, movingSec } = stage ?? whole;
-    const parts = tempoParts(sport, distanceM / movingSec, units);
-    return { ...parts, label: "Average" };
-}
+// Shares of the hero size.
+const SCALES = { huge: 1.2, large: 0.78, medium: 0.48 };
 
 const inRows = (list) => (list.length > 3 ? [list.slice(0, 2), list.slice(2)] : [list]);
 
-/** The figures of a running recording, large enough to read at arm's length. */
-export default function FigureBoard({ recording, figures }) {
+/** The figures of a running recording, large enough to read at arm's length. `compact` leaves room for a list or a route. */
+export default function FigureBoard({ recording, figures, compact }) {
     const units = useUnits();
-    const sensors = Object.values(useSensorReadings()).filter(({ device }) => device);
-    const readings = sensors.flatMap(({ values }) =>
-        Object.entries(values).map(([channel, value]) => ({ ...CHANNEL_LOOKS[channel], value })),
-    );
-    const hasAverage = !recording.setup.indoor && SPORTS[figures.sport].tempo !== null;
+    const readings = Object.values(useSensorReadings())
+        .filter(({ device }) => device)
+        .flatMap(({ values }) =>
+            Object.entries(values).map(([channel, value]) => ({ ...CHANNEL_LOOKS[channel], value })),
+        );
     const timer = {
         label: "Time",
         term: "movingTime",
         value: formatDuration(figures.whole.movingSec),
         color: figures.status === "recording" ? "text" : "warning",
     };
-    const rows = [
-        { scale: SCALES[0], cells: [timer] },
-        { scale: SCALES[1], cells: leadFigures(recording, figures, units) },
-        ...inRows([...(hasAverage ? [averageTempo(figures, units)] : []), ...readings]).map((cells) => ({
-            scale: SCALES[recording.setup.indoor && cells.length < 3 ? 1 : 2],
-            cells,
-        })),
-    ];
+    const lead = leadFigures(recording, figures, units);
+    const averages = averageFigures(recording, figures, units).slice(0, readings.length > 1 ? 1 : 2);
+    const rows = compact
+        ? [
+              ["medium", [timer, ...lead]],
+              ["medium", readings],
+          ]
+        : [
+              ["huge", [timer]],
+              ["large", lead],
+              ...inRows([...averages, ...readings]).map((cells) => [lead.length > 0 ? "medium" : "large", cells]),
+          ];
 
     return rows
-        .filter(({ cells }) => cells.length > 0)
-        .map(({ scale, cells }, index) => (
+        .filter(([, cells]) => cells.length > 0)
+        .map(([size, cells], index) => (
             <View key={index} style={[styles.row, index > 0 && styles.ruled]}>
                 {cells.map((cell) => (
-                    <Figure key={cell.label} scale={scale} {...cell} />
+                    <Figure key={cell.label} scale={SCALES[size]} {...cell} />
                 ))}
             </View>
         ));
 }
 
 function Figure({ label, term, value, unit, color, scale }) {
-    const size = { fontSize: text.hero.fontSize * scale, lineHeight: text.hero.lineHeight * scale };
+    const size = {
+        fontSize: text.hero.fontSize * scale,
+        lineHeight: text.hero.lineHeight * scale,
+        letterSpacing: 2 * scale,
+    };
+    const unitWords = unit?.startsWith("/") ? unit : `(${unit})`;
     return (
         <View role="group" aria-label={label} style={styles.figure}>
-            <TermLabel label={unit ? `${label} · ${unit}` : label} term={term} numberOfLines={1} />
+            <TermLabel label={unit ? `${label} ${unitWords}` : label} term={term} variant="caption" numberOfLines={1} />
             <AppText variant="hero" color={color} numberOfLines={1} adjustsFontSizeToFit style={size}>
                 {value ?? DASH}
             </AppText>

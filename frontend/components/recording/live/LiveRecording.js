@@ -24,6 +24,7 @@ import LiveControls from "./LiveControls.js";
 import LiveHeader from "./LiveHeader.js";
 import LiveMap from "./LiveMap.js";
 import LiveNotices from "./LiveNotices.js";
+import RaceSplits from "./RaceSplits.js";
 import StageBand from "./StageBand.js";
 
 const UNLOCK_HOLD_MS = 800;
@@ -36,11 +37,12 @@ export default function LiveRecording({ recording }) {
     const guidance = useRecordingStore((state) => state.guidance);
     const [locked, setLocked] = useState(false);
     const [choosing, setChoosing] = useState(false);
-    useKeepAwake(options.keepAwake);
+    useKeepAwake(options.keepAwake, "recording");
     usePreventRemove(locked, () => haptic("warning"));
 
     const kind = detailsKind(sport, indoor);
     const hasLaps = !stages && [null, "pool"].includes(kind);
+    const needsRoom = setup.route !== null || ["exercises", "climbs"].includes(kind);
     const unlock = () => setLocked(false);
     const footer = locked ? (
         <BigButton
@@ -66,12 +68,17 @@ export default function LiveRecording({ recording }) {
     );
 
     return (
-        <Screen header={header} footer={footer}>
+        <Screen header={header} footer={footer} contentStyle={styles.content}>
             <View style={[styles.body, locked && styles.untouchable]}>
                 <LiveNotices />
                 {guidance && <RouteGuidance guidance={guidance} />}
                 {stages && <StageBand stages={stages} stage={figures.stage} />}
-                <FigureBoard recording={recording} figures={figures} />
+                <FigureBoard recording={recording} figures={figures} compact={needsRoom} />
+                {kind === "stations" && (
+                    <Band style={styles.details}>
+                        <RaceSplits recording={recording} />
+                    </Band>
+                )}
                 {hasLaps && <LapBand lap={figures.lap} sport={sport} indoor={indoor} />}
                 {kind && !stages && (
                     <Band style={styles.details}>
@@ -99,6 +106,7 @@ export default function LiveRecording({ recording }) {
 }
 
 const styles = StyleSheet.create({
+    content: { paddingBottom: 0 },
     body: { flexGrow: 1 },
     untouchable: { pointerEvents: "none" },
     details: { flexGrow: 20, marginBottom: 0 },

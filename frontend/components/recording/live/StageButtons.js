@@ -19,7 +19,7 @@ export default function StageButtons({ recording: { stages, setup }, stage, paus
               icon: ChevronsRight,
               onPress: () => logEvent("stage", { index: stage.index + 1 }),
           }
-        : { label: "Cross the line", hint: "Stops the clock", icon: Flag, onPress: () => logEvent("finish") };
+        : { label: "Stop the clock", hint: "At the end of the race", icon: Flag, onPress: () => logEvent("finish") };
     return (
         <>
             {stage.canUndo && (

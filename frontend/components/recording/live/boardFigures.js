@@ -1,5 +1,6 @@
 import { detailsDistanceM, detailsKind, hardestSends, strengthTotals } from "../../../../shared/recording/details.js";
 import { completedExercises } from "../../../../shared/recording/strength.js";
+import { SPORTS } from "../../../../shared/sports.js";
 import { inUnit, weightUnit } from "../../../../shared/units/conversions.js";
 import { distanceParts, formatDuration, formatNumber, tempoParts } from "../../../../shared/units/format.js";
 
@@ -38,7 +39,7 @@ const BY_KIND = {
 };
 
 /** The two large figures under the timer, as Stat's props. Indoors, where nothing is counted, there are none. */
-export default function leadFigures(recording, figures, units) {
+export function leadFigures(recording, figures, units) {
     const kind = detailsKind(recording.setup.sport, recording.setup.indoor);
     if (kind) return BY_KIND[kind](recording, figures, units);
     if (recording.setup.indoor) return [];
@@ -46,5 +47,15 @@ export default function leadFigures(recording, figures, units) {
     return [
         distanceOf((stage ?? whole).distanceM, units, sport),
         { ...tempoParts(sport, speedMps, units), term: "currentTempo" },
+    ];
+}
+
+/** The average pace or speed, and then that of the lap or, in a triathlon, the distance of all legs. */
+export function averageFigures({ setup }, { sport, whole, lap, stage }, units) {
+    if (setup.indoor || SPORTS[sport].tempo === null) return [];
+    const tempoOver = (span, label) => ({ ...tempoParts(sport, span.distanceM / span.movingSec, units), label });
+    return [
+        tempoOver(stage ?? whole, "Average"),
+        stage ? { ...distanceOf(whole.distanceM, units), label: "All legs" } : tempoOver(lap, "Lap"),
     ];
 }
