@@ -1,8 +1,8 @@
-import { DEMO_PASSWORD } from "../../dev/logins.js";
+import { DEMO_PASSWORD, USUAL_ATHLETE } from "../../dev/logins.js";
 import { DEMO_SETTINGS } from "../../dev/project.js";
 import readDocument from "../../functions/src/common/readDocument.js";
 import { expect, openAs, setAirplaneMode, shoot, test } from "../support/browser.js";
-import { liveContext, uniqueName } from "../support/server.js";
+import { callAs, liveContext, uniqueName } from "../support/server.js";
 
 const EMPTY_FEED = "Follow athletes or record your first activity.";
 // Chromium logs every refusal by the Auth server.
@@ -116,11 +116,18 @@ test("a wrong password is named, a reset link is sent, and a sign-in outlasts an
     await expect(page.getByRole("status").filter({ hasText: "You are offline" })).toBeVisible();
 });
 
-test("third-party sign-in can fail, be cancelled, and then lead to onboarding", async ({ page }) => {
+test("third-party sign-in can fail or be cancelled, and confirms a deletion only for its own account", async ({
+    page,
+    consoleErrors,
+}) => {
+    consoleErrors.allow(REFUSAL);
+    const handle = uniqueName();
+    const email = `${handle}@tercet.example`;
     const consent = page.getByRole("dialog", { name: "Demo ID" });
-    async function answer(choice) {
-        await button(page, "Continue with Demo ID").click();
-        await consent.getByRole("textbox").fill(`${uniqueName()}@tercet.example`);
+    async function answer(choice, account = email) {
+        await page.getByRole("button", { name: "with Demo ID" }).click();
+        await consent.getByRole("textbox").fill(account);
+        await shoot(page, "consent");
         await button(consent, choice).click();
     }
 
@@ -131,6 +138,15 @@ test("third-party sign-in can fail, be cancelled, and then lead to onboarding", 
     await expect(page.getByRole("alert")).toHaveCount(0);
     await answer("Allow");
     await expect(field(page, "Name")).toHaveValue("Demo Newcomer");
+
+    const { uid } = await liveContext.auth.getUserByEmail(email);
+    await callAs(liveContext, uid, "createAccount", { ...USUAL_ATHLETE, displayName: "Demo Newcomer", handle });
+    await page.goto("/settings/delete-account");
+    await answer("Allow", `other-${email}`);
+    await expect(notice(page, "That is a different account")).toBeVisible();
+    await answer("Allow");
+    await button(page, "Delete for good").click();
+    await stored(`users/${uid}`).toBeNull();
 });
 
 test("profile and settings are saved, and signing out warns of what is unsent", async ({ page, athlete }) => {

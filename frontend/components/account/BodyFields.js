@@ -7,6 +7,7 @@ import FieldRow from "../forms/FieldRow.js";
 import TextField from "../forms/TextField.js";
 
 const THIRTY_YEARS = 30 * 365;
+const SIZE_LABELS = { heightCm: "Height", weightKg: "Weight" };
 
 const SEXES = [
     { value: "female", label: "Female" },
@@ -16,7 +17,6 @@ const SEXES = [
 
 export default function BodyFields({ control, athlete }) {
     const today = useToday();
-    const { heightCm, weightKg } = sizeFields(athlete.units);
     return (
         <>
             <DateField
@@ -28,20 +28,16 @@ export default function BodyFields({ control, athlete }) {
             />
             <ChoiceField control={control} name="sex" label="Sex" options={SEXES} />
             <FieldRow>
-                <TextField
-                    control={control}
-                    name="heightCm"
-                    label="Height"
-                    unit={heightCm.unit}
-                    keyboardType={heightCm.keyboardType}
-                />
-                <TextField
-                    control={control}
-                    name="weightKg"
-                    label="Weight"
-                    unit={weightKg.unit}
-                    keyboardType={weightKg.keyboardType}
-                />
+                {Object.entries(sizeFields(athlete.units)).map(([name, { unit, keyboardType }]) => (
+                    <TextField
+                        key={name}
+                        control={control}
+                        name={name}
+                        label={SIZE_LABELS[name]}
+                        unit={unit}
+                        keyboardType={keyboardType}
+                    />
+                ))}
             </FieldRow>
         </>
     );

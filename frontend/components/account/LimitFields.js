@@ -1,7 +1,7 @@
 import { useWatch } from "react-hook-form";
 
 import { ESTIMABLE, estimateLimits } from "../../../shared/account/estimates.js";
-import { LIMIT_FIELDS } from "../../../shared/account/profileForms.js";
+import { LIMIT_FIELDS, bodyForm, joinForms, validValues } from "../../../shared/account/profileForms.js";
 import useToday from "../../hooks/session/useToday.js";
 import Tag from "../common/Tag.js";
 import TextField from "../forms/TextField.js";
@@ -14,9 +14,11 @@ const WORDS = {
 
 /** An empty field shows the estimate that stands in for it. */
 export default function LimitFields({ control, athlete }) {
-    const estimates = estimateLimits(athlete, useToday());
-    const typed = useWatch({ control, name: ESTIMABLE });
-    return ESTIMABLE.map((name, index) => (
+    const today = useToday();
+    const typed = useWatch({ control });
+    const typedBody = validValues(joinForms([bodyForm], athlete, today).schema, typed);
+    const estimates = estimateLimits({ ...athlete, ...typedBody }, today);
+    return ESTIMABLE.map((name) => (
         <TextField
             key={name}
             control={control}
@@ -24,7 +26,7 @@ export default function LimitFields({ control, athlete }) {
             keypad="integer"
             unit={LIMIT_FIELDS[name].unit}
             placeholder={String(estimates[name])}
-            trailing={typed[index].trim() === "" && <Tag label="Estimate" color="warning" />}
+            trailing={typed[name].trim() === "" && <Tag label="Estimate" color="warning" />}
             {...WORDS[name]}
         />
     ));

@@ -27,7 +27,7 @@ export default function SportsField({ control }) {
                             style={[styles.tile, chosen && styles.chosen]}
                         >
                             <SportIcon sport={id} size={28} />
-                            <AppText variant="label" align="center">
+                            <AppText variant="label" align="center" style={styles.name}>
                                 {label}
                             </AppText>
                         </Tappable>
@@ -42,15 +42,15 @@ const styles = StyleSheet.create({
     grid: { flexDirection: "row", flexWrap: "wrap", rowGap: space.sm, columnGap: "2.3%" },
     tile: {
         width: "31.7%",
-        minHeight: 88,
+        minHeight: 96,
         alignItems: "center",
-        justifyContent: "center",
-        gap: space.xs,
         padding: space.xs,
+        paddingTop: space.lg,
         borderRadius: radius.md,
         borderWidth: 1.5,
         borderColor: colors.card,
         backgroundColor: colors.card,
     },
+    name: { marginVertical: "auto" },
     chosen: { borderColor: colors.primary, backgroundColor: colors.selected },
 });

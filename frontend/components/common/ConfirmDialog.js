@@ -4,9 +4,8 @@ import { Modal, ScrollView, StyleSheet, View } from "react-native";
 
 import { answerQuestion, useOverlayStore } from "../../state/overlayStore.js";
 import { colors, radius, shadows, space } from "../../theme/index.js";
-import AppText from "./AppText.js";
 import Button from "./Button.js";
-import IconDisc from "./IconDisc.js";
+import EmptyState from "./EmptyState.js";
 
 const ORDINARY = { hue: colors.primary, icon: CircleQuestionMark, button: "primary" };
 const DESTRUCTIVE = { hue: colors.danger, icon: TriangleAlert, button: "destructive" };
@@ -25,17 +24,14 @@ export default function ConfirmDialog() {
             <ScrollView style={styles.backdrop} contentContainerStyle={styles.centre}>
                 <View role="alertdialog" aria-label={title} style={styles.dialog}>
                     <View style={[styles.strip, { backgroundColor: look.hue }]} />
-                    <View style={styles.words}>
-                        <IconDisc icon={icon ?? look.icon} color={look.hue} size={54} />
-                        <AppText role="heading" variant="title" align="center">
-                            {title}
-                        </AppText>
-                        {Boolean(message) && (
-                            <AppText color="secondary" align="center">
-                                {message}
-                            </AppText>
-                        )}
-                    </View>
+                    <EmptyState
+                        compact
+                        icon={icon ?? look.icon}
+                        color={look.hue}
+                        title={title}
+                        titleVariant="title"
+                        message={message}
+                    />
                     <Button label={confirmLabel} variant={look.button} onPress={() => answerQuestion(true)} />
                     <Button label={cancelLabel} variant="secondary" onPress={decline} />
                 </View>
@@ -58,5 +54,4 @@ const styles = StyleSheet.create({
         ...shadows.floating,
     },
     strip: { position: "absolute", top: 0, left: 0, right: 0, height: 3.5 },
-    words: { alignItems: "center", gap: space.sm, paddingVertical: space.md },
 });

@@ -7,13 +7,22 @@ import Button from "./Button.js";
 import IconDisc from "./IconDisc.js";
 
 /** Says why there is nothing and what to do next. `action` is Button's props; `compact` suits the inside of a band. */
-export default function EmptyState({ icon = Inbox, color, title, message, action, compact = false, children }) {
+export default function EmptyState({
+    icon = Inbox,
+    color,
+    title,
+    message,
+    action,
+    compact = false,
+    titleVariant = compact ? "subheading" : "title",
+    children,
+}) {
     return (
         <View style={[styles.state, !compact && styles.roomy]}>
             <IconDisc icon={icon} color={color} size={compact ? 48 : 68} />
             <View style={styles.words}>
                 {Boolean(title) && (
-                    <AppText variant={compact ? "subheading" : "title"} align="center">
+                    <AppText variant={titleVariant} align="center">
                         {title}
                     </AppText>
                 )}

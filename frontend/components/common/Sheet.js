@@ -8,11 +8,14 @@ import SheetPanel from "./SheetPanel.js";
  * with `dirty` it asks before the user closes it; `dragContent={false}` leaves drags to a map or wheel inside.
  * A tall sheet pins its title, and a `footer` above the keyboard. Children mount afresh at each opening.
  */
-export default function Sheet({ open, ...panelProps }) {
-    const isOpen = Boolean(open);
-    const [seen, setSeen] = useState({ isOpen: false, openings: 0 });
-    if (seen.isOpen !== isOpen) setSeen({ isOpen, openings: seen.openings + Number(isOpen) });
+export default function Sheet(props) {
+    const open = Boolean(props.open);
+    // While it slides away it keeps the content that it last had when open.
+    const [last, setLast] = useState({ open: false, openings: 0, props });
+    if (open !== last.open || (open && props !== last.props)) {
+        setLast({ open, openings: last.openings + Number(open && !last.open), props: open ? props : last.props });
+    }
 
     // A panel for each opening, since a modal that is still sliding away ignores a new present().
-    return seen.openings > 0 && <SheetPanel key={seen.openings} open={isOpen} {...panelProps} />;
+    return last.openings > 0 && <SheetPanel key={last.openings} {...last.props} open={open} />;
 }

@@ -9,7 +9,7 @@ import AppText from "./AppText.js";
 import IconButton from "./IconButton.js";
 
 /** The title, scrolling content and footer of a Sheet. */
-export default function SheetBody({ title, tall, flush = false, footer, scrollRef, onClose, children }) {
+export default function SheetBody({ title, tall, leaving, flush = false, footer, scrollRef, onClose, children }) {
     const insets = useSafeAreaInsets();
     const homeBar = useKeyboardState((keyboard) => keyboard.isVisible) ? 0 : insets.bottom;
     const header = (
@@ -23,7 +23,14 @@ export default function SheetBody({ title, tall, flush = false, footer, scrollRe
 
     // A sheet that fits its content measures only what scrolls, so there the header scrolls too.
     return (
-        <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={styles.fill}>
+        <View
+            role="dialog"
+            aria-modal
+            aria-hidden={leaving}
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            style={styles.fill}
+        >
             {tall && header}
             <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
                 {!tall && header}
@@ -32,6 +39,8 @@ export default function SheetBody({ title, tall, flush = false, footer, scrollRe
                 </View>
             </BottomSheetScrollView>
             {footer && <View style={[styles.footer, { paddingBottom: homeBar }]}>{footer}</View>}
+            {/* Catches the second tap of a double tap, which would save twice. */}
+            {leaving && <View style={StyleSheet.absoluteFill} collapsable={false} />}
         </View>
     );
 }

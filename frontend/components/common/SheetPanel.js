@@ -82,7 +82,7 @@ export default function SheetPanel({ open, onClose, tall = false, dirty = false,
             onDismiss={reportClosed}
         >
             <NavigationContext value={navigation}>
-                <SheetBody tall={tall} onClose={askToClose} {...bodyProps} />
+                <SheetBody leaving={!open} tall={tall} onClose={askToClose} {...bodyProps} />
             </NavigationContext>
         </BottomSheetModal>
     );

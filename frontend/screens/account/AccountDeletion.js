@@ -12,9 +12,11 @@ import useAuthForm from "../../hooks/account/useAuthForm.js";
 import useSignInDetails from "../../hooks/account/useSignInDetails.js";
 import signOut from "../../logic/session/signOut.js";
 import { confirm } from "../../state/overlayStore.js";
+import { isRecording } from "../../state/recordingStore.js";
 import { notifyDone } from "../../utils/notify.js";
 
 async function deleteWith(proof) {
+    if (isRecording()) throw new Error("Finish your recording before you delete your account.");
     await reauthenticate(proof);
     const agreed = await confirm({
         title: "Delete your account?",

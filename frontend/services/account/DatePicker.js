@@ -29,7 +29,10 @@ export default function DatePicker({ mode, label, value, onChange, min, max, ope
     }
 
     function open() {
-        const first = toDate(value || opensOn || max || min) ?? new Date();
+        const wanted = toDate(value || opensOn) ?? new Date();
+        const first = new Date(
+            Math.min(Math.max(wanted, limits.minimumDate ?? wanted), limits.maximumDate ?? Infinity),
+        );
         if (Platform.OS === "ios") setWheelDate(first);
         else DateTimePickerAndroid.open({ ...limits, value: first, onValueChange: (_event, date) => choose(date) });
     }

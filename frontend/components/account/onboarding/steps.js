@@ -14,7 +14,7 @@ export default [
     },
     {
         title: "What do you train?",
-        message: "Choose all that apply. You can log any sport later.",
+        message: "Choose all that apply.",
         form: sportsForm,
         Fields: SportsField,
     },
