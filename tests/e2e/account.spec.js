@@ -127,7 +127,6 @@ test("third-party sign-in can fail or be cancelled, and confirms a deletion only
     async function answer(choice, account = email) {
         await page.getByRole("button", { name: "with Demo ID" }).click();
         await consent.getByRole("textbox").fill(account);
-        await shoot(page, "consent");
         await button(consent, choice).click();
     }
 
@@ -141,6 +140,7 @@ test("third-party sign-in can fail or be cancelled, and confirms a deletion only
 
     const { uid } = await liveContext.auth.getUserByEmail(email);
     await callAs(liveContext, uid, "createAccount", { ...USUAL_ATHLETE, displayName: "Demo Newcomer", handle });
+    await expect(page.getByText(EMPTY_FEED)).toBeVisible();
     await page.goto("/settings/delete-account");
     await answer("Allow", `other-${email}`);
     await expect(notice(page, "That is a different account")).toBeVisible();

@@ -1,9 +1,11 @@
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import HelpButton from "../../frontend/components/common/HelpButton.js";
 import DatePicker from "../../frontend/services/account/DatePicker.js";
+
+jest.useFakeTimers();
 
 const LATE_EVENING = new Date(2026, 2, 28, 23, 45);
 
@@ -18,7 +20,8 @@ afterEach(() => jest.restoreAllMocks());
 
 test("on iOS the wheels' local day is taken at Done", async () => {
     const onChange = openPicker({ mode: "date", value: "2026-01-05" });
-    const wheels = await waitFor(() => screen.UNSAFE_getByType(DateTimePicker), { timeout: 30_000 });
+    await act(() => jest.advanceTimersByTimeAsync(500));
+    const wheels = screen.UNSAFE_getByType(DateTimePicker);
     expect(wheels.props.value).toEqual(new Date(2026, 0, 5));
 
     act(() => wheels.props.onValueChange({}, LATE_EVENING));

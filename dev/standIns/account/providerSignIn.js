@@ -4,7 +4,7 @@ const BUTTON_STYLE =
 const CONSENT_PAGE = `
     <form method="dialog" style="display: grid; gap: 10px; font: 15px/1.4 system-ui, sans-serif">
         <strong style="font-size: 20px">Demo ID</strong>
-        <span>Tercet asks for your name and e-mail address.</span>
+        <span>Tercet would like to know your name and e-mail address.</span>
         <label style="display: grid; gap: 4px; margin-bottom: 6px; font-size: 13px">Demo ID account
             <input name="account" type="email" required value="demo.provider@example.com"
                 style="padding: 12px; border: 1px solid #767b85; border-radius: 10px; font-size: 15px">

@@ -54,6 +54,6 @@ export default function SwipeRow({ label, onDelete, children }) {
 
 const styles = StyleSheet.create({
     row: { flexDirection: "row", alignItems: "center", paddingRight: space.xs, backgroundColor: colors.card },
-    content: { flex: 1, marginRight: -space.md },
+    content: { flex: 1 },
     hint: { width: REVEAL_WIDTH, alignItems: "center", justifyContent: "center", backgroundColor: colors.badge },
 });
