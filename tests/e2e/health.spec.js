@@ -3,7 +3,8 @@ import readDocument from "../../functions/src/common/readDocument.js";
 import storeHealthReadings from "../../functions/src/health/storeHealthReadings.js";
 import { addDays, dayAtOffset } from "../../shared/time/days.js";
 import { expect, openAs, setAirplaneMode, shoot, test } from "../support/browser.js";
-import { press } from "../support/recording.js";
+import { T0, fitFile, message, sleepFit, u16, u32 } from "../support/fitFiles.js";
+import { pick, press } from "../support/recording.js";
 import { liveContext, newAthlete } from "../support/server.js";
 
 const today = dayAtOffset(Date.now(), 0);
@@ -82,4 +83,29 @@ test("readiness shows what moved it, cards stand against the normal range, and e
     await page.mouse.up();
     await expect(page.getByRole("button", { name: "Yesterday, choose a day" })).toBeVisible();
     await expect(card(page, "HRV")).toContainText(`${Math.round(history.at(-1).hrvMs)} ms`);
+});
+
+test("a sleep file and a scale's file fill the cards of the day on which the night ended", async ({
+    page,
+    athlete,
+}) => {
+    const scale = fitFile([message(30, { 253: u32(T0), 0: u16(7150), 1: u16(1420) })], { type: 9 });
+    const upload = (name, bytes) => ({ name, mimeType: "application/octet-stream", buffer: Buffer.from(bytes) });
+    await openAs(page, athlete, "/import");
+    page.once("filechooser", (chooser) =>
+        chooser.setFiles([upload("night.fit", sleepFit()), upload("scale.fit", scale)]),
+    );
+    await press(page, "Choose files");
+    const storedDay = () => readDocument(liveContext.db, `users/${athlete.id}/healthDays/2024-05-04`);
+    await expect.poll(storedDay).toMatchObject({ isHistory: true, file: { sleepMin: {}, weightKg: {} } });
+
+    await page.goto("/health");
+    await press(page, "Today, choose a day");
+    await page.getByLabel("Day", { exact: true }).fill("2024-05-04");
+    await expect(card(page, "Sleep")).toContainText(/7 h.*File · 08:00/s);
+    await expect(card(page, "Weight")).toContainText("71.5 kg");
+    await expect(card(page, "Body fat")).toContainText("14.2 %");
+    await pick(page, "All");
+    await expect(page.getByRole("region", { name: "Weight trend" })).toContainText("71.5 kg");
+    await shoot(page, "recovery-imported", { tall: true });
 });

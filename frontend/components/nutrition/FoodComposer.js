@@ -5,10 +5,8 @@ import saveFood from "../../../backend/nutrition/saveFood.js";
 import { FIRST_DAY } from "../../../shared/health/loggableDay.js";
 import { foodForm } from "../../../shared/nutrition/foodForm.js";
 import { MEALS } from "../../../shared/nutrition/foods.js";
+import useSaveAndClose from "../../hooks/health/useSaveAndClose.js";
 import useToday from "../../hooks/session/useToday.js";
-import useAction from "../../hooks/useAction.js";
-import useGoBack from "../../hooks/useGoBack.js";
-import useLeaveGuard from "../../hooks/useLeaveGuard.js";
 import { formatDayTitle } from "../../utils/formatDates.js";
 import { notifyDone } from "../../utils/notify.js";
 import Button from "../common/Button.js";
@@ -23,29 +21,20 @@ const MEAL_OPTIONS = Object.entries(MEALS).map(([value, label]) => ({ value, lab
 /** The form for a food, filled from `start`. It logs a new entry, or changes the `edited` one. */
 export default function FoodComposer({ start, edited }) {
     const today = useToday();
-    const goBack = useGoBack();
     const [{ schema, defaultValues }] = useState(() => foodForm(start));
     const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(schema), defaultValues });
-    const allowLeave = useLeaveGuard(formState.isDirty);
-    // The screen is still there while it slides away, and a second tap would log the food twice.
-    const [isSaved, setSaved] = useState(false);
 
-    const saving = useAction(
-        handleSubmit(async ({ date, meal, ...food }) => {
-            await saveFood(food, { date, meal, loggedAt: edited?.loggedAt }, edited);
-            if (date !== defaultValues.date) notifyDone(`Saved under ${formatDayTitle(date, today)}`);
-            setSaved(true);
-            allowLeave();
-            goBack();
-        }),
-    );
+    const saveButton = useSaveAndClose(handleSubmit, formState.isDirty, async ({ date, meal, ...food }) => {
+        await saveFood(food, { date, meal, loggedAt: edited?.loggedAt }, edited);
+        if (date !== defaultValues.date) notifyDone(`Saved under ${formatDayTitle(date, today)}`);
+    });
 
     return (
         <Screen
             padded
             back="close"
             title={edited ? "Edit food" : "Add food"}
-            footer={<Button label="Save" busy={saving.busy} disabled={isSaved} onPress={saving.run} />}
+            footer={<Button label="Save" {...saveButton} />}
         >
             <TextField control={control} name="name" label="Name" autoFocus={defaultValues.name === ""} />
             <NutrientFields control={control} />

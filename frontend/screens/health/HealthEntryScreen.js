@@ -11,18 +11,15 @@ import FieldFrame from "../../components/forms/FieldFrame.js";
 import DayPicker from "../../components/health/DayPicker.js";
 import HealthFields from "../../components/health/HealthFields.js";
 import useHealthDays from "../../hooks/health/useHealthDays.js";
+import useSaveAndClose from "../../hooks/health/useSaveAndClose.js";
 import useToday from "../../hooks/session/useToday.js";
 import useUnits from "../../hooks/session/useUnits.js";
-import useAction from "../../hooks/useAction.js";
-import useGoBack from "../../hooks/useGoBack.js";
-import useLeaveGuard from "../../hooks/useLeaveGuard.js";
 import { formatDayTitle } from "../../utils/formatDates.js";
 import { notifyDone } from "../../utils/notify.js";
 
 export default function HealthEntryScreen({ route }) {
     const today = useToday();
     const units = useUnits();
-    const goBack = useGoBack();
     const [picked, setPicked] = useState(isLoggableDay(route.params?.day, today) ? route.params.day : today);
     const date = isLoggableDay(picked, today) ? picked : today;
     const { days, document } = useHealthDays(date);
@@ -36,26 +33,15 @@ export default function HealthEntryScreen({ route }) {
         values: form.defaultValues,
         resetOptions: { keepDirtyValues: true },
     });
-    const allowLeave = useLeaveGuard(Object.keys(formState.dirtyFields).length > 0);
 
-    const saving = useAction(
-        handleSubmit(async (changes) => {
-            if (Object.keys(changes).length > 0) {
-                await saveTypedHealth({ date, changes, document, days, today });
-                notifyDone(`Saved under ${formatDayTitle(date, today)}`);
-            }
-            allowLeave();
-            goBack();
-        }),
-    );
+    const saveButton = useSaveAndClose(handleSubmit, Object.keys(formState.dirtyFields).length > 0, async (changes) => {
+        if (Object.keys(changes).length === 0) return;
+        await saveTypedHealth({ date, changes, document, days, today });
+        notifyDone(date === today ? "Readings saved" : `Saved under ${formatDayTitle(date, today)}`);
+    });
 
     return (
-        <Screen
-            padded
-            back="close"
-            title="Add readings"
-            footer={<Button label="Save" busy={saving.busy} onPress={saving.run} />}
-        >
+        <Screen padded back="close" title="Add readings" footer={<Button label="Save" {...saveButton} />}>
             <FieldFrame label="Day">
                 <DayPicker day={picked} today={today} onChange={setPicked} />
             </FieldFrame>
