@@ -30,7 +30,6 @@ export const colors = {
     accent: "#7FBEFF",
     disc: "#1B2F4A",
     selected: tint(PRIMARY, 0.18),
-    selectedBorder: tint(PRIMARY, 0.55),
 
     success: "#3FD396",
     warning: "#FFC874",
