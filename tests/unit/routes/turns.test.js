@@ -11,7 +11,7 @@ import { followRoute, NOT_STARTED, prepareRoute } from "../../../shared/routes/f
 import { pathsOfDraft, pointsOfRoute, reversedShape, routeShape } from "../../../shared/routes/routeShape.js";
 import { corners, placeAt, runAlong, travel } from "../../support/ground.js";
 
-const { WATCH_FILES } = process.env;
+const WATCH_FILES = process.env.WATCH_FILES;
 
 const courseOf = (shape) => prepareRoute(decodeTrack(shape.trackPolyline)[0]);
 const turnsOf = (shape) => courseOf(shape).turns.map(turnWords);
