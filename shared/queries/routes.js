@@ -1,3 +1,1 @@
 export const routesPage = ({ uid }) => ({ from: `users/${uid}/routes`, orderBy: [["createdAt", "desc"]], limit: 50 });
-
-export const allRoutes = ({ uid }) => ({ from: `users/${uid}/routes` });

@@ -4,7 +4,7 @@ import cutActivity from "../../functions/src/privacy/cutActivity.js";
 import { decodeTrack } from "../../shared/geo/track.js";
 import { sharedCopyPath } from "../../shared/privacy/sharedCopies.js";
 import { zonesPath } from "../../shared/privacy/zones.js";
-import { expect, openAs, setAirplaneMode, shoot, test } from "../support/browser.js";
+import { expect, openAs, shoot, test } from "../support/browser.js";
 import { closestApproachM, corners, placeAt, runAlong, zoneAt } from "../support/ground.js";
 import { pick, press } from "../support/recording.js";
 import { liveContext, newAthlete } from "../support/server.js";
@@ -98,21 +98,28 @@ test("a refused track reads as not ready and recovers, and a hidden map shows a 
     await expect(page.getByRole("group", { name: "Distance", exact: true })).toContainText("12.00");
 });
 
-test("a zone changed offline says that it is not in force yet, and removing one asks first", async ({ page }) => {
+test("a zone changed offline says that it is not in force yet, and removing one asks first", async ({
+    page,
+    context,
+    consoleErrors,
+}) => {
+    consoleErrors.allow(/net::ERR_|@firebase\/firestore/);
     const athlete = await newAthlete(liveContext, { units: "imperial" });
     const stored = liveContext.db.doc(zonesPath(athlete.id));
+    const storedRadiusM = async () => (await stored.get()).get("zones")[0].radiusM;
     await stored.set({ zones: [zoneAt([0, 0], 900)], revision: "first" });
     await openAs(page, athlete, "/settings/privacy-zones");
     await page.getByRole("button", { name: "Home" }).click();
-    await setAirplaneMode(page, true);
+    await context.setOffline(true);
     await press(page, "Larger radius");
     await expect(page.getByRole("button", { name: "Larger radius" })).toBeDisabled();
     await shoot(page, "zone-imperial");
     await press(page, "Save zone");
     await expect(page.getByText("Not in force yet")).toBeVisible();
     await shoot(page, "zone-waiting");
-    await setAirplaneMode(page, false);
-    await expect.poll(async () => (await stored.get()).get("zones")[0].radiusM).toBe(1000);
+    expect(await storedRadiusM()).toBe(900);
+    await context.setOffline(false);
+    await expect.poll(storedRadiusM).toBe(1000);
 
     await page.getByRole("button", { name: "3,281 ft radius" }).click();
     await press(page, "Remove zone");
