@@ -101,6 +101,22 @@ test("a race and its routine are made and ticked offline, and the next race star
     await expect
         .poll(async () => (await storedRaces()).map(({ ticks }) => Object.values(ticks)))
         .toEqual([[true, true], []]);
+
+    await openTab(page, "Progress", "Races");
+    await press(page, /^Spring 10K/);
+    await expect(named(page, "region", "Race morning")).toContainText("0 of 5 done");
+    await press(page, "Edit Race morning");
+    await press(page, "Delete routine");
+    await press(page.getByRole("alertdialog"), "Delete");
+    await expect(named(page, "region", "Routines")).toContainText("Make a checklist");
+
+    await press(page, "Edit race");
+    await type(page, "Target time", "55:00");
+    await press(page, "Save race");
+    await expect(named(page, "group", "Pace needed")).toContainText("5:30");
+    await press(page, "Delete race");
+    await press(page.getByRole("alertdialog"), "Delete");
+    await expect(page.getByRole("article")).toHaveText([/Town Half/]);
 });
 
 test("gear added while saving becomes the default, and its total and the week's goal follow", async ({

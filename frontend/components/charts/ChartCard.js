@@ -39,12 +39,13 @@ export default function ChartCard({ figure, figureColor, unit, change, caption, 
                 </View>
             )}
             {children}
-            {chips && <ChipRow label={`${bandProps.title} options`} {...chips} />}
+            {chips && <ChipRow label={`${bandProps.title} options`} inset style={styles.chips} {...chips} />}
         </Band>
     );
 }
 
 const styles = StyleSheet.create({
     headline: { marginTop: -space.sm, gap: space.xxs },
+    chips: { marginHorizontal: -space.gutter },
     figures: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: space.md },
 });

@@ -47,7 +47,8 @@ function EstimateNote({ fromDay }) {
     if (estimated === 0) return null;
     return (
         <AppText variant="caption" color="muted">
-            Load is estimated where there is no heart rate: {estimated} of {entries.length} in the last six weeks.
+            Load is estimated for {estimated} {estimated === 1 ? "activity" : "activities"} without heart rate in the
+            last six weeks.
         </AppText>
     );
 }
