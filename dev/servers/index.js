@@ -1,5 +1,8 @@
+import ai from "./ai/index.js";
+import watch from "./watch/index.js";
+
 /**
- * The stand-ins for outside services. Each has `start(ports)`, which resolves with a listening node:http server, and
+ * The stand-ins for outside services. Each has `start(ports, host)`, which resolves with a listening node:http server, and
  * `settings(ports)`, the operator's settings that point a gateway at it.
  */
-export default [];
+export default [watch, ai].filter(Boolean);

@@ -11,6 +11,7 @@ import OwnerTags from "../../components/activities/detail/OwnerTags.js";
 import PreviewBanner from "../../components/activities/detail/PreviewBanner.js";
 import MissingActivity from "../../components/activities/MissingActivity.js";
 import SegmentTable from "../../components/activities/SegmentTable.js";
+import PlannedAgainstDone from "../../components/coaching/PlannedAgainstDone.js";
 import AppText from "../../components/common/AppText.js";
 import Band from "../../components/common/Band.js";
 import Screen from "../../components/common/Screen.js";
@@ -67,6 +68,7 @@ function Detail({ activity, show, navigation }) {
             {asOthers && <PreviewBanner onEnd={() => setAsOthers(false)} />}
             {isOwner && !asOthers && <DuplicateNotice activity={activity} />}
             <Summary activity={activity} isOwner={isOwner && !asOthers} show={show} />
+            {!asOthers && <PlannedAgainstDone activity={activity} />}
             {activity.details && (
                 <Band title={DETAILS_TITLES[Object.keys(activity.details)[0]]}>
                     <DetailsSummary details={activity.details} />
