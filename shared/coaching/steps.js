@@ -1,0 +1,28 @@
+// The shape of a workout and its steps is described in shared/files/fit/workoutTargets.js.
+export const isBlock = (step) => step.kind === "repeat";
+
+/** How many entries the steps take in a FIT file, where a repeat is one too. */
+export const countWritten = (steps) =>
+    steps.reduce((sum, step) => sum + 1 + (isBlock(step) ? countWritten(step.steps) : 0), 0);
+
+/** How many steps the athlete goes through. */
+export const countPerformed = (steps) =>
+    steps.reduce((sum, step) => sum + (isBlock(step) ? step.times * countPerformed(step.steps) : 1), 0);
+
+/**
+ * The steps in the order in which they are done. Each has the `stepIndex` that a watch gives its lap, and its `round`
+ * out of the `rounds` of the nearest repeat.
+ */
+export function unroll(steps, firstIndex = 0, place = { round: 1, rounds: 1 }) {
+    let nextIndex = firstIndex;
+    return steps.flatMap((step) => {
+        const stepIndex = nextIndex;
+        nextIndex += countWritten([step]);
+        if (!isBlock(step)) return { ...step, ...place, stepIndex };
+        const roundOf = (_, index) => unroll(step.steps, stepIndex, { round: index + 1, rounds: step.times });
+        return Array.from({ length: step.times }, roundOf).flat();
+    });
+}
+
+export const mapSteps = (steps, change) =>
+    steps.map((step) => (isBlock(step) ? { ...step, steps: mapSteps(step.steps, change) } : change(step)));
