@@ -16,6 +16,8 @@ export default function ledgerEntry(activity) {
         startAt,
         load,
         loadSource,
+        movingSec: whole(activity.movingSec),
+        kcal: whole(activity.kcal),
         isPrivate: activity.visibility === "private",
         legs: legs
             .filter((leg) => leg.sport !== "transition")
@@ -23,6 +25,7 @@ export default function ledgerEntry(activity) {
                 sport: leg.sport,
                 movingSec: whole(leg.movingSec),
                 distanceM: whole(leg.distanceM),
+                avgHr: leg.avgHr ?? null,
                 vo2max: excludeFromRecords ? null : (leg.vo2max ?? null),
                 gearId: (isMultisport ? activity.legGear[leg.sport] : activity.gearId) ?? null,
             })),
