@@ -7,5 +7,6 @@ import privacy from "./privacy.js";
 import progress from "./progress.js";
 import routes from "./routes.js";
 import social from "./social.js";
+import watch from "./watch.js";
 
-export default [privacy, progress, routes, health, nutrition, social, media, coaching, insights];
+export default [privacy, progress, routes, health, nutrition, social, media, watch, coaching, insights];

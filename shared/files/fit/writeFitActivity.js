@@ -39,10 +39,9 @@ function lapsOfLeg(laps, leg) {
     return own.length > 0 ? own : [leg];
 }
 
-/** A stored activity and its draft as a FIT activity file, with a session for each leg. */
-export default function writeFitActivity(activity, draft) {
+/** The messages that any watch writes, with a session for each leg. */
+export function writeActivityMessages(writer, activity, draft) {
     const { startAt, elapsedSec, movingSec, utcOffsetMin, indoor, assisted, legs } = activity;
-    const writer = createFitWriter("activity", startAt);
     const start = Math.round(startAt / 1000);
     const timed = (stretch) => ({
         ...stretch,
@@ -50,7 +49,6 @@ export default function writeFitActivity(activity, draft) {
         timestamp: start + stretch.startSec + stretch.durationSec,
     });
 
-    for (const bytes of tercetNotePieces(activity)) writer.write("note", { bytes });
     writeTimeline(writer, withCadenceInStrides(draft), start, Math.max(elapsedSec, draft.samples?.timeSec.at(-1) ?? 0));
 
     let startSec = 0;
@@ -88,5 +86,12 @@ export default function writeFitActivity(activity, draft) {
         sessionCount: legs.length,
         type,
     });
+}
+
+/** A stored activity and its draft as a FIT activity file. */
+export default function writeFitActivity(activity, draft) {
+    const writer = createFitWriter("activity", activity.startAt);
+    for (const bytes of tercetNotePieces(activity)) writer.write("note", { bytes });
+    writeActivityMessages(writer, activity, draft);
     return writer.close();
 }

@@ -1,0 +1,17 @@
+import FileError from "../../../shared/files/FileError.js";
+import readWorkoutFile from "../../../shared/files/readWorkoutFile.js";
+import { arrivalFields } from "../../../shared/watch/connection.js";
+import storeImportedActivity from "../files/storeImportedActivity.js";
+
+/** Stores a file's activities. Resolves with how many were new, and with its health readings. */
+export default async function importFile(context, { athlete, connectedAt }, bytes) {
+    const { activities, health } = readWorkoutFile(bytes, { timeZone: athlete.timeZone });
+    let added = 0;
+    for (const found of activities) {
+        if (found.startAt === null) throw new FileError("This workout has no date. Import its file to give it one.");
+        const draft = { ...found, source: "watch" };
+        if (await storeImportedActivity(context, { draft, athlete, fields: arrivalFields(draft, connectedAt) }))
+            added++;
+    }
+    return { added, readings: health };
+}
