@@ -16,7 +16,7 @@ export const LONGEST_BIO = 160;
 
 const inRange = (field) => z.number().min(ATHLETE_RANGES[field].min).max(ATHLETE_RANGES[field].max);
 
-function isTimeZone(name) {
+export function isTimeZone(name) {
     try {
         return Number.isFinite(utcOffsetMin(0, name));
     } catch {

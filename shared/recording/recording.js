@@ -1,5 +1,7 @@
 // A recording is what its log adds up to. Events change it in place, so that an event costs the same at any length.
+import { unroll } from "../coaching/steps.js";
 import { SPORTS, TRIATHLON_SEGMENTS } from "../sports.js";
+import { detailsKind } from "./details.js";
 import { createGps, offerFix } from "./gpsFilter.js";
 import { LOG_VERSION, readEvents } from "./log.js";
 
@@ -9,17 +11,23 @@ export const lastOf = (list) => list[list.length - 1];
 
 export const autoPauseDefault = (sport, indoor) => !indoor && SPORTS[sport].autoPause;
 
-/** The log's first event. `stations` is the course of a fitness race; `options` are the switches of the live view. */
+/**
+ * The log's first event. `stations` is the course of a fitness race, `workout` one to be led through, with absolute
+ * targets, and `options` are the switches of the live view.
+ */
 export const startEvent = ({ at, sport, indoor, options, ...rest }) => ({
     type: "start",
     version: LOG_VERSION,
     at,
-    setup: { sport, indoor, utcOffsetMin: null, planId: null, route: null, stations: null, ...rest },
+    setup: { sport, indoor, utcOffsetMin: null, planId: null, workout: null, route: null, stations: null, ...rest },
     options,
 });
 
+const tagsOf = (step) => ({ zone: step?.kind ?? null, stepIndex: step?.stepIndex ?? null });
+
 export function createRecording({ version, at, setup, options }) {
     if (version !== LOG_VERSION) throw new Error("This recording was made by another version of Tercet.");
+    const steps = unroll(setup.workout?.steps ?? []);
     return {
         setup,
         options,
@@ -33,7 +41,9 @@ export function createRecording({ version, at, setup, options }) {
         // The same to the millisecond, so that what happens to a fix does not depend on when it is delivered.
         exactHolds: [],
         autoPauseSpans: options.autoPause ? [{ startSec: 0, endSec: Infinity }] : [],
-        laps: [{ startSec: 0, zone: null, stepIndex: null }],
+        // Each step of a workout is one lap.
+        steps,
+        laps: [{ startSec: 0, ...tagsOf(steps[0]) }],
         // Stages come in a fixed order: a triathlon's segments, or a fitness race's runs and stations.
         stages: setup.sport === "triathlon" ? TRIATHLON_SEGMENTS : setup.stations,
         stageStarts: [0],
@@ -54,6 +64,12 @@ const sportOfStage = ({ setup, stages }, index) => stages?.[index].sport ?? setu
 
 /** In a triathlon, the sport of the segment under way. */
 export const currentSport = (recording) => sportOfStage(recording, recording.stageStarts.length - 1);
+
+/** What is counted by hand while recording. A fitness race that follows a workout has no course. */
+export function liveDetailsKind({ setup }) {
+    const kind = detailsKind(setup.sport, setup.indoor);
+    return kind === "stations" && !setup.stations ? null : kind;
+}
 
 /** Presses fall on whole seconds and never go back, even if the phone's clock does. */
 export const secondAt = (recording, at) =>
@@ -116,8 +132,9 @@ const PRESSES = {
         recording.restUntilAt = null;
     },
     lap(recording, { zone = null, stepIndex = null }, second) {
-        if (recording.stages || isHeld(recording) || second === lastOf(recording.laps).startSec) return;
-        recording.laps.push({ startSec: second, zone, stepIndex });
+        if (recording.stages || isHeld(recording) || second <= lastOf(recording.laps).startSec) return;
+        const step = recording.steps[recording.laps.length];
+        recording.laps.push({ startSec: second, ...(step ? tagsOf(step) : { zone, stepIndex }) });
     },
     tag({ laps }, { zone, stepIndex = lastOf(laps).stepIndex }) {
         Object.assign(lastOf(laps), { zone, stepIndex });
@@ -153,6 +170,9 @@ export function applyEvent(recording, event) {
         applyReading(recording, event);
     } else if (event.type === "skew") {
         recording.skewMs = event.skewMs;
+    } else if (event.type === "step") {
+        // A step runs out at its own second, however much later that is noticed.
+        recording.laps.push({ startSec: event.startSec, ...tagsOf(recording.steps[recording.laps.length]) });
     } else {
         recording.lastPressSec = secondAt(recording, event.at);
         PRESSES[event.type](recording, event, recording.lastPressSec);

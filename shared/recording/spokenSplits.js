@@ -2,25 +2,8 @@ import { SPORTS } from "../sports.js";
 import { paceUnit } from "../units/conversions.js";
 import { speedParts } from "../units/format.js";
 import { currentSport, lastOf } from "./recording.js";
+import { counted, PACE_WORDS, spokenTime } from "./spokenUnits.js";
 import { distanceAt, measureSpan, timeAtDistance } from "./timeline.js";
-
-const SPLIT_WORDS = {
-    "/km": [1, "kilometre"],
-    "/mi": [1, "mile"],
-    "/100 m": [100, "metre"],
-    "/100 yd": [100, "yard"],
-    "/500 m": [500, "metre"],
-};
-
-const counted = (count, noun) => `${count} ${noun}${count === 1 ? "" : "s"}`;
-
-function spokenTime(durationSec) {
-    const total = Math.round(durationSec);
-    return Object.entries({ hour: Math.floor(total / 3600), minute: Math.floor(total / 60) % 60, second: total % 60 })
-        .filter(([, count]) => count > 0)
-        .map(([noun, count]) => counted(count, noun))
-        .join(" ");
-}
 
 /** How many whole splits lie behind, counted from the start of the leg under way. */
 export function completedSplits(recording) {
@@ -40,7 +23,7 @@ export function splitWords(recording, number) {
         count === 0 ? legStartSec : timeAtDistance(recording, distanceAt(recording, legStartSec) + count * size);
     const movingSince = (count) => measureSpan(recording, endOfSplit(count), endOfSplit(number)).movingSec;
 
-    const [step, noun] = SPLIT_WORDS[label];
+    const [step, noun] = PACE_WORDS[label];
     const splitSec = movingSince(number - 1);
     const tempo =
         SPORTS[sport].tempo === "speed"

@@ -15,6 +15,7 @@ import Button from "../common/Button.js";
 import SegmentedControl from "../common/SegmentedControl.js";
 import StatGrid from "../common/StatGrid.js";
 import LoadChart from "./LoadChart.js";
+import { LOAD_READINGS, loadStats } from "./loadLooks.js";
 import WaitingSection from "./WaitingSection.js";
 
 const SECTION = { title: "Training load", term: "trainingLoad" };
@@ -26,20 +27,6 @@ const RANGES = [
     { value: 365, label: "1 yr" },
     { value: Infinity, label: "All" },
 ];
-
-const READINGS = {
-    none: ["Resting", "secondary", "Nothing in the last six weeks. Come back gently."],
-    starting: ["Getting started", "accent", "After five weeks of training you will see how each week compares."],
-    fresh: [
-        "Fresh",
-        "accent",
-        "A lighter week than you are used to. Good before a race, but fitness fades if it lasts.",
-    ],
-    steady: ["Holding steady", "success", "This week is much like your last six, which keeps your fitness."],
-    building: ["Building", "success", "A little more than you are used to. This is how fitness grows."],
-    high: ["Ramping up fast", "warning", "Well above what you are used to. Plan an easy day soon."],
-    spike: ["Overloaded", "danger", "Far above what you are used to. Ease off for a few days."],
-};
 
 function EstimateNote({ fromDay }) {
     const entries = useRecentEntries().data.filter(({ day }) => day >= fromDay);
@@ -69,18 +56,13 @@ export default function TrainingLoadCard() {
         );
     }
 
-    const { acute, chronic, ratio, balance } = loadOn(loads.data, today);
-    const [headline, color, caption] = READINGS[balance];
+    const load = loadOn(loads.data, today);
+    const [headline, color, caption] = LOAD_READINGS[load.balance];
     const dayCount = rangeDays === Infinity ? Math.max(daysBetween(firstDay, today) + 1, CHRONIC_DAYS) : rangeDays;
-    const stats = [
-        { label: "Acute", term: "acuteLoad", value: formatNumber(acute), note: "7 days", color: "pink" },
-        { label: "Chronic", term: "chronicLoad", value: formatNumber(chronic), note: "42 days", color: "blue" },
-        { label: "Balance", term: "loadBalance", value: formatNumber(ratio, 2), note: "acute ÷ chronic" },
-    ];
 
     return (
         <ChartCard {...SECTION} figure={headline} figureColor={color} caption={caption}>
-            <StatGrid stats={stats} columns={3} size="medium" />
+            <StatGrid stats={loadStats(load)} columns={3} size="medium" />
             <LoadChart loads={loads.data} fromDay={addDays(today, 1 - dayCount)} toDay={today} legend={false} />
             <SegmentedControl label="Range" options={RANGES} value={rangeDays} onChange={setRangeDays} />
             <EstimateNote fromDay={addDays(today, 1 - CHRONIC_DAYS)} />

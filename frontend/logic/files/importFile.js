@@ -1,3 +1,4 @@
+import importTemplate from "../../../backend/coaching/importTemplate.js";
 import newId from "../../../backend/data/newId.js";
 import importActivity, { isImported } from "../../../backend/files/importActivity.js";
 import importRoute from "../../../backend/files/importRoute.js";
@@ -49,7 +50,7 @@ async function addContents(job, { name, listed, bytes }, { activities, routes, w
         count(job, "routes", await importRoute(named, { uid: job.uid, importId: job.id }));
     }
     for (const workout of workouts) {
-        job.failures.push({ name, reason: `"${workout.name}" is a planned workout, not a recorded one.` });
+        count(job, "workouts", await importTemplate(workout, { uid: job.uid, importId: job.id }));
     }
     for (const reading of health) job.health[reading.date] = combineReadings(job.health[reading.date], reading);
     if (!isWhole && job.duplicates === duplicatesBefore) {

@@ -1,6 +1,7 @@
 import { onRecordingProgress } from "../../state/recordingStore.js";
 import { PHASE, useSessionStore } from "../../state/sessionStore.js";
 import guideAlongRoute from "./guideAlongRoute.js";
+import leadThroughSteps from "./leadThroughSteps.js";
 import { needsLocation, syncLocationUpdates } from "./locationUpdates.js";
 import { recordFixes, shelveRecording } from "./recorder.js";
 import { buzzAfterRests } from "./restTimer.js";
@@ -29,6 +30,7 @@ export default function listenForFixes({ location }) {
     runDevicesWhileRecording();
     speakSplits();
     guideAlongRoute();
+    leadThroughSteps();
     buzzAfterRests();
     useSessionStore.subscribe(({ phase }) => phase === PHASE.signedOut && shelveRecording());
     location.defineTask(async (fixes) => {

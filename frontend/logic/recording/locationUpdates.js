@@ -3,17 +3,20 @@ import { getServices } from "../../state/services.js";
 
 let switching = Promise.resolve();
 
-export const needsLocation = (recording) => recording !== null && !recording.finished && !recording.setup.indoor;
+/** Location updates are also what lets an indoor workout speak its steps with the screen locked. */
+export const needsLocation = (recording) =>
+    recording !== null && !recording.finished && (!recording.setup.indoor || Boolean(recording.setup.workout));
 
 async function switchUpdates() {
     const { location } = getServices();
-    const wanted = needsLocation(useRecordingStore.getState().recording);
+    const { recording } = useRecordingStore.getState();
+    const wanted = needsLocation(recording);
     try {
         await (wanted ? location.startUpdates() : location.stopUpdates());
         useRecordingStore.setState({ locationFailed: false });
     } catch {
         // A failed stop is tried again when the next unwanted fix arrives.
-        useRecordingStore.setState({ locationFailed: wanted });
+        useRecordingStore.setState({ locationFailed: wanted && !recording.setup.indoor });
     }
 }
 

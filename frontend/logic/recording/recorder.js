@@ -1,5 +1,6 @@
 // Holds the one open recording, outside any view. Every change is an event that is logged and then applied.
 import fixEvents from "../../../shared/recording/fixEvents.js";
+import { dueStepSec } from "../../../shared/recording/guidedSteps.js";
 import { applyEvent, createRecording, isHeld, replayLog } from "../../../shared/recording/recording.js";
 import recoveryEvents from "../../../shared/recording/recoveryEvents.js";
 import { NO_RECORDING, useRecordingStore } from "../../state/recordingStore.js";
@@ -30,11 +31,31 @@ function hold(recording, nextNumber) {
 
 const publish = () => useRecordingStore.setState({ recording: { ...open.recording } });
 
-function record(events) {
+function add(events) {
     const written = open.writer.add(events);
     for (const event of events) applyEvent(open.recording, event);
+    return written;
+}
+
+function addDueSteps() {
+    const dueSec = () => dueStepSec(open.recording, now());
+    for (let startSec = dueSec(); startSec !== null; startSec = dueSec()) {
+        add([{ type: "step", at: open.recording.startAt + startSec * 1000, startSec }]);
+    }
+}
+
+function record(events) {
+    const written = add(events);
+    addDueSteps();
     publish();
     return written;
+}
+
+/** Lets a workout's steps move on when time alone has passed. */
+export function tickRecording() {
+    if (!open) return;
+    addDueSteps();
+    publish();
 }
 
 /** Logs a press, a reading or an edit as of now. The types are those of shared/recording/recording.js. */
@@ -107,6 +128,8 @@ export async function recordFixes(fixes) {
         });
     }
     if (!open || open.recording.finished) return false;
-    await record(fixEvents(open.recording, fixes, now()));
+    // Indoors, fixes only keep the app awake, and no position is kept.
+    if (open.recording.setup.indoor) tickRecording();
+    else await record(fixEvents(open.recording, fixes, now()));
     return true;
 }

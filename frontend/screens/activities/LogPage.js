@@ -15,6 +15,8 @@ import Button from "../../components/common/Button.js";
 import EmptyState from "../../components/common/EmptyState.js";
 import Loaded from "../../components/common/Loaded.js";
 import useLog from "../../hooks/activities/useLog.js";
+import usePlansOn from "../../hooks/coaching/usePlansOn.js";
+import useAthlete from "../../hooks/session/useAthlete.js";
 import useToday from "../../hooks/session/useToday.js";
 import { sizes } from "../../theme/index.js";
 
@@ -48,7 +50,9 @@ export default function LogPage() {
     const { view, sport, search, day } = filters;
     const month = filters.month ?? monthOf(today);
     const isCalendar = view === "calendar" && !search;
-    const log = useLog({ sport, search, days: isCalendar ? calendarDays(month) : null });
+    const days = isCalendar ? calendarDays(month) : null;
+    const log = useLog({ sport, search, days });
+    const plans = usePlansOn(useAthlete().id, days).data.filter((plan) => !sport || plan.sport === sport);
     const inMonth = isCalendar ? log.data.flatMap((week) => week.activities) : [];
 
     const header = (
@@ -59,11 +63,18 @@ export default function LogPage() {
                     month={month}
                     onChangeMonth={(chosen) => change({ month: chosen, day: null })}
                     activities={inMonth}
+                    plans={plans}
                     chosenDay={day}
                     onChooseDay={(chosen) => change({ day: chosen })}
                 />
             )}
-            {isCalendar && day && <DayBand day={day} activities={inMonth.filter((one) => one.day === day)} />}
+            {isCalendar && day && (
+                <DayBand
+                    day={day}
+                    activities={inMonth.filter((one) => one.day === day)}
+                    plans={plans.filter(({ date }) => date === day)}
+                />
+            )}
         </>
     );
 
@@ -78,7 +89,11 @@ export default function LogPage() {
             onEndReached={log.loadMore}
             contentContainerStyle={styles.content}
             ListHeaderComponent={header}
-            ListEmptyComponent={<Loaded result={log} empty={<NothingLogged {...filters} isCalendar={isCalendar} />} />}
+            ListEmptyComponent={
+                isCalendar && month > monthOf(today) ? null : (
+                    <Loaded result={log} empty={<NothingLogged {...filters} isCalendar={isCalendar} />} />
+                )
+            }
             ListFooterComponent={
                 log.hasMore || log.loadingMore ? (
                     <Button variant="plain" label="Show older" busy={log.loadingMore} onPress={log.loadMore} />

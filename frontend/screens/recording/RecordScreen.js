@@ -13,7 +13,7 @@ export default function RecordScreen({ route }) {
 
     if (recording?.finished) return <SaveRecording recording={recording} />;
     if (recording) return <LiveRecording recording={recording} />;
-    if (lookup === "done") return <RecordSetup routeId={route.params?.routeId} planId={route.params?.planId} />;
+    if (lookup === "done") return <RecordSetup {...route.params} />;
     return (
         <Screen title="Record" back="close">
             {lookup === "pending" ? <Spinner fill /> : <UnreadableRecording />}

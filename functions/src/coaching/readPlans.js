@@ -6,6 +6,6 @@ import readRows from "../common/readRows.js";
 export default async function readPlans(db, uid, fromDay, toDay) {
     const range = { uid, fromDay, toDay };
     const plans = await readRows(db, plansBetween(range));
-    const mayHavePrivate = plans.some(({ coachId, result }) => coachId && !result);
+    const mayHavePrivate = plans.some(({ result }) => !result);
     return readablePlans(plans, mayHavePrivate ? await readRows(db, privateResultsBetween(range)) : []);
 }

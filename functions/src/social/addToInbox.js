@@ -12,16 +12,16 @@ function shortened(text) {
 }
 
 /**
- * Tells `uid` what another athlete did, once for each `kind` and `subject`.
+ * Tells `uid` what another athlete did, once for each `kind` and `subject`, or for each `occasion` if given.
  *
  * `text` follows the actor's name ("gave you kudos"), and a tap opens `route`, `{ name, params }`. `subject` is the path
  * of the document that the item is about; if that is gone, nothing is added. The item leaves with the account of the
  * actor or of anyone in `involves`.
  */
 export default async function addToInbox({ db, clock }, item) {
-    const { uid, actorId, kind, subject, text, route, quote = null, involves = [] } = item;
+    const { uid, actorId, kind, subject, occasion = subject, text, route, quote = null, involves = [] } = item;
     if (uid === actorId) return;
-    const path = `users/${uid}/inbox/${createHash("sha256").update(`${kind} ${subject}`).digest("hex")}`;
+    const path = `users/${uid}/inbox/${createHash("sha256").update(`${kind} ${occasion}`).digest("hex")}`;
 
     await db.runTransaction(async (transaction) => {
         const [earlier, circle, actor, ...required] = await Promise.all([

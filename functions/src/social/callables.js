@@ -1,11 +1,11 @@
 import { z } from "zod";
+import { documentId } from "../../../shared/input/documentId.js";
 import { reportFields } from "../../../shared/social/inputs.js";
 import fileReport from "./fileReport.js";
 import removeComment from "./reactions/removeComment.js";
 import { endBlock, startBlock } from "./ties/blocks.js";
 import { approveFollow, endFollow, startFollow } from "./ties/follows.js";
 
-const documentId = z.string().regex(/^[A-Za-z0-9][\w-]{0,199}$/, "That is not a valid id.");
 const commentAddress = z.strictObject({ activityId: documentId, commentId: documentId });
 
 const withAthlete = (change) => ({

@@ -17,17 +17,19 @@ import SportIcon from "../../common/SportIcon.js";
 import Tappable from "../../common/Tappable.js";
 
 const MOST_ICONS = 2;
+const MONTHS_AHEAD = 12;
 
-function DayCell({ day, sports, isInMonth, isChosen, onPress }) {
+const nameOf = ({ sport, isPlanned }) => SPORTS[sport].noun + (isPlanned ? " planned" : "");
+
+function DayCell({ day, entries, isInMonth, isChosen, onPress }) {
     const today = useToday();
-    const shown = sports.length > MOST_ICONS ? sports.slice(0, MOST_ICONS - 1) : sports;
+    const shown = entries.length > MOST_ICONS ? entries.slice(0, MOST_ICONS - 1) : entries;
     const ink = isInMonth ? "text" : "muted";
     return (
         <Tappable
-            label={[formatDay(day, today), ...sports.map((sport) => SPORTS[sport].noun)].join(", ")}
+            label={[formatDay(day, today), ...entries.map(nameOf)].join(", ")}
             aria-selected={isChosen}
             haptic="select"
-            disabled={day > today && sports.length === 0}
             onPress={onPress}
             style={[styles.cell, styles.day, isChosen && styles.chosen]}
         >
@@ -35,22 +37,31 @@ function DayCell({ day, sports, isInMonth, isChosen, onPress }) {
                 {Number(day.slice(8))}
             </AppText>
             <View style={styles.icons}>
-                {shown.map((sport, index) => (
-                    <SportIcon key={index} sport={sport} size={sizes.iconSmall} />
+                {shown.map(({ sport, isPlanned }, index) => (
+                    <View key={index} style={isPlanned && styles.planned}>
+                        <SportIcon
+                            sport={sport}
+                            size={isPlanned ? 12 : sizes.iconSmall}
+                            color={isPlanned ? "secondary" : undefined}
+                        />
+                    </View>
                 ))}
-                {shown.length < sports.length && (
-                    <AppText variant="tiny" color="secondary">{`+${sports.length - shown.length}`}</AppText>
+                {shown.length < entries.length && (
+                    <AppText variant="tiny" color="secondary">{`+${entries.length - shown.length}`}</AppText>
                 )}
             </View>
         </Tappable>
     );
 }
 
-/** A `month` ("YYYY-MM") with the sports done on each day. Tapping the chosen day again chooses none. */
-export default function MonthCalendar({ month, onChangeMonth, activities, chosenDay, onChooseDay }) {
-    const thisMonth = monthOf(useToday());
+/** A `month` ("YYYY-MM") with the sports done or only planned on each day. Tapping the chosen day chooses none. */
+export default function MonthCalendar({ month, onChangeMonth, activities, plans, chosenDay, onChooseDay }) {
+    const lastMonth = addMonths(monthOf(useToday()), MONTHS_AHEAD);
     const days = calendarDays(month);
-    const oldestFirst = [...activities].reverse();
+    const entries = [
+        ...[...activities].sort((a, b) => a.startAt - b.startAt),
+        ...plans.filter(({ result }) => !result).map(({ date, sport }) => ({ day: date, sport, isPlanned: true })),
+    ];
 
     function step(label, icon, count) {
         const target = addMonths(month, count);
@@ -60,8 +71,8 @@ export default function MonthCalendar({ month, onChangeMonth, activities, chosen
                 label={label}
                 size={sizes.icon}
                 color="secondary"
-                disabled={count > 0 && month >= thisMonth}
-                onPress={() => onChangeMonth(target < thisMonth ? target : thisMonth)}
+                disabled={count > 0 && month >= lastMonth}
+                onPress={() => onChangeMonth(target < lastMonth ? target : lastMonth)}
             />
         );
     }
@@ -89,7 +100,7 @@ export default function MonthCalendar({ month, onChangeMonth, activities, chosen
                     <DayCell
                         key={day}
                         day={day}
-                        sports={oldestFirst.filter((activity) => activity.day === day).map(({ sport }) => sport)}
+                        entries={entries.filter((entry) => entry.day === day)}
                         isInMonth={monthOf(day) === month}
                         isChosen={day === chosenDay}
                         onPress={() => onChooseDay(day === chosenDay ? null : day)}
@@ -114,5 +125,12 @@ const styles = StyleSheet.create({
         borderRadius: radius.md,
     },
     chosen: { backgroundColor: colors.selected },
+    planned: {
+        padding: 2,
+        borderRadius: radius.pill,
+        borderWidth: 1,
+        borderStyle: "dashed",
+        borderColor: colors.muted,
+    },
     icons: { flexDirection: "row", alignItems: "center", gap: space.xxs },
 });

@@ -1,6 +1,7 @@
 import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
 import Plus from "lucide-react-native/icons/plus";
+import SkipForward from "lucide-react-native/icons/skip-forward";
 import Square from "lucide-react-native/icons/square";
 import TimerReset from "lucide-react-native/icons/timer-reset";
 import { StyleSheet, View } from "react-native";
@@ -18,7 +19,7 @@ function addLengths(pool) {
     logEvent("details", { details: { pool: { ...pool, lengths } } });
 }
 
-export default function LiveControls({ recording, figures: { status, stage }, hasLaps }) {
+export default function LiveControls({ recording, figures: { status, stage }, hasLaps, isLed }) {
     const paused = status === "paused";
     const pool = recording.details?.pool;
     const press = (type) => ({
@@ -33,7 +34,8 @@ export default function LiveControls({ recording, figures: { status, stage }, ha
             {stage && <StageButtons recording={recording} stage={stage} paused={paused} />}
             {pool && <BigButton label="Add 2 lengths" icon={Plus} onPress={() => addLengths(pool)} />}
             <View style={styles.row}>
-                {hasLaps && <Button {...press("lap")} label="Lap" icon={TimerReset} disabled={paused} />}
+                {isLed && <Button {...press("lap")} label="Next" icon={SkipForward} disabled={paused} />}
+                {hasLaps && !isLed && <Button {...press("lap")} label="Lap" icon={TimerReset} disabled={paused} />}
                 {paused ? (
                     <Button {...press("resume")} label="Resume" icon={Play} variant="light" />
                 ) : (

@@ -3,8 +3,8 @@ import LockOpen from "lucide-react-native/icons/lock-open";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { detailsKind } from "../../../../shared/recording/details.js";
 import liveFigures from "../../../../shared/recording/liveFigures.js";
+import { liveDetailsKind } from "../../../../shared/recording/recording.js";
 import useKeepAwake from "../../../hooks/recording/useKeepAwake.js";
 import useTickingNow from "../../../hooks/recording/useTickingNow.js";
 import { logEvent } from "../../../logic/recording/recorder.js";
@@ -26,6 +26,7 @@ import LiveMap from "./LiveMap.js";
 import LiveNotices from "./LiveNotices.js";
 import RaceSplits from "./RaceSplits.js";
 import StageBand from "./StageBand.js";
+import StepBand from "./StepBand.js";
 
 const UNLOCK_HOLD_MS = 800;
 const SCREEN_READER_PRESS = [{ name: "activate" }];
@@ -33,16 +34,18 @@ const SCREEN_READER_PRESS = [{ name: "activate" }];
 export default function LiveRecording({ recording }) {
     const { setup, options, stages, details } = recording;
     const { sport, indoor } = setup;
-    const figures = liveFigures(recording, useTickingNow(recording.startAt));
+    const now = useTickingNow(recording.startAt);
+    const figures = liveFigures(recording, now);
     const guidance = useRecordingStore((state) => state.guidance);
     const [locked, setLocked] = useState(false);
     const [choosing, setChoosing] = useState(false);
     useKeepAwake(options.keepAwake, "recording");
     usePreventRemove(locked, () => haptic("warning"));
 
-    const kind = detailsKind(sport, indoor);
+    const kind = liveDetailsKind(recording);
+    const isLed = recording.laps.length <= recording.steps.length;
     const hasLaps = !stages && [null, "pool"].includes(kind);
-    const needsRoom = setup.route !== null || ["exercises", "climbs"].includes(kind);
+    const needsRoom = setup.route !== null || isLed || ["exercises", "climbs"].includes(kind);
     const unlock = () => setLocked(false);
     const footer = locked ? (
         <BigButton
@@ -55,7 +58,7 @@ export default function LiveRecording({ recording }) {
             onAccessibilityAction={unlock}
         />
     ) : (
-        <LiveControls recording={recording} figures={figures} hasLaps={hasLaps} />
+        <LiveControls recording={recording} figures={figures} hasLaps={hasLaps} isLed={isLed} />
     );
     const header = (
         <LiveHeader
@@ -72,6 +75,7 @@ export default function LiveRecording({ recording }) {
             <View style={[styles.body, locked && styles.untouchable]}>
                 <LiveNotices />
                 {guidance && <RouteGuidance guidance={guidance} />}
+                {setup.workout && <StepBand recording={recording} now={now} />}
                 {stages && <StageBand stages={stages} stage={figures.stage} />}
                 <FigureBoard recording={recording} figures={figures} compact={needsRoom} />
                 {kind === "stations" && (
@@ -79,7 +83,7 @@ export default function LiveRecording({ recording }) {
                         <RaceSplits recording={recording} />
                     </Band>
                 )}
-                {hasLaps && <LapBand lap={figures.lap} sport={sport} indoor={indoor} />}
+                {hasLaps && !isLed && <LapBand lap={figures.lap} sport={sport} indoor={indoor} />}
                 {kind && !stages && (
                     <Band style={styles.details}>
                         <DetailsEditor
@@ -97,6 +101,7 @@ export default function LiveRecording({ recording }) {
                 <RecordingOptions
                     sport={sport}
                     indoor={indoor}
+                    hasWorkout={Boolean(setup.workout)}
                     options={options}
                     onChange={(changes) => logEvent("options", { changes })}
                 />

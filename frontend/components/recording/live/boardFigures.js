@@ -1,4 +1,5 @@
-import { detailsDistanceM, detailsKind, hardestSends, strengthTotals } from "../../../../shared/recording/details.js";
+import { detailsDistanceM, hardestSends, strengthTotals } from "../../../../shared/recording/details.js";
+import { liveDetailsKind } from "../../../../shared/recording/recording.js";
 import { completedExercises } from "../../../../shared/recording/strength.js";
 import { SPORTS } from "../../../../shared/sports.js";
 import { inUnit, weightUnit } from "../../../../shared/units/conversions.js";
@@ -40,7 +41,7 @@ const BY_KIND = {
 
 /** The two large figures under the timer, as Stat's props. Indoors, where nothing is counted, there are none. */
 export function leadFigures(recording, figures, units) {
-    const kind = detailsKind(recording.setup.sport, recording.setup.indoor);
+    const kind = liveDetailsKind(recording);
     if (kind) return BY_KIND[kind](recording, figures, units);
     if (recording.setup.indoor) return [];
     const { sport, speedMps, stage, whole } = figures;

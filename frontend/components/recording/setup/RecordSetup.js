@@ -24,16 +24,17 @@ import SignalTag from "../SignalTag.js";
 import CourseRow from "./CourseRow.js";
 import SportGrid from "./SportGrid.js";
 import StartDock from "./StartDock.js";
+import WorkoutPicker from "./WorkoutPicker.js";
 
 const placeOptions = (sport) => [
     { value: false, label: sport === "swimming" ? "Open water" : "Outdoor" },
     { value: true, label: sport === "swimming" ? "Pool" : "Indoor" },
 ];
 
-export default function RecordSetup({ routeId, planId }) {
+export default function RecordSetup({ routeId, planId, templateId }) {
     const navigation = useNavigation();
-    const [choices, choose] = useRecordChoices({ routeId, planId });
-    const { sport, indoor } = choices;
+    const [choices, choose] = useRecordChoices({ routeId, planId, templateId });
+    const { sport, indoor, workout } = choices;
     const kind = detailsKind(sport, indoor);
     const location = useLocationAccess();
     const locating = !indoor && ["foreground", "background"].includes(location.access);
@@ -52,7 +53,13 @@ export default function RecordSetup({ routeId, planId }) {
                             <SignalTag signal={fix && isAccurate(fix) ? "good" : "searching"} />
                         </View>
                     )}
-                    <StartDock sport={sport} indoor={indoor} location={location} onStart={start.run} />
+                    <StartDock
+                        sport={sport}
+                        indoor={indoor}
+                        workout={workout}
+                        location={location}
+                        onStart={start.run}
+                    />
                 </>
             }
         >
@@ -69,11 +76,18 @@ export default function RecordSetup({ routeId, planId }) {
                 {kind === "pool" && <PoolPicker value={choices.pool} onChange={(pool) => choose({ pool })} />}
             </View>
             <Band flush>
-                {kind === "stations" && (
+                <WorkoutPicker value={workout} onChange={(next) => choose({ workout: next })} />
+                {kind === "stations" && !workout && (
                     <CourseRow stations={choices.stations} onChange={(stations) => choose({ stations })} />
                 )}
                 {!indoor && <RoutePicker value={choices.route} onChange={(route) => choose({ route })} />}
-                <RecordingOptions sport={sport} indoor={indoor} options={choices} onChange={choose} />
+                <RecordingOptions
+                    sport={sport}
+                    indoor={indoor}
+                    hasWorkout={Boolean(workout)}
+                    options={choices}
+                    onChange={choose}
+                />
             </Band>
             <Band flush>
                 <LinkRow

@@ -27,7 +27,7 @@ const OBSTACLES = {
 };
 
 /** The Start button, or whatever stands in its way. `location` is from useLocationAccess. */
-export default function StartDock({ sport, indoor, location, onStart }) {
+export default function StartDock({ sport, indoor, workout, location, onStart }) {
     const navigation = useNavigation();
     const access = indoor ? "unneeded" : location.access;
 
@@ -56,6 +56,11 @@ export default function StartDock({ sport, indoor, location, onStart }) {
             </>
         );
     }
+    const askFor = {
+        unasked: location.askForForeground,
+        foreground: location.askForBackground,
+        denied: () => getServices().phoneSettings.open(),
+    };
     return (
         <>
             {access === "foreground" && (
@@ -66,7 +71,21 @@ export default function StartDock({ sport, indoor, location, onStart }) {
                     action={{ label: "Allow", onPress: location.askForBackground }}
                 />
             )}
-            <BigButton label="Start" icon={Play} haptic="success" disabled={access === null} onPress={onStart} />
+            {indoor && workout && ["unasked", "foreground", "denied"].includes(location.access) && (
+                <Banner
+                    title="Locking the screen can silence the steps"
+                    message="Location access keeps Tercet awake. Indoors no position is kept."
+                    action={{ label: "Allow", onPress: askFor[location.access] }}
+                />
+            )}
+            <BigButton
+                label="Start"
+                hint={workout?.name}
+                icon={Play}
+                haptic="success"
+                disabled={access === null}
+                onPress={onStart}
+            />
         </>
     );
 }

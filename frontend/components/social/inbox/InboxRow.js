@@ -1,6 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import AtSign from "lucide-react-native/icons/at-sign";
 import Bell from "lucide-react-native/icons/bell";
+import CalendarPlus from "lucide-react-native/icons/calendar-plus";
+import CalendarX from "lucide-react-native/icons/calendar-x";
+import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import Heart from "lucide-react-native/icons/heart";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import UserCheck from "lucide-react-native/icons/user-check";
@@ -9,6 +12,7 @@ import { StyleSheet, View } from "react-native";
 import useProfile from "../../../hooks/session/useProfile.js";
 import useTimeAgo from "../../../hooks/social/useTimeAgo.js";
 import { colors, radius, sizes, space, tint } from "../../../theme/index.js";
+import InboxPlanStatus from "../../coaching/plans/InboxPlanStatus.js";
 import AppText from "../../common/AppText.js";
 import Avatar from "../../common/Avatar.js";
 import Tappable from "../../common/Tappable.js";
@@ -22,6 +26,10 @@ const MARKS = {
     follow: [UserPlus, colors.success],
     followRequest: [UserPlus, colors.success],
     followApproved: [UserCheck, colors.success],
+    coachInvitation: [ClipboardList, colors.accent],
+    coachAccepted: [UserCheck, colors.success],
+    workoutPlanned: [CalendarPlus, colors.pink],
+    workoutCancelled: [CalendarX, colors.amber],
 };
 
 export default function InboxRow({ item, isNew }) {
@@ -57,6 +65,11 @@ export default function InboxRow({ item, isNew }) {
                     </AppText>
                 </View>
             </Tappable>
+            {item.kind === "workoutPlanned" && (
+                <View style={[styles.answers, styles.plan]}>
+                    <InboxPlanStatus {...item.route.params} />
+                </View>
+            )}
             {item.kind === "followRequest" && (
                 <View style={styles.answers}>
                     <RequestAnswers uid={item.actorId} />
@@ -84,6 +97,7 @@ const styles = StyleSheet.create({
         borderWidth: 2,
         borderColor: colors.page,
     },
+    plan: { marginTop: -space.xs, paddingBottom: space.md, paddingRight: space.gutter },
     words: { flex: 1, gap: space.xxs },
     answers: { marginTop: -space.md, paddingBottom: space.xs, paddingLeft: space.gutter + sizes.target + space.md },
 });

@@ -1,7 +1,9 @@
 import { HttpsError } from "firebase-functions/v2/https";
+import { linkPath } from "../../../../shared/coaching/links.js";
 import { commentsWrittenTo, inboxItemsFrom, kudosGivenTo, likesGivenTo } from "../../../../shared/queries/social.js";
 import { followPath, MOST_BLOCKED } from "../../../../shared/social/circle.js";
 import { formatNumber } from "../../../../shared/units/format.js";
+import closeLinks from "../../coaching/closeLinks.js";
 import readDocument from "../../common/readDocument.js";
 import deleteMatching from "../deleteMatching.js";
 import changeFollow from "./changeFollow.js";
@@ -27,6 +29,9 @@ export async function startBlock(context, uid, athleteId) {
         if (circle.blocked.length >= MOST_BLOCKED) {
             throw new HttpsError("resource-exhausted", `You can block at most ${formatNumber(MOST_BLOCKED)} athletes.`);
         }
+        const linkPaths = [linkPath(uid, athleteId), linkPath(athleteId, uid)];
+        const links = await Promise.all(linkPaths.map((path) => readDocument(db, path, transaction)));
+        closeLinks(context, transaction, links);
         for (const follow of follows.filter(Boolean)) changeFollow(context, transaction, follow, null);
         changeCircle(db, transaction, uid, athleteId, { blocked: true });
         changeCircle(db, transaction, athleteId, uid, { blockedBy: true });

@@ -1,0 +1,24 @@
+import { useState } from "react";
+import { calendarDays } from "../../../../shared/activities/calendar.js";
+import { monthOf } from "../../../../shared/progress/periods.js";
+import useAthleteDays from "../../../hooks/coaching/useAthleteDays.js";
+import MonthCalendar from "../../activities/log/MonthCalendar.js";
+import Loaded from "../../common/Loaded.js";
+
+export default function AthleteCalendar({ athleteId, today, onChooseDay }) {
+    const [month, setMonth] = useState(monthOf(today));
+    const days = useAthleteDays(athleteId, calendarDays(month));
+    const { plans = [], activities = [] } = days.data ?? {};
+    return (
+        <>
+            <MonthCalendar
+                month={month}
+                onChangeMonth={setMonth}
+                activities={activities}
+                plans={plans}
+                onChooseDay={onChooseDay}
+            />
+            {!days.data && <Loaded compact result={days} />}
+        </>
+    );
+}

@@ -1,0 +1,43 @@
+import { StyleSheet, View } from "react-native";
+import { workoutSummary } from "../../../../shared/coaching/describe.js";
+import { WORKOUT_SPORTS } from "../../../../shared/coaching/workoutSchema.js";
+import useUnits from "../../../hooks/session/useUnits.js";
+import { space } from "../../../theme/index.js";
+import Band from "../../common/Band.js";
+import Screen from "../../common/Screen.js";
+import ScreenHeader from "../../common/ScreenHeader.js";
+import { SPORT_OPTIONS } from "../../common/sportIcons.js";
+import ChoiceField from "../../forms/ChoiceField.js";
+import TextField from "../../forms/TextField.js";
+import WorkoutShape from "../workouts/WorkoutShape.js";
+import StepsField from "./StepsField.js";
+
+const SPORTS_OFFERED = SPORT_OPTIONS.filter(({ value }) => WORKOUT_SPORTS.includes(value));
+
+/** The screen of a `form` from useWorkoutBuilder. The profile stays in sight above the fields. */
+export default function WorkoutBuilder({ title, form: { control, values }, footer, children }) {
+    const summary = workoutSummary(values, useUnits());
+    const header = (
+        <View>
+            <ScreenHeader title={title} back="close" />
+            {values.steps.length > 0 && (
+                <Band style={styles.shape}>
+                    <WorkoutShape compact workout={values} />
+                </Band>
+            )}
+        </View>
+    );
+    return (
+        <Screen padded header={header} footer={footer}>
+            <TextField control={control} name="name" label="Name" placeholder={summary || "Track Tuesday"} />
+            <ChoiceField control={control} name="sport" label="Sport" options={SPORTS_OFFERED} wrap={false} />
+            <StepsField control={control} sport={values.sport} />
+            <TextField control={control} name="notes" label="Notes" placeholder="What to focus on" multiline />
+            {children}
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    shape: { marginBottom: 0, paddingVertical: space.sm },
+});

@@ -1,0 +1,18 @@
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import { useState } from "react";
+import useAction from "../../../hooks/useAction.js";
+import ActionSheet from "../../common/ActionSheet.js";
+import IconButton from "../../common/IconButton.js";
+
+/** A "…" that opens ActionSheet's `actions`. One that fails shows a toast. */
+export default function MenuButton({ title, actions, ...buttonProps }) {
+    const [open, setOpen] = useState(false);
+    const { run } = useAction((action) => action.onPress());
+    const guarded = actions.filter(Boolean).map((action) => ({ ...action, onPress: () => run(action) }));
+    return (
+        <>
+            <IconButton icon={Ellipsis} onPress={() => setOpen(true)} {...buttonProps} />
+            <ActionSheet open={open} onClose={() => setOpen(false)} title={title} actions={guarded} />
+        </>
+    );
+}

@@ -1,0 +1,7 @@
+import { ownTemplates } from "../../../shared/queries/coaching.js";
+import usePagedQuery from "../data/usePagedQuery.js";
+import useAthlete from "../session/useAthlete.js";
+
+export default function useTemplates() {
+    return usePagedQuery(ownTemplates({ uid: useAthlete().id }));
+}

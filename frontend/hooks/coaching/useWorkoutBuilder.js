@@ -1,0 +1,18 @@
+import { z } from "zod";
+import { clipped } from "../../../shared/activities/ownerFields.js";
+import { workoutSummary } from "../../../shared/coaching/describe.js";
+import { WORKOUT_LIMITS, workoutOf, workoutSchema } from "../../../shared/coaching/workoutSchema.js";
+import useUnits from "../session/useUnits.js";
+import useScreenForm from "../useScreenForm.js";
+
+/** The form of the workout builder. A workout that nobody names is called after its main set, and follows it. */
+export default function useWorkoutBuilder(workout, save) {
+    const units = useUnits();
+    const usualName = (typed) => clipped(workoutSummary(typed, units), WORKOUT_LIMITS.name) || "Workout";
+    const named = (typed) => ({ ...typed, name: typed.name.trim() || usualName(typed) });
+    return useScreenForm({
+        defaultValues: { ...workoutOf(workout), name: workout.name === usualName(workout) ? "" : workout.name },
+        schemaFor: () => z.preprocess(named, workoutSchema),
+        save,
+    });
+}

@@ -1,0 +1,41 @@
+import { useState } from "react";
+import { saveTemplate } from "../../../backend/coaching/templates.js";
+import { WORKOUT_SPORTS } from "../../../shared/coaching/workoutSchema.js";
+import WorkoutBuilder from "../../components/coaching/builder/WorkoutBuilder.js";
+import AssignSheet from "../../components/coaching/plans/AssignSheet.js";
+import Button from "../../components/common/Button.js";
+import FieldRow from "../../components/forms/FieldRow.js";
+import useWorkoutBuilder from "../../hooks/coaching/useWorkoutBuilder.js";
+import useAthlete from "../../hooks/session/useAthlete.js";
+import { notifyDone } from "../../utils/notify.js";
+
+const keep = (workout) => saveTemplate(workout).then(() => notifyDone("Saved as a template"));
+
+export default function NewWorkoutScreen({ route }) {
+    const { sports, isCoach } = useAthlete();
+    const sport = sports.find((id) => WORKOUT_SPORTS.includes(id)) ?? "running";
+    const form = useWorkoutBuilder({ name: "", sport, notes: "", steps: [] }, keep);
+    const [built, setBuilt] = useState(null);
+
+    const footer = (
+        <FieldRow>
+            <Button variant="secondary" label="Save template" {...form.saveButton} />
+            <Button
+                label={isCoach ? "Assign" : "Schedule"}
+                onPress={() => form.handleSubmit((workout) => setBuilt(workout))()}
+            />
+        </FieldRow>
+    );
+    return (
+        <WorkoutBuilder title="New workout" form={form} footer={footer}>
+            <AssignSheet
+                offersTemplate
+                workout={built}
+                athleteId={route.params?.athleteId}
+                date={route.params?.date}
+                onAssigned={form.close}
+                onClose={() => setBuilt(null)}
+            />
+        </WorkoutBuilder>
+    );
+}

@@ -1,0 +1,8 @@
+import { FieldValue } from "firebase-admin/firestore";
+import { isOpen, linkPath } from "../../../shared/coaching/links.js";
+
+/** Ends those of the links that are open. The link's trigger then hands its plans to the athlete. */
+export default function closeLinks({ db, clock }, transaction, links) {
+    const ended = { status: "ended", sharesHealth: false, summary: FieldValue.delete(), changedAt: clock.now() };
+    for (const link of links.filter(isOpen)) transaction.update(db.doc(linkPath(link.coachId, link.athleteId)), ended);
+}
