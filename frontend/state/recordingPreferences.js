@@ -8,6 +8,7 @@ const DEFAULTS = {
     indoor: null,
     keepAwake: false,
     speakSplits: false,
+    speakSteps: true,
     restSec: 90,
     pool: null,
     stations: RACE_PRESET,

@@ -51,6 +51,8 @@ export const someAssignedPlans = ({ uid, coachId }) => ({
 
 export const plansAssignedBy = ({ uid }) => ({ group: "workoutPlans", where: [["coachId", "==", uid]] });
 
+export const owedRemovals = ({ uid }) => ({ from: `users/${uid}/owedRemovals` });
+
 export const activitiesNamingPlan = ({ uid, planId }) => ({
     from: "activities",
     where: [

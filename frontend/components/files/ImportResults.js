@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import Activity from "lucide-react-native/icons/activity";
 import FileX from "lucide-react-native/icons/file-x";
+import LibraryBig from "lucide-react-native/icons/library-big";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { useImportStore } from "../../state/importStore.js";
@@ -27,6 +28,13 @@ export default function ImportResults({ job }) {
                             icon={Activity}
                             title={job.added.activities === 1 ? "Open the activity" : "Open the last one imported"}
                             onPress={() => navigation.navigate("ActivityDetail", { activityId: job.lastActivityId })}
+                        />
+                    )}
+                    {job.added.workouts > 0 && (
+                        <LinkRow
+                            icon={LibraryBig}
+                            title="Open your templates"
+                            onPress={() => navigation.navigate("Templates", undefined, { pop: true })}
                         />
                     )}
                     <LinkRow destructive chevron={false} icon={Undo2} title="Undo this import" onPress={undo.run} />

@@ -4,7 +4,6 @@ import { useState } from "react";
 import { CHRONIC_DAYS, firstTrainingDay, loadOn } from "../../../shared/progress/trainingLoad.js";
 import { allLoadYears } from "../../../shared/queries/progress.js";
 import { addDays, daysBetween } from "../../../shared/time/days.js";
-import { formatNumber } from "../../../shared/units/format.js";
 import useDayTotals from "../../hooks/progress/useDayTotals.js";
 import useRecentEntries from "../../hooks/progress/useRecentEntries.js";
 import useAthlete from "../../hooks/session/useAthlete.js";

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import Bluetooth from "lucide-react-native/icons/bluetooth";
 import CirclePause from "lucide-react-native/icons/circle-pause";
+import Megaphone from "lucide-react-native/icons/megaphone";
 import Sun from "lucide-react-native/icons/sun";
 import Volume2 from "lucide-react-native/icons/volume-2";
 import { StyleSheet } from "react-native";
@@ -18,7 +19,7 @@ import { sensorStatus } from "./sensors/sensorLooks.js";
 const REST_OPTIONS = [0, 60, 90, 120, 180].map((value) => ({ value, label: value ? formatDuration(value) : "Off" }));
 
 /** The rows that can be changed both before and during a recording. */
-export default function RecordingOptions({ sport, indoor, options, onChange }) {
+export default function RecordingOptions({ sport, indoor, hasWorkout, options, onChange }) {
     const switchOf = (name) => ({ value: options[name], onChange: (value) => onChange({ [name]: value }) });
     const hasSplits = !indoor && (SPORTS[sport].tempo !== null || sport === "triathlon");
     return (
@@ -37,6 +38,7 @@ export default function RecordingOptions({ sport, indoor, options, onChange }) {
                 />
             )}
             <SensorsRow />
+            {hasWorkout && <SwitchRow icon={Megaphone} title="Speak workout steps" {...switchOf("speakSteps")} />}
             {hasSplits && <SwitchRow icon={Volume2} title="Speak splits" {...switchOf("speakSplits")} />}
             <SwitchRow icon={Sun} title="Keep screen awake" {...switchOf("keepAwake")} />
         </>

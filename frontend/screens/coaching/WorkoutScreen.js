@@ -41,7 +41,7 @@ function Plan({ plan, navigation }) {
             <WorkoutOverview workout={plan} caption={caption}>
                 <PlanStatus plan={plan} />
                 {watchAction && (
-                    <Button variant="secondary" label={watchAction} onPress={() => navigation.navigate("Settings")} />
+                    <Button variant="secondary" label={watchAction} onPress={() => navigation.navigate("WatchSync")} />
                 )}
             </WorkoutOverview>
             {plan.result && <ResultBand plan={plan} action={<ActionPill label="Activity" onPress={openActivity} />} />}

@@ -2,6 +2,7 @@ import { planPath } from "../../../shared/coaching/plans.js";
 import { withOwnTargets } from "../../../shared/coaching/targets.js";
 import { workoutSchema } from "../../../shared/coaching/workoutSchema.js";
 import writeFitWorkout from "../../../shared/files/fit/writeFitWorkout.js";
+import accountExists from "../common/accountExists.js";
 import readDocument from "../common/readDocument.js";
 import removeWorkout from "../watch/removeWorkout.js";
 import sendWorkout from "../watch/sendWorkout.js";
@@ -24,6 +25,19 @@ async function send(context, uid, plan) {
     return sendWorkout(context, { uid, workoutId: plan.id, day: plan.date, name: workout.name, bytes });
 }
 
+/** A removal that cannot be made now is owed until the watch is connected again. */
+async function remove(context, uid, planId) {
+    const { db, clock } = context;
+    const { failure } = await removeWorkout(context, { uid, workoutId: planId });
+    const owed = db.doc(`users/${uid}/owedRemovals/${planId}`);
+    await db.runTransaction(async (transaction) => {
+        const isOwed = ["expired", "platform"].includes(failure) && (await accountExists(db, uid, transaction));
+        if (isOwed) transaction.set(owed, { since: clock.now() });
+        else transaction.delete(owed);
+    });
+    return { failure };
+}
+
 /**
  * Makes the watch hold the plan as it is stored now, or nothing if it is gone. The watch keeps a workout under the
  * plan's id, so running this again replaces it. A send that an edit overtook may have landed last, and is done over.
@@ -33,7 +47,7 @@ export default async function syncPlan(context, uid, planId) {
     const path = planPath(uid, planId);
     for (;;) {
         const plan = await readDocument(db, path);
-        if (!plan) return removeWorkout(context, { uid, workoutId: planId });
+        if (!plan) return remove(context, uid, planId);
         if (!(await noteSync(db, path, plan, "pending"))) continue;
         const { failure } = await send(context, uid, plan);
         if (await noteSync(db, path, plan, failure ? "failed" : "sent", failure)) return { failure };
