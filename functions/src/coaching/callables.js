@@ -28,6 +28,7 @@ export default {
     },
     retryWorkoutSync: {
         input: z.strictObject({ athleteId: documentId, planId: documentId }),
+        options: { timeoutSeconds: 180 },
         run: (context, { uid, input }) => retrySync(context, uid, input),
     },
 };

@@ -2,6 +2,7 @@ import { warn } from "firebase-functions/logger";
 import { HttpsError } from "firebase-functions/v2/https";
 import { z } from "zod";
 import { MINUTE_MS } from "../../../shared/time/days.js";
+import catchUpWatch from "../coaching/catchUpWatch.js";
 import accountExists from "../common/accountExists.js";
 import readDocument from "../common/readDocument.js";
 import { consentPath } from "./paths.js";
@@ -49,4 +50,5 @@ export async function finishConnecting(context, uid, { state, code }) {
     const { verifier } = await spendConsent(context, uid, state);
     await storeLink(context, { uid, ...(await redeem(context.gateways.watch, code, verifier)) });
     await requestSync(context, uid);
+    await catchUpWatch(context, uid);
 }
