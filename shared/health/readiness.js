@@ -41,10 +41,14 @@ function restingHrFactor(days, day) {
     return restingHr && factor("restingHr", -5 * restingHr.deviations, -20, 5, restingHr);
 }
 
+export function sleepNeedMin(days, day) {
+    const { least, assumed, most } = SLEEP_NEED_MIN;
+    return clamp(normalRange(days, "sleepMin", day)?.usual ?? assumed, least, most);
+}
+
 function sleepFactor(days, day) {
     if (!Number.isFinite(day.sleepMin)) return null;
-    const { least, assumed, most } = SLEEP_NEED_MIN;
-    const need = clamp(normalRange(days, "sleepMin", day)?.usual ?? assumed, least, most);
+    const need = sleepNeedMin(days, day);
     return factor("sleepMin", (8 * (day.sleepMin - need)) / 60, -30, 8, { value: day.sleepMin, usual: need });
 }
 

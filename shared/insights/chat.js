@@ -1,0 +1,9 @@
+import { z } from "zod";
+import requiredText from "../input/requiredText.js";
+
+export const LONGEST_QUESTION = 500;
+export const COACH_UNAVAILABLE = "Coach unavailable, try again.";
+
+export const questionText = requiredText(LONGEST_QUESTION, "Type a question.");
+
+export const questionSchema = z.strictObject({ id: z.uuid(), text: questionText, insightId: z.uuid().nullish() });

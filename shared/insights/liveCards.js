@@ -1,0 +1,7 @@
+/** The cards to show at `now`. Only a held one waits for the phone's clock, which may be behind the server's. */
+export default function liveCards(cards, now) {
+    const isDue = ({ showFrom, createdAt }) => showFrom === createdAt || showFrom <= now;
+    const live = cards.filter((card) => card.status !== "dismissed" && isDue(card) && now < card.showUntil);
+    const saysRest = live.some(({ kind }) => kind === "rest");
+    return live.filter(({ kind }) => !saysRest || kind !== "push");
+}
