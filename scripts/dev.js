@@ -16,6 +16,14 @@ const LOG_FILE = ".cache/dev-emulators.log";
 const ADDRESS = `http://localhost:${DEV_PORTS.app}`;
 const forPhone = process.argv.includes("--phone");
 
+/** With AI_BASE_URL in the environment, the coach uses that server instead of the stand-in. */
+function realAiSettings() {
+    if (!process.env.AI_BASE_URL) return {};
+    if (!process.env.AI_MODEL) throw new Error("AI_BASE_URL is set, so set AI_MODEL too.");
+    const given = Object.entries(process.env).filter(([name]) => name.startsWith("AI_"));
+    return { AI_API_KEY: "", AI_TIMEOUT_SEC: "", ...Object.fromEntries(given) };
+}
+
 async function requireFreePorts() {
     for (const [name, port] of Object.entries(DEV_PORTS)) {
         if ((await getPort({ port })) !== port)
@@ -41,6 +49,7 @@ function reloadServerOnChange(rulesFolder) {
 await runScript(async () => {
     requireEmulatorTools();
     await requireFreePorts();
+    const settings = realAiSettings();
 
     console.log("Starting the emulators and the bundler…");
     const reach = forPhone ? ["--lan", "--dev-client"] : ["--localhost"];
@@ -52,6 +61,7 @@ await runScript(async () => {
         ports: DEV_PORTS,
         host: forPhone ? "0.0.0.0" : undefined,
         logFile: LOG_FILE,
+        settings,
         args: [...(existsSync(DATA) ? ["--import", DATA] : []), "--export-on-exit", DATA],
         onLine: (line) => /Error\b/.test(line) && console.error(line),
     });
@@ -61,6 +71,7 @@ await runScript(async () => {
 
     console.log(`\nTercet is running at ${ADDRESS}\n\nTest logins (password: ${DEMO_PASSWORD})`);
     for (const { email, displayName } of DEMO_LOGINS) console.log(`  ${email.padEnd(26)}${displayName}`);
+    if (settings.AI_BASE_URL) console.log(`\nThe AI coach uses ${settings.AI_MODEL} at ${settings.AI_BASE_URL}.`);
     console.log(`\nThe emulators log to ${LOG_FILE}. Ctrl-C saves the data and stops everything.`);
     await Promise.race([bundlerStopped, emulators.stopped]);
 });

@@ -50,9 +50,9 @@ function untilReady(child, logFile, onLine) {
 
 /**
  * Starts the Auth, Firestore and Functions emulators and the stand-in servers; they stop when the script ends.
- * Resolves with the environment in which other processes find them.
+ * Resolves with the environment in which other processes find them. `settings` replace the stand-ins' own.
  */
-export default async function startEmulators({ ports, host = LOOPBACK, logFile, args = [], onLine }) {
+export default async function startEmulators({ ports, host = LOOPBACK, logFile, args = [], settings = {}, onLine }) {
     requireEmulatorTools();
     const folder = `.cache/emulators-${ports.hub}`;
     // The CLI refuses paths outside its config's folder, so the config has to lie at the root.
@@ -68,7 +68,13 @@ export default async function startEmulators({ ports, host = LOOPBACK, logFile, 
         // Its own process group, so that Ctrl-C reaches it once: a second signal would skip saving the data.
         detached: true,
         stdio: ["ignore", "pipe", "pipe"],
-        env: { ...env, TMPDIR: scratch, FUNCTIONS_DISCOVERY_TIMEOUT: "120", JAVA_TOOL_OPTIONS: JAVA_OPTIONS },
+        env: {
+            ...env,
+            TERCET_SETTINGS: JSON.stringify(settings),
+            TMPDIR: scratch,
+            FUNCTIONS_DISCOVERY_TIMEOUT: "120",
+            JAVA_TOOL_OPTIONS: JAVA_OPTIONS,
+        },
     });
     const stopped = once(child, "exit");
     const stop = atExit(async () => {

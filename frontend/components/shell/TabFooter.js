@@ -11,6 +11,7 @@ function FooterTab({ tab, selected, onPress }) {
         <Tappable label={tab.name} aria-selected={selected} haptic="select" onPress={onPress} style={styles.slot}>
             <View style={[styles.disc, selected && styles.selectedDisc]}>
                 <tab.icon size={22} color={ink} />
+                {tab.Badge && !selected && <tab.Badge />}
             </View>
             <AppText variant="tiny" color={ink} numberOfLines={1}>
                 {tab.name}

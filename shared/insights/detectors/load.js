@@ -21,7 +21,7 @@ const MONOTONY = { high: 3, cap: 10 };
 const FRESH = { change: -0.3, readiness: 75 };
 const FADING = { days: 18, change: -0.4, leastUsual: 100 };
 
-const link = { to: "load" };
+const link = { to: "progress" };
 
 export const loadBars = (history, dayCount = 14) => ({
     type: "bars",

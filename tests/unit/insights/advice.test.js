@@ -1,0 +1,57 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import todaysAdvice from "../../../shared/insights/todaysAdvice.js";
+import { dayAgo, plainHistory, TODAY } from "../../support/insights.js";
+import { raceOf } from "../../support/progress.js";
+
+const adviceFor = (changes, restCard) => todaysAdvice(plainHistory(changes), restCard);
+const verdict = ({ level, range }) => [level, ...range];
+const strained = (daysAgo) => (daysAgo < 3 ? { restingHr: 59 } : {});
+const workout = (intensity, fields) => ({
+    date: TODAY,
+    name: "Repeats",
+    intensity,
+    durationSec: 3600,
+    isAssigned: true,
+    isDone: false,
+    ...fields,
+});
+
+test("the level follows recovery and yesterday, and the range the athlete's typical day", () => {
+    assert.deepEqual(verdict(adviceFor()), ["hard", 75, 110]);
+
+    const afterLongRun = adviceFor({ runOn: (daysAgo) => daysAgo % 2 === 1 && { load: daysAgo === 1 ? 140 : 70 } });
+    assert.deepEqual(verdict(afterLongRun), ["easy", 30, 55]);
+    assert.equal(afterLongRun.reason, "Yesterday's load of 140 was well above your typical 70.");
+
+    const unwell = adviceFor({ morningOn: strained });
+    assert.deepEqual(verdict(unwell), ["rest", 0, 20]);
+    assert.match(unwell.reason, /59 bpm .* normal 50 bpm/);
+});
+
+test("a newcomer starts gently, and a rest card keeps the day from being hard", () => {
+    assert.deepEqual(verdict(adviceFor({ runOn: () => null, morningOn: () => null })), ["easy", 25, 50]);
+    assert.equal(adviceFor({}, { title: "Your load has jumped" }).level, "easy");
+});
+
+test("the days before a race are light, and race day is hard", () => {
+    const before = (daysToGo) => adviceFor({ races: [raceOf({ date: dayAgo(-daysToGo) })] });
+    assert.deepEqual(
+        [2, 1, 0].map((daysToGo) => before(daysToGo).level),
+        ["easy", "rest", "hard"],
+    );
+    assert.match(before(0).reason, /^Spring 10K is today/);
+});
+
+test("a coach's workout is referred to and never replaced", () => {
+    const easy = adviceFor({ workouts: [workout("easy")] });
+    assert.deepEqual([easy.level, easy.workouts], ["easy", [workout("easy")]]);
+    assert.match(easy.reason, /Do your coach's workout as it is set/);
+
+    const clash = adviceFor({ workouts: [workout("hard")], morningOn: strained });
+    assert.deepEqual(clash.workouts, [workout("hard")]);
+    assert.match(clash.reason, /resting heart rate is up.*Your coach's workout still stands/);
+
+    const others = [workout("easy", { isAssigned: false }), workout("easy", { date: dayAgo(-1) })];
+    assert.deepEqual(adviceFor({ workouts: others }), adviceFor());
+});
