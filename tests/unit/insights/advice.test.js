@@ -20,7 +20,10 @@ const workout = (intensity, fields) => ({
 test("the level follows recovery and yesterday, and the range the athlete's typical day", () => {
     assert.deepEqual(verdict(adviceFor()), ["hard", 75, 110]);
 
-    const afterLongRun = adviceFor({ runOn: (daysAgo) => daysAgo % 2 === 1 && { load: daysAgo === 1 ? 140 : 70 } });
+    const afterLongRun = adviceFor({
+        morningOn: () => null,
+        runOn: (daysAgo) => daysAgo % 2 === 1 && { load: daysAgo === 1 ? 140 : 70 },
+    });
     assert.deepEqual(verdict(afterLongRun), ["easy", 30, 55]);
     assert.equal(afterLongRun.reason, "Yesterday's load of 140 was well above your typical 70.");
 
