@@ -8,6 +8,8 @@ export const REMEMBERED_MS = 60 * DAY_MS;
 const LIKING_STEP = 1.25;
 const MOST_VOTES = { helpful: 2, dismissed: 3 };
 const PAUSE_DAYS_A_DISMISSAL = 2;
+// Dismissing a card about sleep must not silence a first warning of overload.
+const URGENT_WEIGHT = 85;
 
 /** "Helpful" less "dismissed", among the cards of a kind. */
 function votesFor(kind, rated) {
@@ -31,8 +33,9 @@ export default function chooseFinding(findings, { said, rated, showFrom, timeZon
         const votes = votesFor(kind, recentlyRated);
         const liking = LIKING_STEP ** votes;
         const isRepeat = (card) => card.key === key && ageOf(card) < Math.max(liveDays, repeatDays / liking);
-        const isTooSoon = (card) => votes < 0 && card.kind === kind && ageOf(card) < -votes * PAUSE_DAYS_A_DISMISSAL;
-        if ((kind === "push" && isResting) || said.some(isRepeat) || said.some(isTooSoon)) return 0;
+        const isTooSoon = (card) => card.kind === kind && ageOf(card) < -votes * PAUSE_DAYS_A_DISMISSAL;
+        const isPaused = votes < 0 && weight < URGENT_WEIGHT && said.some(isTooSoon);
+        if ((kind === "push" && isResting) || said.some(isRepeat) || isPaused) return 0;
         return weight * liking;
     }
 

@@ -7,7 +7,7 @@ function aboutRaces({ races }) {
     if (races.length === 0) return "You have no race ahead. Add one, and I will plan toward it.";
     return races.map(({ name, daysToGo, target, predicted }) =>
         sentences(
-            `${name} is ${daysToGo === 0 ? "today" : `in ${daysToGo} days`}.`,
+            `${name} is ${["today", "tomorrow"][daysToGo] ?? `in ${daysToGo} days`}.`,
             predicted && `Your recent running predicts ${predicted}${target ? `, against a target of ${target}` : ""}.`,
         ),
     );

@@ -16,6 +16,7 @@ import {
 import { inViewOfRace, isEasingOff } from "../raceCalendar.js";
 
 const SPIKE = { change: 0.65, load: 120 };
+const HEAVY_FOR_ANYONE = { days: 4, weekLoad: 700, dayLoad: 150 };
 const LONGEST_STREAK_DAYS = 7;
 const MONOTONY = { high: 3, cap: 10 };
 const FRESH = { change: -0.3, readiness: 75 };
@@ -36,9 +37,28 @@ export const weekFigures = ({ recent, usual, change }, label = "Last 7 days") =>
     figure("Change", change, "change", "usualWeek"),
 ];
 
+/** Until there is a usual week to compare with, only what is heavy for nearly anyone counts. */
+function heavyStart(history) {
+    const loads = valuesOf(dailyLoads(history.loads, lastCountedDay(history), 7));
+    const { days, weekLoad, dayLoad } = HEAVY_FOR_ANYONE;
+    if (loads.filter(Boolean).length < days || total(loads) < weekLoad || loads.at(-1) < dayLoad) return null;
+    return {
+        title: "A hard day on top of a heavy week",
+        body: `A day with a load of ${formatNumber(loads.at(-1))} brought the last 7 days to ${formatNumber(total(loads))}. Your log is too short to show whether you are used to that.`,
+        next: inViewOfRace(history, "Take a rest day before the next hard one.", "That keeps you in one piece for"),
+        figures: [
+            figure("Hard day", loads.at(-1), "count", "load"),
+            figure("Last 7 days", total(loads), "count", "weeklyLoad"),
+        ],
+        chart: loadBars(history, 7),
+        link,
+    };
+}
+
 export function loadSpike(history) {
     const week = loadChange(history);
-    if (!week || week.change < SPIKE.change || week.recent - week.usual < SPIKE.load) return null;
+    if (!week) return heavyStart(history);
+    if (week.change < SPIKE.change || week.recent - week.usual < SPIKE.load) return null;
     return {
         title: "Your load has jumped",
         body: `The last 7 days carried ${percent(week.change)} more load than your usual week. Legs adapt more slowly than that.`,

@@ -117,7 +117,7 @@ export function onTarget(history) {
         ...about(race),
         title: "Your target is within reach",
         body: `${forecast}, against a target of ${formatDuration(race.targetSec)}.`,
-        next: "You don't need more training. Hold your rhythm, and practise target pace once a week.",
+        next: "Hold your rhythm, and practise target pace once a week.",
         figures,
     };
 }

@@ -49,6 +49,15 @@ test("helpful makes a kind more likely, and dismissing makes it rarer", () => {
     );
 });
 
+test("a dismissal pauses its kind, but not an urgent warning", () => {
+    const [sleep, hrv] = [finding("sleep", "rest", 72), finding("hrv", "rest", 80)];
+    const dismissed = (daysAgo) => ({ said: [cardOf(sleep, daysAgo)], rated: [cardOf(sleep, daysAgo, "dismissed")] });
+    assert.deepEqual(
+        [chosen([hrv], dismissed(1)), chosen([hrv], dismissed(2)), chosen([SPIKE], dismissed(0))],
+        [null, hrv, SPIKE],
+    );
+});
+
 test("push is neither chosen nor shown beside rest", () => {
     assert.equal(chosen([FRESH], { said: [cardOf(SPIKE, 2)] }), null);
     assert.equal(chosen([FRESH], { said: [cardOf(SPIKE, 3)] }), FRESH);

@@ -59,6 +59,12 @@ test("a spike shows the athlete's own figures, and names their race", () => {
     assert.match(spike.next, /Spring 10K on Sun 20 Sep/);
 });
 
+test("a newcomer's heavy week speaks only when a hard day ends it", () => {
+    const week = (lastLoad) => (daysAgo) => daysAgo < 6 && { load: daysAgo === 0 ? lastLoad : 140 };
+    assert.deepEqual(patternsIn({ runOn: week(240) }), ["loadSpike"]);
+    assert.deepEqual(patternsIn({ runOn: week(40) }), []);
+});
+
 test("monotony follows Foster, and a daily walk is no streak", () => {
     assertNear(monotonyOf([300, 450, 0, 600, 200, 900, 350]), 1.379, 0.001);
     assert.equal(monotonyOf(Array(7).fill(50)), 10);
