@@ -3,9 +3,18 @@ import { useDeviceState } from "./deviceState.js";
 
 const { getState, setState } = useDeviceState;
 
-/** The real clock, which can be moved forward so that a long track plays in seconds. */
+let heldAt = null;
+
+const advance = (ms) => void setState({ clockAheadMs: getState().clockAheadMs + Math.round(ms) });
+
+/** The real clock, which can be moved forward so that a long track plays in seconds, or held still. */
 export default {
     ...phoneClock,
-    now: () => phoneClock.now() + getState().clockAheadMs,
-    advance: (ms) => void setState({ clockAheadMs: getState().clockAheadMs + Math.round(ms) }),
+    now: () => (heldAt ?? phoneClock.now()) + getState().clockAheadMs,
+    advance,
+    hold(held) {
+        const realNow = phoneClock.now();
+        if (heldAt !== null) advance(heldAt - realNow);
+        heldAt = held ? realNow : null;
+    },
 };

@@ -20,10 +20,7 @@ function beat() {
 }
 
 /** Makes the beat and the clock agree, and returns that instant. */
-export function restartBeat() {
-    if (listeners.size > 0 && playbackNow() === 0) look();
-    return (beatAt = clock.now());
-}
+export const restartBeat = () => (beatAt = clock.now());
 
 /** Plays so many seconds at once, or until `isOver()`. */
 export function playSeconds(seconds, isOver) {
@@ -33,6 +30,7 @@ export function playSeconds(seconds, isOver) {
 
 function look() {
     const playback = playbackNow();
+    clock.hold(playback === 0);
     const dueSec = Math.floor((clock.now() - beatAt) / 1000);
     if (dueSec < 0 || dueSec > LONGEST_CATCH_UP_SEC) beatAt = clock.now();
     else if (playback === 0) clock.advance(beatAt - clock.now());
@@ -54,6 +52,7 @@ export function onBeat(listener) {
         listeners.delete(listener);
         if (listeners.size > 0) return;
         clearInterval(timer);
+        clock.hold(false);
         globalThis.document?.removeEventListener("click", look, true);
     };
 }

@@ -38,7 +38,7 @@ function isReachable({ range }) {
 export default {
     radioState: async () => useOutdoors.getState().radio,
 
-    scan: (services, { onFound }) => onBeat(() => DEVICES.filter(isReachable).forEach(onFound)),
+    scan: ({ onFound }) => onBeat(() => DEVICES.filter(isReachable).forEach(onFound)),
 
     connect(id, profile, { onPacket, onDrop }) {
         const device = DEVICES.find((candidate) => candidate.id === id);

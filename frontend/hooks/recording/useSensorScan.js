@@ -7,7 +7,6 @@ import { getServices } from "../../state/services.js";
 import { notifyError } from "../../utils/notify.js";
 
 const RADIO_CHECK_MS = 1500;
-const SERVICES = Object.values(SENSOR_PROFILES).map(({ service }) => service);
 
 /** Scans for as long as it is mounted and Bluetooth is on. `found` has a `{ kind, id, name }` for each use of a device. */
 export default function useSensorScan() {
@@ -29,7 +28,7 @@ export default function useSensorScan() {
             }
         }
         const onError = () => notifyError("The search for sensors failed. Turn Bluetooth off and on again.");
-        return getServices().sensors.scan(SERVICES, { onFound, onError });
+        return getServices().sensors.scan({ onFound, onError });
     }, [radio]);
 
     return { radio, found: Object.values(found) };

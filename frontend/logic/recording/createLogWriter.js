@@ -1,4 +1,5 @@
 import { encodeEvent } from "../../../shared/recording/log.js";
+import setAlarm from "./setAlarm.js";
 
 const RETRY_MS = 5000;
 
@@ -7,16 +8,16 @@ export default function createLogWriter({ append, nextNumber, onOutcome }) {
     let number = nextNumber;
     let unwritten = "";
     let writing = Promise.resolve();
-    let retryTimer = null;
+    let cancelRetry = null;
     let closed = false;
 
     async function writeWaiting() {
         const text = unwritten;
-        if (text === "" || retryTimer !== null || closed) return;
+        if (text === "" || cancelRetry !== null || closed) return;
         try {
             await append(text);
         } catch {
-            retryTimer = setTimeout(retry, RETRY_MS);
+            cancelRetry = setAlarm(retry, RETRY_MS);
             onOutcome(false);
             return;
         }
@@ -27,8 +28,8 @@ export default function createLogWriter({ append, nextNumber, onOutcome }) {
     const flush = () => (writing = writing.then(writeWaiting));
 
     function retry() {
-        clearTimeout(retryTimer);
-        retryTimer = null;
+        cancelRetry?.();
+        cancelRetry = null;
         return flush();
     }
 
@@ -39,7 +40,7 @@ export default function createLogWriter({ append, nextNumber, onOutcome }) {
         },
         async close() {
             await retry();
-            clearTimeout(retryTimer);
+            cancelRetry?.();
             closed = true;
         },
     };

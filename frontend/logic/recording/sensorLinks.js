@@ -4,6 +4,7 @@ import { isRecording } from "../../state/recordingStore.js";
 import { useSensorStore } from "../../state/sensorStore.js";
 import { getServices } from "../../state/services.js";
 import { logEvent } from "./recorder.js";
+import setAlarm from "./setAlarm.js";
 
 const PAIRED_KEY = "paired-sensors";
 const RETRY_MS = 3000;
@@ -37,26 +38,29 @@ export async function checkRadio({ ask }) {
 function link(kind, deviceId) {
     let stopped = false;
     let disconnect = null;
-    let retryTimer = null;
+    let cancelRetry = null;
+    const isLive = () => Boolean(useSensorStore.getState().latest[kind]);
 
     function hangUp() {
-        const wasLive = Boolean(useSensorStore.getState().latest[kind]);
-        clearTimeout(retryTimer);
+        cancelRetry?.();
         disconnect?.();
         disconnect = null;
-        if (wasLive) setLatest(kind, null);
+        if (isLive()) setLatest(kind, null);
     }
 
-    function retryLater() {
+    // A link that worked is dialled again at once: indoors, nothing else may wake a locked phone.
+    function retry() {
+        const wasLive = isLive();
         hangUp();
-        if (!stopped) retryTimer = setTimeout(connect, RETRY_MS);
+        if (wasLive) connect();
+        else if (!stopped) cancelRetry = setAlarm(connect, RETRY_MS);
     }
 
     async function connect() {
         const radio = await checkRadio({ ask: false });
         if (stopped) return;
-        if (radio !== "ready") return retryLater();
-        const handlers = { onPacket: receiver(kind), onDrop: retryLater };
+        if (radio !== "ready") return retry();
+        const handlers = { onPacket: receiver(kind), onDrop: retry };
         disconnect = getServices().sensors.connect(deviceId, SENSOR_PROFILES[kind], handlers);
     }
 

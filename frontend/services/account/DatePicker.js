@@ -12,16 +12,17 @@ import Tappable from "../../components/common/Tappable.js";
 import { colors, sizes, text } from "../../theme/index.js";
 
 const MODES = {
-    date: { stored: "YYYY-MM-DD", shown: "D MMM YYYY", Icon: Calendar },
+    // Given only a latest day, Android's dialog turns every day before 1970 into 1 January 1970.
+    date: { stored: "YYYY-MM-DD", shown: "D MMM YYYY", Icon: Calendar, earliest: "1900-01-01" },
     time: { stored: "HH:mm", shown: "HH:mm", Icon: Clock },
 };
 
 /** A box that opens the phone's own picker: a dialog on Android, wheels in a sheet on iOS. */
 export default function DatePicker({ mode, label, value, onChange, min, max, opensOn, style }) {
-    const { stored, shown, Icon } = MODES[mode];
+    const { stored, shown, Icon, earliest } = MODES[mode];
     const [wheelDate, setWheelDate] = useState(null);
     const toDate = (written) => (written ? moment(written, stored).toDate() : undefined);
-    const limits = { mode, minimumDate: toDate(min), maximumDate: toDate(max) };
+    const limits = { mode, minimumDate: toDate(min ?? earliest), maximumDate: toDate(max) };
 
     function choose(date) {
         setWheelDate(null);
@@ -34,7 +35,14 @@ export default function DatePicker({ mode, label, value, onChange, min, max, ope
             Math.min(Math.max(wanted, limits.minimumDate ?? wanted), limits.maximumDate ?? Infinity),
         );
         if (Platform.OS === "ios") setWheelDate(first);
-        else DateTimePickerAndroid.open({ ...limits, value: first, onValueChange: (_event, date) => choose(date) });
+        else {
+            DateTimePickerAndroid.open({
+                ...limits,
+                value: first,
+                startOnYearSelection: !value && moment().diff(first, "years") > 0,
+                onValueChange: (_event, date) => choose(date),
+            });
+        }
     }
 
     const words = value ? moment(value, stored).format(shown) : "Choose";

@@ -1,12 +1,13 @@
-import { Directory, File, Paths } from "expo-file-system";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { withHandle } from "../files/cacheFiles.js";
 
 const fileAt = (path) => new File(Paths.document, path);
 const folderAt = (path) => new Directory(Paths.document, path);
 
-function writeText(path, text, options) {
+function existingFileAt(path) {
     const file = fileAt(path);
     if (!file.exists) file.create({ intermediates: true });
-    file.write(text, options);
+    return file;
 }
 
 /** Text files under the app's documents, which the system never clears. */
@@ -15,8 +16,13 @@ export default {
         const file = fileAt(path);
         return file.exists ? file.text() : null;
     },
-    write: async (path, text) => writeText(path, text, { append: false }),
-    append: async (path, text) => writeText(path, text, { append: true }),
+    write: async (path, text) => existingFileAt(path).write(text),
+
+    // On a full iPhone, write's own `append` option raises an Objective-C exception. A handle throws a plain error.
+    async append(path, text) {
+        const bytes = new TextEncoder().encode(text);
+        withHandle(existingFileAt(path).uri, FileMode.Append, (handle) => handle.writeBytes(bytes));
+    },
 
     /** Removes a file, or a folder with all that it holds. A missing one is no error. */
     async remove(path) {

@@ -34,8 +34,9 @@ const toFix = ({ timestamp, coords }) => ({
 
 /** "unasked", "denied", "approximate", "off", "foreground" or "background". */
 async function access() {
-    const { granted, status, ios, android } = await Location.getForegroundPermissionsAsync();
-    if (!granted) return status === Location.PermissionStatus.UNDETERMINED ? "unasked" : "denied";
+    const { granted, canAskAgain, ios, android } = await Location.getForegroundPermissionsAsync();
+    // Android calls a lapsed "Only this time" denied, but will ask again.
+    if (!granted) return canAskAgain ? "unasked" : "denied";
     if (ios?.accuracy === "reduced" || android?.accuracy === "coarse") return "approximate";
     if (!(await Location.hasServicesEnabledAsync())) return "off";
     return (await Location.getBackgroundPermissionsAsync()).granted ? "background" : "foreground";
