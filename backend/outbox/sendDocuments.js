@@ -20,24 +20,31 @@ export function addToBatch(batch, ref, write) {
     );
 }
 
-/** Another phone edited the document later, but perhaps other fields: "private" must survive a later rename. */
-const applyUncontested = (db, { path, update: { editedAt, ...fields } }) =>
+/**
+ * Another phone edited the document later, but perhaps other fields: "private" must survive a later rename. The
+ * fields of a write's `unit`, and the entry's other writes, stand or fall with the first of them.
+ */
+const applyUncontested = (db, { path, unit = [], update: { editedAt, ...fields } }, otherWrites) =>
     runTransaction(db, async (transaction) => {
         const current = await transaction.get(doc(db, path));
-        const uncontested = Object.entries(fields).filter(([field]) => (current.get(`edits.${field}`) ?? 0) < editedAt);
-        if (uncontested.length > 0)
-            transaction.update(current.ref, withStamps({ ...Object.fromEntries(uncontested), editedAt }));
+        const stands = (field) => (current.get(`edits.${unit.includes(field) ? unit[0] : field}`) ?? 0) < editedAt;
+        const uncontested = Object.entries(fields).filter(([field]) => stands(field));
+        if (uncontested.length === 0) return;
+        transaction.update(current.ref, withStamps({ ...Object.fromEntries(uncontested), editedAt }));
+        if (unit.some(stands)) for (const write of otherWrites) addToBatch(transaction, doc(db, write.path), write);
     });
+
+const stampOf = (write) => (write.set ?? write.merge ?? write.update)?.editedAt;
 
 /** Rules refuse a write to something deleted or edited since. Says whether that, and no fault, was the cause. */
 async function yieldToLaterChange({ db, uid }, { subject, writes }) {
     const tombstone = await getDocFromServer(doc(db, tombstonePath(uid, subject.split("/").at(-1))));
     if (tombstone.exists()) return true;
-    const write = writes.find(({ path }) => path === subject);
-    const editedAt = (write?.set ?? write?.merge ?? write?.update)?.editedAt;
-    if (editedAt === undefined) return false;
-    const overtaken = (await getDocFromServer(doc(db, subject))).get("editedAt") >= editedAt;
-    if (overtaken && write.perField) await applyUncontested(db, write);
+    const write = writes.find((each) => stampOf(each) !== undefined);
+    if (!write) return false;
+    const overtaken = (await getDocFromServer(doc(db, write.path))).get("editedAt") >= stampOf(write);
+    const otherWrites = writes.filter((each) => each !== write);
+    if (overtaken && write.perField) await applyUncontested(db, write, otherWrites);
     return overtaken;
 }
 

@@ -46,12 +46,14 @@ export default function editWrites({ activity, changes, draft, athlete, editedAt
     const { effort } = { ...activity, ...changes };
     const { figures, below = [] } = draft ? analysedAgain(activity, { ...draft, effort }, athlete) : {};
     const edited = { ...activity, ...changes, ...figures };
+    const title = titleOf(edited, activity);
     const update = {
         ...changes,
         ...(figures ?? (effort !== activity.effort && loadAtEffort(activity, effort, athlete))),
-        ...(("title" in changes || draft) && titled(titleOf(edited, activity))),
+        ...(("title" in changes || title !== activity.title) && titled(title)),
         ...("visibility" in changes && { listed: isListed(edited) }),
         editedAt,
     };
-    return [{ path: activityPath(activity.id), update, perField: !draft }, ...below];
+    const unit = figures ? ["trackRevision", ...Object.keys(figures)] : [];
+    return [{ path: activityPath(activity.id), update, perField: true, unit }, ...below];
 }

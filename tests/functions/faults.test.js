@@ -3,7 +3,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
+import { doc, getDocFromServer, getDocsFromServer } from "firebase/firestore";
 import activityEntry from "../../backend/activities/activityEntry.js";
+import buildQuery from "../../backend/data/buildQuery.js";
 import createQueue from "../../backend/outbox/createQueue.js";
 import entryStorage from "../../backend/outbox/entryStorage.js";
 import { deletingEntry, savingEntry, tombstoneWrite } from "../../backend/outbox/logEntryWrites.js";
@@ -11,8 +13,6 @@ import sendDocuments from "../../backend/outbox/sendDocuments.js";
 import seededRandom from "../../dev/seed/drafts/random.js";
 import activityDocuments from "../../shared/activities/activityDocuments.js";
 import editWrites from "../../shared/activities/editWrites.js";
-import { getDocsFromServer } from "firebase/firestore";
-import buildQuery from "../../backend/data/buildQuery.js";
 import { activitiesOwnedBy } from "../../shared/queries/account.js";
 import { ATHLETE, typedDraft } from "../support/drafts.js";
 import memoryDevice from "../support/memoryDevice.js";
@@ -78,12 +78,13 @@ const ACTIONS = {
             return [activityEntry(documents), documents[0].data];
         },
         edit(id, now, current) {
+            const activity = { ...current, id };
             const changes = random.pick([
                 { title: `Run ${now}` },
                 { notes: `Notes ${now}` },
                 { visibility: random.pick(["private", "public"]) },
             ]);
-            const writes = editWrites({ activity: { ...current, id }, changes, athlete, editedAt: now });
+            const writes = editWrites({ activity, changes, athlete, editedAt: now });
             return [{ subject: `activities/${id}`, writes }, changes];
         },
         remove: (id, now) => [
@@ -142,4 +143,28 @@ test("nothing is lost and nothing is doubled", async () => {
         Object.fromEntries([...saved].map(([id, fields]) => [id, shown(fields)])),
     );
     for (const [fault, count] of Object.entries(faults)) assert.ok(count >= 10, `only ${count} ${fault}`);
+});
+
+test("a correction that arrives late survives another phone's later rename, but not its later correction", async () => {
+    const id = `${uid}_corrected`;
+    const subject = `activities/${id}`;
+    const [creation, stored] = ACTIONS.activity.create(id, 1);
+    await sendDocuments({ db, uid }, creation);
+    const edit = (editedAt, change) =>
+        sendDocuments(
+            { db, uid },
+            { subject, writes: editWrites({ activity: { ...stored, id }, changes: {}, athlete, editedAt, ...change }) },
+        );
+    const correction = (distanceM) => ({ draft: typedDraft("cycling", { elapsedSec: 1500, distanceM }) });
+    async function state() {
+        const paths = [subject, `${subject}/own/analysis`];
+        const [activity, own] = await Promise.all(paths.map((path) => getDocFromServer(doc(db, path))));
+        return [activity.get("title"), activity.get("sport"), activity.get("distanceM"), own.get("totals.distanceM")];
+    }
+
+    await edit(40, { changes: { title: "Renamed" } });
+    await edit(30, correction(12_000));
+    assert.deepEqual(await state(), ["Renamed", "cycling", 12_000, 12_000]);
+    await edit(20, correction(9000));
+    assert.deepEqual(await state(), ["Renamed", "cycling", 12_000, 12_000]);
 });
