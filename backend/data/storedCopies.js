@@ -72,8 +72,10 @@ export const forgetCopies = (matches) =>
         if (matching.length > 0) await dropKeys(current, matching);
     });
 
+export const untilCopiesStored = () => lastChange;
+
 export async function forgetAllCopies(uid) {
-    await lastChange;
+    await untilCopiesStored();
     index = null;
     unwritten.clear();
     await connection.files.remove(folderOf(uid));

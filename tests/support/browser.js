@@ -7,6 +7,12 @@ export { openAs, openTab, setAirplaneMode } from "./phone.js";
 
 const SMALL_PHONE = { width: 360, height: 640 };
 
+// Chromium logs a contended transaction's answer as an error, though the client simply runs it again.
+const isRetriedCommit = (message) =>
+    message.location().url.includes("/documents:commit") && /status of 40[09]/.test(message.text());
+
+const isAppError = (message) => message.type() === "error" && !isRetriedCommit(message);
+
 export const test = base.extend({
     /** Any console error fails the test, unless `consoleErrors.allow(pattern)` says that the test provokes it. */
     async consoleErrors({ browserName }, provide) {
@@ -15,10 +21,7 @@ export const test = base.extend({
         await provide({
             allow: (pattern) => allowed.push(pattern),
             watch(context) {
-                context.on(
-                    "console",
-                    (message) => message.type() === "error" && seen.push(message.text().slice(0, 800)),
-                );
+                context.on("console", (message) => isAppError(message) && seen.push(message.text().slice(0, 800)));
                 context.on("weberror", (thrown) => seen.push(thrown.error().stack));
             },
         });

@@ -33,12 +33,10 @@ export default function GoalForm({ subject: goal, goals, onDirty, onClose }) {
     const { control, values, saveButton } = useEntryForm({
         defaultValues: { sport: goal.sport, metric: goal.metric, target: targetField(goal, units).toText(goal.target) },
         schemaFor: (typed) =>
-            z
-                .looseObject({ target: targetField(typed, units).schema })
-                .refine(isVacant, {
-                    path: ["target"],
-                    message: "You already have this goal. Tap it in the list to change it.",
-                }),
+            z.looseObject({ target: targetField(typed, units).schema }).refine(isVacant, {
+                path: ["target"],
+                message: "You already have this goal. Tap it in the list to change it.",
+            }),
         onSave: (fields) => saveGoal({ ...goal, ...fields, metric: metricOf(fields) }).then(onClose),
         onDirty,
     });
