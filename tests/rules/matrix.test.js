@@ -4,16 +4,13 @@
 // may. Optional: `needs` (other documents, path → data), `change` (a valid update), `forged` (changes that even an
 // allowed writer is refused) and `where` (the filters of the list query).
 import assert from "node:assert/strict";
-import { readdirSync } from "node:fs";
 import { test } from "node:test";
 import { deleteDoc, doc, getDocFromServer, getDocsFromServer, setDoc, updateDoc } from "firebase/firestore";
 import buildQuery from "../../backend/data/buildQuery.js";
 import buildRules from "../../scripts/lib/buildRules.js";
+import rows from "../support/matrixRows.js";
 import { PEOPLE, openRules } from "../support/rules.js";
 
-const only = process.env.MATRIX;
-const files = only ? [`${only}.js`] : readdirSync(new URL("matrix", import.meta.url));
-const rows = (await Promise.all(files.map((name) => import(`./matrix/${name}`)))).flatMap((file) => file.default);
 const { as, put, reset } = await openRules();
 
 const ATTEMPTS = {
@@ -83,7 +80,7 @@ function ruledPaths(rules) {
     return [...paths];
 }
 
-test("every collection in the rules has a row", { skip: Boolean(only) }, () => {
+test("every collection in the rules has a row", { skip: Boolean(process.env.MATRIX) }, () => {
     const patternOf = (path) => new RegExp(`^${path.replace(/\{\w+=\*\*\}/g, ".+").replace(/\{\w+\}/g, "[^/]+")}$`);
     const paths = ruledPaths(buildRules());
     assert.ok(paths.includes("users/{uid}/tombstones/{id}"));

@@ -3,7 +3,7 @@ import { PHONE, pointAtEmulators } from "./phone.js";
 import { liveContext, newAthlete } from "./server.js";
 
 export { expect };
-export { openAs, openTab, setAirplaneMode } from "./phone.js";
+export { followLink, openAs, openTab, setAirplaneMode } from "./phone.js";
 
 const SMALL_PHONE = { width: 360, height: 640 };
 

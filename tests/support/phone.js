@@ -44,6 +44,13 @@ export async function openAs(page, athlete, path = "/") {
     await page.goto(path);
 }
 
+/** Opens a deep link in the running app, without a restart. */
+export const followLink = (page, path) =>
+    page.evaluate((to) => {
+        history.pushState(null, "", to);
+        dispatchEvent(new PopStateEvent("popstate"));
+    }, path);
+
 export const setAirplaneMode = (page, on) => page.evaluate((value) => globalThis.standIns.setAirplaneMode(value), on);
 
 /** Presses one of the footer's five buttons, and then one of its page tabs if named. */
