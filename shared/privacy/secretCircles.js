@@ -27,7 +27,8 @@ function newPlace({ lat, lng, radiusM }, random) {
  *
  * Several independent centres for one home would average out to it. So `known` remembers every place that ever had a
  * zone, and a zone that is moved, resized or added again there gets the same centre. If that centre has come too
- * close to the zone's own, the next is a random step from it, which says nothing new about the home.
+ * close to the zone's own, the next is a random step from the first. Its radius is measured by way of the first too,
+ * because the home's distances from three known centres would locate it.
  * Returns `{ circles, places }`; the caller stores `places`.
  */
 export function secretCircles(zones, known, random) {
@@ -37,12 +38,12 @@ export function secretCircles(zones, known, random) {
         let place = places.find((each) => apart(each, zone) <= Math.max(each.radiusM, zone.radiusM));
         if (!place) places.push((place = newPlace(zone, random)));
         used.add(place);
+        const [first] = place.centres;
         let centre = place.centres.find((each) => apart(each, zone) >= zone.radiusM * MIN_OFFSET);
         if (!centre) {
-            const last = place.centres[place.centres.length - 1];
-            place.centres.push((centre = stepFrom(last, zone.radiusM * between(FURTHER_OFFSET, random), random)));
+            place.centres.push((centre = stepFrom(first, zone.radiusM * between(FURTHER_OFFSET, random), random)));
         }
-        return { ...centre, radiusM: apart(centre, zone) + zone.radiusM + place.marginM };
+        return { ...centre, radiusM: apart(centre, first) + apart(first, zone) + zone.radiusM + place.marginM };
     });
     return { circles, places: places.filter((place, index) => used.has(place) || index >= places.length - MAX_PLACES) };
 }

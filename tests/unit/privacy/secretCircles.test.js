@@ -6,7 +6,7 @@ import { planeAround } from "../../../shared/geo/plane.js";
 import { decodeTrack } from "../../../shared/geo/track.js";
 import { cutTrack, hiddenSamples } from "../../../shared/privacy/cutTrack.js";
 import { secretCircles } from "../../../shared/privacy/secretCircles.js";
-import { runAlong, zoneAt } from "../../support/ground.js";
+import { placeAt, runAlong, zoneAt } from "../../support/ground.js";
 
 const apart = (a, b) => metresBetween(a.lat, a.lng, b.lat, b.lng);
 
@@ -56,6 +56,19 @@ test("moving, shrinking or re-adding a zone hands out no second centre", () => {
         const { circles } = secretCircles(again, places, () => assert.fail("drew a fresh offset"));
         for (const circle of circles) assert.equal(apart(circle, first.circles[0]), 0);
     });
+});
+
+test("a zone that grows gets circles that say nothing of the direction in which the home lies", () => {
+    for (let seed = 0; seed < 20; seed++) {
+        // Two homes that look the same from outside: equally far from one first centre.
+        const [east, north] = [zoneAt([100, 0], 1000), zoneAt([0, 100], 1000)].map((zone) => {
+            const { between } = seededRandom(seed);
+            const known = [{ ...zone, radiusM: 200, marginM: 20, centres: [placeAt([0, 0])] }];
+            return secretCircles([zone], known, () => between(0, 1)).circles[0];
+        });
+        assert.ok(apart(east, placeAt([0, 0])) > 600);
+        assert.ok(apart(east, north) + Math.abs(east.radiusM - north.radiusM) < 1);
+    }
 });
 
 test("through any edits the circle holds the zone and stays off its centre, with few centres in all", () => {
