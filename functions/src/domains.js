@@ -10,5 +10,6 @@ import progress from "./progress/index.js";
 import social from "./social/index.js";
 import watch from "./watch/index.js";
 
-// In the order in which they see a changed activity. The coach is last, so that it reads fresh totals.
-export default [account, activities, privacy, files, progress, health, nutrition, social, watch, coaching, insights];
+// In the order in which they see a changed activity. Duplicates are settled before a track is cut for others, and the
+// coach is last, so that it reads fresh totals.
+export default [account, activities, files, privacy, progress, health, nutrition, social, watch, coaching, insights];

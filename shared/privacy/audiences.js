@@ -1,0 +1,2 @@
+/** The values of `visibility`, narrowest first. */
+export const AUDIENCES = ["private", "followers", "public"];
