@@ -101,12 +101,23 @@ export const unreadInboxItems = ({ uid, limit }) => ({
     where: [["status", "==", "unread"]],
 });
 
+/** What that athlete did, and what others did on their activities. */
 export const inboxItemsFrom = ({ uid, actorId }) => ({
     from: `users/${uid}/inbox`,
-    where: [["actorId", "==", actorId]],
+    where: [["involves", "array-contains", actorId]],
 });
 
 export const inboxItemsAbout = ({ subject }) => ({ group: "inbox", where: [["subject", "==", subject]] });
+
+// "0" is the character after "/", so this is every subject below the activity.
+export const inboxItemsOnActivity = ({ activityId }) => ({
+    group: "inbox",
+    where: [
+        ["subject", ">=", `activities/${activityId}/`],
+        ["subject", "<", `activities/${activityId}0`],
+    ],
+    orderBy: [["subject", "asc"]],
+});
 
 export const inboxItemsInvolving = ({ uid }) => ({ group: "inbox", where: [["involves", "array-contains", uid]] });
 

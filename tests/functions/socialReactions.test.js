@@ -1,12 +1,14 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import social from "../../functions/src/social/index.js";
 import triggers from "../../functions/src/social/triggers.js";
 import { kudosPath } from "../../shared/social/reactionPaths.js";
-import { dumpDatabase } from "../support/server.js";
+import { dumpDatabase, eventually } from "../support/server.js";
 import { addComment, addRun, follow, giveKudos, likeComment, openCommunity } from "../support/social.js";
 
 const ARRIVED = { before: null, after: {} };
 const LEFT = { before: {}, after: null };
+const PATIENCE_MS = 180_000;
 
 const kudosEvent = (context, activityId, uid, change) =>
     triggers.kudosWritten.run(context, { params: { activityId, uid }, ...change });
@@ -18,10 +20,12 @@ test("the count is exact after 200 concurrent kudos, 25 removals and events that
     async function giveAndMaybeTakeBack(_, index) {
         const uid = `fan${index}`;
         const kudos = context.db.doc(kudosPath(id, uid));
-        const deliver = (change) => kudosEvent(context, id, uid, change);
+        // So many at once can time out on a lock. The platform then delivers the event again, and a phone its write.
+        const deliver = (change) => eventually(() => kudosEvent(context, id, uid, change), PATIENCE_MS);
+        const takeBack = () => eventually(() => kudos.delete(), PATIENCE_MS);
         await kudos.set({ userId: uid });
         const takesBack = index % 8 === 0;
-        await Promise.all([deliver(ARRIVED), index % 3 === 0 && deliver(ARRIVED), takesBack && kudos.delete()]);
+        await Promise.all([deliver(ARRIVED), index % 3 === 0 && deliver(ARRIVED), takesBack && takeBack()]);
         if (takesBack) await Promise.all([deliver(LEFT), deliver(LEFT), deliver(ARRIVED)]);
     }
 
@@ -76,6 +80,29 @@ test("a mention must be an athlete who is not blocked, and tells only those who 
     const secret = await addRun(context, owner, { startAt: run.startAt - 86_400_000, visibility: "private" });
     await addComment(context, owner, secret, `@${author.handle}`);
     assert.equal(await isTold(author), false);
+});
+
+test("a mention leaves the inbox of whoever loses sight of the activity", async () => {
+    const { context, athletes, call, newsOf } = await openCommunity(5);
+    const [owner, author, follower, stranger, blocked] = athletes;
+    await follow(context, follower, owner);
+    let run = await addRun(context, owner, { visibility: "public" });
+    const named = [owner, follower, stranger, blocked];
+    await addComment(context, author, run, named.map(({ handle }) => `@${handle}`).join(" "));
+    const told = () => Promise.all(named.map(async (athlete) => (await newsOf(athlete)).includes("mention")));
+
+    async function narrow(changes) {
+        const before = run;
+        run = { ...before, ...changes };
+        await context.db.doc(`activities/${run.id}`).update(changes);
+        await social.onActivity(context, { activityId: run.id, ownerId: owner.id, before, after: run });
+        return told();
+    }
+
+    await call(owner, "blockAthlete", blocked);
+    assert.deepEqual(await told(), [true, true, true, false]);
+    assert.deepEqual(await narrow({ visibility: "followers" }), [true, true, false, false]);
+    assert.deepEqual(await narrow({ visibility: "private", listed: false }), [true, false, false, false]);
 });
 
 test("the server honours only the first 10 mentions", async () => {

@@ -2,7 +2,10 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { readCircle } from "../../functions/src/social/ties/circles.js";
 import { MOST_FOLLOWED, tieWith } from "../../shared/social/circle.js";
+import { dumpDatabase, newAthlete } from "../support/server.js";
 import { addComment, addRun, follow, giveKudos, openCommunity } from "../support/social.js";
+
+const ENDINGS = ["unfollowAthlete", "removeFollower", "unblockAthlete"];
 
 async function openPair() {
     const community = await openCommunity(2);
@@ -79,13 +82,43 @@ test("a block ends follows, deletes what the two exchanged, and bars follows bot
     assert.deepEqual(await call(ben, "followAthlete", ana), { status: "requested" });
 });
 
-test("a report keeps the reported words, and must name their real author", async () => {
+test("a third athlete can neither answer, end nor lift what is between two others", async () => {
+    const { context, ana, ben, call, tie } = await openPair();
+    const outsider = await newAthlete(context);
+
+    async function assertUntouchable() {
+        const before = await dumpDatabase(context.db);
+        for (const athlete of [ana, ben]) {
+            await assert.rejects(call(outsider, "approveFollower", athlete), { code: "not-found" });
+            for (const name of ENDINGS) await call(outsider, name, athlete);
+        }
+        for (const name of [...ENDINGS, "followAthlete", "approveFollower", "blockAthlete"]) {
+            await assert.rejects(call(outsider, name, ben, { uid: ana.id }), { code: "invalid-argument" });
+            await assert.rejects(call({ id: "deleted" }, name, ben), { code: "permission-denied" });
+        }
+        assert.deepEqual(await dumpDatabase(context.db), before);
+    }
+
+    await follow(context, ana, ben);
+    await call(ben, "followAthlete", ana);
+    await assertUntouchable();
+    await call(outsider, "blockAthlete", ben);
+    assert.deepEqual([await tie(ana, ben), await tie(ben, ana)], ["following", "requested"]);
+    await call(ana, "blockAthlete", ben);
+    await call(outsider, "unblockAthlete", ben);
+    await assertUntouchable();
+    assert.equal(await tie(ben, ana), "blockedBy");
+});
+
+test("a report keeps the reported words, must name their real author, and is only for those who can see them", async () => {
     const { context, ana, ben, call, read } = await openPair();
     const { id: commentId, activityId, path } = await addComment(context, ben, await addRun(context, ana), "Buy now");
     const report = { comment: { activityId, commentId }, reason: "spam", note: " Again " };
     await call(ana, "reportAthlete", ben, report);
     const { athleteId, subject, reportedText, note } = await read(`reports/${ana.id}_${commentId}`);
     assert.deepEqual([athleteId, subject, reportedText, note], [ben.id, path, "Buy now", "Again"]);
-    await assert.rejects(call(ben, "reportAthlete", ana, report), /comment is gone/);
+    const outsider = await newAthlete(context);
+    await assert.rejects(call(outsider, "reportAthlete", ben, report), { code: "permission-denied" });
+    await assert.rejects(call(ana, "reportAthlete", outsider, report), /comment is gone/);
     await assert.rejects(call(ana, "reportAthlete", ben, { reason: "rude", note: "" }), /Choose a reason/);
 });

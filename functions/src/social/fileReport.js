@@ -1,11 +1,20 @@
 import { logger } from "firebase-functions";
 import { HttpsError } from "firebase-functions/v2/https";
+import { activityPath } from "../../../shared/activities/paths.js";
 import { commentPath } from "../../../shared/social/reactionPaths.js";
 import readDocument from "../common/readDocument.js";
+import maySeeActivity from "./maySeeActivity.js";
 import requireAthletes from "./ties/requireAthletes.js";
+
+async function requireSight(db, uid, { activityId }) {
+    const activity = await readDocument(db, activityPath(activityId));
+    if (activity && (await maySeeActivity(db, uid, activity))) return;
+    throw new HttpsError("permission-denied", "You can report only a comment that you can see.");
+}
 
 /** Stores a report on an athlete, or on one of their comments, for the operator. A repeated one replaces the first. */
 export default async function fileReport({ db, clock }, reporterId, { athleteId, comment, reason, note }) {
+    if (comment) await requireSight(db, reporterId, comment);
     const subject = comment ? commentPath(comment.activityId, comment.commentId) : `profiles/${athleteId}`;
     const reference = db.doc(`reports/${reporterId}_${comment?.commentId ?? athleteId}`);
 

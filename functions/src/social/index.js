@@ -1,6 +1,9 @@
 import accountData from "./accountData.js";
 import callables from "./callables.js";
 import scoreActivity from "./groups/scoreActivity.js";
+import withdrawNews from "./reactions/withdrawNews.js";
 import triggers from "./triggers.js";
 
-export default { callables, triggers, onActivity: scoreActivity, accountData };
+const onActivity = (context, change) => Promise.all([withdrawNews(context, change), scoreActivity(context, change)]);
+
+export default { callables, triggers, onActivity, accountData };

@@ -1,17 +1,10 @@
-import { isBlockedWith } from "../../../../shared/social/circle.js";
 import { parentPath } from "../../../../shared/social/reactionPaths.js";
 import readDocument from "../../common/readDocument.js";
 import addToInbox from "../addToInbox.js";
+import maySeeActivity from "../maySeeActivity.js";
 import removeFromInbox from "../removeFromInbox.js";
 import settleTally from "../settleTally.js";
-import { readCircle } from "../ties/circles.js";
 import resolveMentions from "./resolveMentions.js";
-
-async function isSharedWith(db, activity, uid) {
-    const circle = await readCircle(db, uid);
-    if (!activity.listed || isBlockedWith(circle, activity.ownerId)) return false;
-    return activity.visibility === "public" || circle.following.includes(activity.ownerId);
-}
 
 const kudosNews = async (_db, { activity }) => [
     { uid: activity.ownerId, kind: "kudos", text: `gave you kudos for ${activity.title}` },
@@ -21,7 +14,7 @@ async function commentNews(db, { path, reaction, activity }) {
     const { ownerId, title } = activity;
     const mentions = await resolveMentions(db, path, reaction);
     const others = mentions.filter((uid) => uid !== ownerId);
-    const maySee = await Promise.all(others.map((uid) => isSharedWith(db, activity, uid)));
+    const maySee = await Promise.all(others.map((uid) => maySeeActivity(db, uid, activity)));
     return [ownerId, ...others.filter((_, index) => maySee[index])].map((uid) =>
         mentions.includes(uid)
             ? { uid, kind: "mention", text: `mentioned you on ${title}`, quote: reaction.text }
