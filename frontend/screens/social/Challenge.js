@@ -1,6 +1,7 @@
 import CalendarRange from "lucide-react-native/icons/calendar-range";
 import Target from "lucide-react-native/icons/target";
 import { challengeRanking } from "../../../shared/queries/social.js";
+import { CHALLENGE, membershipPath } from "../../../shared/social/groups.js";
 import Band from "../../components/common/Band.js";
 import Heading from "../../components/common/Heading.js";
 import ListRow from "../../components/common/ListRow.js";
@@ -36,7 +37,7 @@ function ChallengeBody({ challenge, entry }) {
                 membership={entry}
                 query={challengeRanking({ challengeId })}
                 scoreField="progress"
-                ownScore={entry?.progress}
+                ownPath={entry && membershipPath(CHALLENGE, challengeId, entry.userId)}
                 format={format}
             />
         </>

@@ -4,7 +4,6 @@ import { clubRankingByCount, clubRankingByDistance, clubRankingByTime } from "..
 import { BOARD_METRICS } from "../../../../shared/social/boardTotals.js";
 import { standingPath } from "../../../../shared/social/groups.js";
 import { leaderboardPeriods } from "../../../../shared/social/periods.js";
-import useDocument from "../../../hooks/data/useDocument.js";
 import useToday from "../../../hooks/session/useToday.js";
 import useUnits from "../../../hooks/session/useUnits.js";
 import { space } from "../../../theme/index.js";
@@ -28,7 +27,6 @@ export default function ClubLeaderboard({ club, membership }) {
     const periods = leaderboardPeriods(today);
     const period = periods[periodIndex];
     const isMember = membership && !membership.pending;
-    const own = useDocument(isMember && standingPath(club.id, period.id, membership.userId), { keep: false }).data;
     const scoreField = BOARD_METRICS[metric].total;
 
     return (
@@ -61,7 +59,7 @@ export default function ClubLeaderboard({ club, membership }) {
                 membership={membership}
                 query={RANKINGS[metric]({ clubId: club.id, period: period.id })}
                 scoreField={scoreField}
-                ownScore={own?.[scoreField]}
+                ownPath={membership && standingPath(club.id, period.id, membership.userId)}
                 format={(score) => formatScore(score, { metric, sport: club.sport }, units)}
             />
         </>

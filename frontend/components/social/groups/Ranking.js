@@ -3,6 +3,7 @@ import Lock from "lucide-react-native/icons/lock";
 import Medal from "lucide-react-native/icons/medal";
 import { StyleSheet, View } from "react-native";
 import { withRanks } from "../../../../shared/social/boardTotals.js";
+import useDocument from "../../../hooks/data/useDocument.js";
 import usePagedQuery from "../../../hooks/data/usePagedQuery.js";
 import useAthlete from "../../../hooks/session/useAthlete.js";
 import { space } from "../../../theme/index.js";
@@ -13,6 +14,8 @@ import RankRow from "./RankRow.js";
 import TopThree from "./TopThree.js";
 
 const PAGE_SIZE = 25;
+// A stored copy would outlast leaving.
+const UNKEPT = { keep: false };
 const NOT_JOINED = {
     icon: Lock,
     title: "Join to see the ranking",
@@ -25,13 +28,13 @@ const NOBODY_YET = {
     message: "Activities in these dates count unless they are private.",
 };
 
-function Places({ query, scoreField, ownScore, format }) {
+function Places({ query, scoreField, ownPath, format }) {
     const { id: uid } = useAthlete();
-    // No copy is kept, since it would outlast leaving.
-    const paged = usePagedQuery({ ...query, limit: PAGE_SIZE }, { keep: false });
+    const paged = usePagedQuery({ ...query, limit: PAGE_SIZE }, UNKEPT);
     const scored = paged.data.map((row) => ({ uid: row.userId, score: row[scoreField] }));
     const places = withRanks(scored.filter(({ score }) => score > 0));
-    const isFurtherDown = paged.hasMore && ownScore > 0 && !places.some((place) => place.uid === uid);
+    const isFurtherDown = paged.hasMore && !scored.some((row) => row.uid === uid);
+    const ownScore = useDocument(isFurtherDown ? ownPath : null, UNKEPT).data?.[scoreField];
 
     return (
         <Loaded compact result={{ ...paged, data: places }} empty={NOBODY_YET}>
@@ -43,7 +46,7 @@ function Places({ query, scoreField, ownScore, format }) {
                             <RankRow key={place.uid} {...place} text={format(place.score)} isOwn={place.uid === uid} />
                         ))}
                         {places.length === paged.data.length && <ShowMore paged={paged} />}
-                        {isFurtherDown && <RankRow isOwn uid={uid} rank="…" text={format(ownScore)} />}
+                        {ownScore > 0 && <RankRow isOwn uid={uid} rank="…" text={format(ownScore)} />}
                     </View>
                 </View>
             )}
@@ -51,7 +54,7 @@ function Places({ query, scoreField, ownScore, format }) {
     );
 }
 
-/** The rows of `query`, best first by `scoreField`, for those with a `membership`. */
+/** The rows of `query`, best first by `scoreField`, for those with a `membership`. The athlete's is at `ownPath`. */
 export default function Ranking({ membership, ...placesProps }) {
     if (!membership || membership.pending) return <EmptyState compact {...(membership ? JOINING : NOT_JOINED)} />;
     return <Places {...placesProps} />;
