@@ -7,6 +7,7 @@ import { colors, space } from "../../theme/index.js";
 import SegmentedControl from "../common/SegmentedControl.js";
 import MapButton from "../maps/MapButton.js";
 import ActivityTrackMap from "./ActivityTrackMap.js";
+import NoZoneNotice from "./NoZoneNotice.js";
 
 const VIEWS = [
     { value: false, label: "Your view" },
@@ -27,6 +28,7 @@ export default function ActivityMap({ activity, leg = null, marker, asOthers = f
         ...(asOthers && { view: "others" }),
         ...(leg !== null && { leg: String(leg) }),
     };
+    const isOwnAndShared = Boolean(onChangeView) && activity.listed;
     const enlarge = () => navigation.navigate("ActivityFullMap", params);
 
     return (
@@ -40,7 +42,7 @@ export default function ActivityMap({ activity, leg = null, marker, asOthers = f
             >
                 <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={enlarge} />
             </ActivityTrackMap>
-            {onChangeView && activity.visibility !== "private" && (
+            {isOwnAndShared && (
                 <SegmentedControl
                     label="Whose view"
                     options={VIEWS}
@@ -49,6 +51,7 @@ export default function ActivityMap({ activity, leg = null, marker, asOthers = f
                     style={styles.views}
                 />
             )}
+            {isOwnAndShared && !activity.hideMap && <NoZoneNotice inset />}
         </View>
     );
 }
