@@ -46,7 +46,7 @@ export default function PrivacyZones({ navigation }) {
                     inset
                     tone="warning"
                     title="Not in force yet"
-                    message="Your change is waiting to sync. No new activity is published before it."
+                    message="Your change is waiting to sync. This phone publishes no new activity before it."
                 />
             )}
             <Loaded result={{ ...result, data: zones }} empty={EMPTY}>
