@@ -48,12 +48,12 @@ match /users/{uid} {
     match /routines/{routineId} {
         function isRoutine(routine) {
             return routine.kind in ['pre', 'post'] && isText(routine.title, 1, 60) && isList(routine.items, 40)
-                && routine.position is int;
+                && routine.position is int && (routine.sport == null || isSport(routine.sport));
         }
 
         allow read: if isUser(uid);
         allow create, update: if isRoutine(incoming())
-            && savesLogEntry(uid, routineId, ['kind', 'title', 'items', 'position']);
+            && savesLogEntry(uid, routineId, ['kind', 'title', 'sport', 'items', 'position']);
         allow delete: if writesAs(uid);
     }
 

@@ -28,6 +28,9 @@ function mergeMaps(base, changes) {
 
 const idOf = (path) => path.slice(path.lastIndexOf("/") + 1);
 
+/** Whether a write is to the document at a path, or to the collection of a query. */
+export const touches = (source, { path }) => path === source || path.slice(0, path.lastIndexOf("/")) === source.from;
+
 function applyWrite(row, write) {
     if (write.remove || (write.update && !row)) return null;
     const marks = { id: idOf(write.path), pending: !write.sent };

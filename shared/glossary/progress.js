@@ -45,7 +45,7 @@ export default {
     },
     raceResult: {
         title: "Race result",
-        text: "The elapsed time of the activity on race day, in the race's sport, that is nearest to its distance.",
+        text: "The elapsed time of the activity on race day, in the race's sport, that is nearest to its distance. One that is more than a fifth off, such as a warm-up, counts only if you choose it.",
     },
     gearDistance: {
         title: "Gear distance",

@@ -1,5 +1,5 @@
 // `loads` is { [day]: load }; a day that it lacks is a rest day.
-import { addDays, dayRange } from "../time/days.js";
+import { addDays, dayRange, daysBetween } from "../time/days.js";
 
 export const ACUTE_DAYS = 7;
 export const CHRONIC_DAYS = 42;
@@ -30,6 +30,14 @@ export function loadSeries(loads, fromDay, toDay) {
     }));
 }
 
+/** Whether training began only lately: for the first time, or after a break that emptied the chronic average. */
+function isStartingOut(loads, day) {
+    const baselineStart = addDays(day, 1 - BASELINE_DAYS);
+    const trained = dayRange(addDays(baselineStart, -CHRONIC_DAYS), day).filter((one) => one in loads);
+    const followsBreak = (one, index) => index === 0 || daysBetween(trained[index - 1], one) > CHRONIC_DAYS;
+    return trained.findLast(followsBreak) > baselineStart;
+}
+
 /**
  * One day of the series, with the `ratio` of acute to chronic load and its `balance`: "none" (no recent training),
  * "starting" (too little history), "fresh", "steady", "building", "high" or "spike". The first two have no ratio.
@@ -37,8 +45,7 @@ export function loadSeries(loads, fromDay, toDay) {
 export function loadOn(loads, day) {
     const [point] = loadSeries(loads, day, day);
     if (point.chronic === 0) return { ...point, ratio: null, balance: "none" };
-    if (firstTrainingDay(loads) > addDays(day, 1 - BASELINE_DAYS))
-        return { ...point, ratio: null, balance: "starting" };
+    if (isStartingOut(loads, day)) return { ...point, ratio: null, balance: "starting" };
     const ratio = point.acute / point.chronic;
     return { ...point, ratio, balance: BALANCES.find(({ below }) => ratio < below).balance };
 }

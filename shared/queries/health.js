@@ -11,7 +11,7 @@ export const healthDaysSince = ({ uid, fromDay }) => ({
     limit: 40,
 });
 
-export const latestHealthYears = ({ uid, count }) => ({
+export const latestHealthYears = ({ uid, count = 2 }) => ({
     from: `users/${uid}/healthYears`,
     orderBy: [["year", "desc"]],
     limit: count,

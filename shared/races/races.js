@@ -6,6 +6,7 @@ import { TRIATHLONS } from "./triathlons.js";
 
 // Outside these, Riegel's formula is too far off to show.
 const PREDICTABLE_M = { shortest: 1500, longest: 50_000 };
+const RESULT_TOLERANCE = 0.2;
 
 export const STANDARD_DISTANCES = { running: PREDICTED_RACES, triathlon: TRIATHLONS };
 
@@ -33,7 +34,8 @@ export const resultCandidates = (race, activitiesOfDay) =>
 export function raceResult(race, activitiesOfDay) {
     const candidates = resultCandidates(race, activitiesOfDay);
     const misfit = ({ distanceM, elapsedSec }) => (race.distanceM ? Math.abs(distanceM - race.distanceM) : -elapsedSec);
-    const [nearest = null] = candidates.sort((a, b) => misfit(a) - misfit(b));
+    const couldBeRace = (activity) => !activity.distanceM || misfit(activity) <= RESULT_TOLERANCE * race.distanceM;
+    const [nearest = null] = candidates.filter(couldBeRace).sort((a, b) => misfit(a) - misfit(b));
     return candidates.find(({ id }) => id === race.activityId) ?? nearest;
 }
 

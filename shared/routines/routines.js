@@ -1,4 +1,5 @@
-// A routine is { kind, title, items: [{ id, text }], position }. The ticks, { [item id]: done }, are kept on each race.
+// A routine is { kind, title, sport, items: [{ id, text }], position }; without a sport it is for every race.
+// The ticks, { [item id]: done }, are kept on each race.
 export const ROUTINE_LIMITS = { title: 60, items: 40, itemText: 120 };
 
 export const ROUTINE_KINDS = { pre: "Pre-race", post: "Post-race" };
@@ -19,6 +20,7 @@ export const STARTER_ROUTINES = {
     transition: {
         kind: "pre",
         title: "Triathlon transition",
+        sport: "triathlon",
         texts: [
             "Tyres pumped, easy gear selected",
             "Helmet open on the bars",
@@ -43,9 +45,11 @@ export const STARTER_ROUTINES = {
 
 /** A routine to start from; a blank one for any name that is not a starter's. */
 export function routineFromStarter(starter, newId) {
-    const { kind = "pre", title = "", texts = [""] } = STARTER_ROUTINES[starter] ?? {};
-    return { kind, title, items: texts.map((text) => ({ id: newId(), text })) };
+    const { kind = "pre", title = "", sport = null, texts = [""] } = STARTER_ROUTINES[starter] ?? {};
+    return { kind, title, sport, items: texts.map((text) => ({ id: newId(), text })) };
 }
+
+export const routinesFor = (race, routines) => routines.filter(({ sport }) => !sport || sport === race.sport);
 
 export const tickedCount = (routine, race) => routine.items.filter(({ id }) => race.ticks[id]).length;
 

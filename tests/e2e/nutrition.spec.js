@@ -1,7 +1,7 @@
 import seedFood from "../../dev/seed/nutrition.js";
 import readRows from "../../functions/src/common/readRows.js";
-import { latestBurns, latestFood } from "../../shared/queries/nutrition.js";
-import { dayAtOffset } from "../../shared/time/days.js";
+import { latestBurns, latestFood, latestFoodMonths } from "../../shared/queries/nutrition.js";
+import { DAY_MS, dayAtOffset } from "../../shared/time/days.js";
 import { expect, openAs, openTab, setAirplaneMode, shoot, test } from "../support/browser.js";
 import unreliableAcknowledgements from "../support/lostAcknowledgement.js";
 import { pick, press, recordWalk } from "../support/recording.js";
@@ -110,4 +110,35 @@ test("food is copied, re-added in two taps, entered, edited, and deleted with un
     await press(page, "Undo");
     await expect(entries.last()).toHaveAccessibleName("Edit Crème brûlée, 604 kcal");
     await expect(dinner).not.toContainText("Waiting to sync");
+});
+
+test("what was sent behind another screen is still there offline the next morning, when logging goes on", async ({
+    page,
+    athlete,
+}) => {
+    await openAs(page, athlete);
+    await openTab(page, "Health", "Nutrition");
+    await press(band(page, "Lunch"), "Add food");
+    await setAirplaneMode(page, true);
+    await field(page, "Name").fill("Lentil soup");
+    await field(page, "Calories").fill("600");
+    await press(page, "Save");
+    await expect(band(page, "Lunch")).toContainText("Waiting to sync");
+
+    await page.goto("/outbox");
+    await expect(page.getByText("Lentil soup")).toBeVisible();
+    await setAirplaneMode(page, false);
+    await expect(page.getByText("Everything is sent")).toBeVisible();
+    await expect.poll(() => readRows(liveContext.db, latestFoodMonths({ uid: athlete.id }))).toHaveLength(1);
+    await setAirplaneMode(page, true);
+
+    await page.evaluate((ms) => globalThis.standIns.clock.advance(ms), DAY_MS);
+    await page.goto("/health/nutrition");
+    await press(band(page, "Lunch"), "Copy yesterday · 600 kcal");
+    await expect.poll(() => figure(page, "Eaten")).toBe(600);
+    await openTab(page, "Health", "Recovery");
+    await press(page, "Add readings");
+    await field(page, "Sleep").fill("7:30");
+    await press(page, "Save");
+    await expect(part(page, "Sleep")).toContainText("7 h 30 min");
 });

@@ -1,12 +1,10 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
-import { useForm } from "react-hook-form";
 import saveFood from "../../../backend/nutrition/saveFood.js";
 import { FIRST_DAY } from "../../../shared/health/loggableDay.js";
 import { foodForm } from "../../../shared/nutrition/foodForm.js";
 import { MEALS } from "../../../shared/nutrition/foods.js";
-import useSaveAndClose from "../../hooks/health/useSaveAndClose.js";
 import useToday from "../../hooks/session/useToday.js";
+import useScreenForm from "../../hooks/useScreenForm.js";
 import { formatDayTitle } from "../../utils/formatDates.js";
 import { notifyDone } from "../../utils/notify.js";
 import Button from "../common/Button.js";
@@ -22,11 +20,13 @@ const MEAL_OPTIONS = Object.entries(MEALS).map(([value, label]) => ({ value, lab
 export default function FoodComposer({ start, edited }) {
     const today = useToday();
     const [{ schema, defaultValues }] = useState(() => foodForm(start));
-    const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(schema), defaultValues });
-
-    const saveButton = useSaveAndClose(handleSubmit, formState.isDirty, async ({ date, meal, ...food }) => {
-        await saveFood(food, { date, meal, loggedAt: edited?.loggedAt }, edited);
-        if (date !== defaultValues.date) notifyDone(`Saved under ${formatDayTitle(date, today)}`);
+    const { control, saveButton } = useScreenForm({
+        schemaFor: () => schema,
+        defaultValues,
+        async save({ date, meal, ...food }) {
+            await saveFood(food, { date, meal, loggedAt: edited?.loggedAt }, edited);
+            if (date !== defaultValues.date) notifyDone(`Saved under ${formatDayTitle(date, today)}`);
+        },
     });
 
     return (

@@ -11,17 +11,15 @@ export default function WaitingSection({ result, icon, advice, children, ...band
         <Band {...bandProps}>
             <Loaded result={{ ...result, data: null }} compact>
                 {() => (
-                    <>
-                        <View style={styles.advice}>
-                            <IconDisc icon={icon} size={44} />
-                            <AppText color="secondary" style={styles.words}>
-                                {advice}
-                            </AppText>
-                        </View>
-                        {children}
-                    </>
+                    <View style={styles.advice}>
+                        <IconDisc icon={icon} size={44} />
+                        <AppText color="secondary" style={styles.words}>
+                            {advice}
+                        </AppText>
+                    </View>
                 )}
             </Loaded>
+            {result.status !== "loading" && children}
         </Band>
     );
 }

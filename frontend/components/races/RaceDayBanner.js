@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import Flag from "lucide-react-native/icons/flag";
-import { tickedCount } from "../../../shared/routines/routines.js";
+import { routinesFor, tickedCount } from "../../../shared/routines/routines.js";
 import useRaces from "../../hooks/races/useRaces.js";
 import useRoutines from "../../hooks/routines/useRoutines.js";
 import useToday from "../../hooks/session/useToday.js";
@@ -17,8 +17,7 @@ export default function RaceDayBanner() {
     const navigation = useNavigation();
     const today = useToday();
     const { upcoming } = useRaces();
-    // Loaded from the day a race is entered, so that they are on the phone at a start line without signal.
-    const routines = useRoutines({ wanted: upcoming.length > 0 }).data;
+    const routines = useRoutines().data;
 
     return upcoming
         .filter(({ date }) => date === today)
@@ -28,7 +27,7 @@ export default function RaceDayBanner() {
                 inset
                 icon={Flag}
                 title={`Race day: ${race.name}`}
-                message={nextStep(routines, race)}
+                message={nextStep(routinesFor(race, routines), race)}
                 action={{ label: "Open routine", onPress: () => navigation.navigate("Race", { raceId: race.id }) }}
             />
         ));

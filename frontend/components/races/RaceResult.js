@@ -22,50 +22,65 @@ import { againstTarget } from "./raceWords.js";
 
 const SECTION = { title: "Result", term: "raceResult" };
 const ADVICE = "Import or enter an activity in this sport on race day, and it shows here as your result.";
+const NONE_FITS = "None of the day's activities is near the race's distance.";
 
-export default function RaceResult({ race }) {
+function Finish({ race, result }) {
     const navigation = useNavigation();
     const units = useUnits();
+    const { id: activityId, title, elapsedSec, distanceM, sport } = result;
+    const stats = [
+        { label: "Finish time", value: formatDuration(elapsedSec), ...againstTarget(elapsedSec, race) },
+        SPORTS[sport].tempo && distanceM && tempoParts(sport, distanceM / elapsedSec, units),
+    ];
+    return (
+        <>
+            <StatGrid stats={stats} style={styles.stats} />
+            <LinkRow
+                icon={iconOfSport(sport)}
+                title={title}
+                subtitle="Open the activity"
+                onPress={() => navigation.navigate("ActivityDetail", { activityId })}
+            />
+        </>
+    );
+}
+
+export default function RaceResult({ race }) {
     const isOver = race.date < useToday();
     const activities = useRaceDayActivities(race);
     const [choosing, setChoosing] = useState(false);
     const link = useAction((activityId) => saveRace({ ...race, activityId }));
 
     const result = raceResult(race, activities.data);
-    if (!result) return isOver && <WaitingSection {...SECTION} result={activities} icon={Flag} advice={ADVICE} />;
-
-    const { elapsedSec, distanceM, sport } = result;
-    const stats = [
-        { label: "Finish time", value: formatDuration(elapsedSec), ...againstTarget(elapsedSec, race) },
-        SPORTS[sport].tempo && distanceM && tempoParts(sport, distanceM / elapsedSec, units),
-    ];
     const choices = resultCandidates(race, activities.data).map((activity) => ({
         label: activity.title,
         subtitle: formatDuration(activity.elapsedSec),
-        selected: activity.id === result.id,
+        selected: activity.id === result?.id,
         onPress: () => link.run(activity.id),
     }));
+    if (choices.length === 0 && !isOver) return null;
+
+    const action = choices.some(({ selected }) => !selected) && (
+        <ActionPill label={result ? "Change" : "Choose"} onPress={() => setChoosing(true)} />
+    );
+    const advice = choices.length > 0 ? NONE_FITS : ADVICE;
 
     return (
-        <Band
-            {...SECTION}
-            flush
-            action={choices.length > 1 && <ActionPill label="Change" onPress={() => setChoosing(true)} />}
-        >
-            <StatGrid stats={stats} style={styles.stats} />
-            <LinkRow
-                icon={iconOfSport(sport)}
-                title={result.title}
-                subtitle="Open the activity"
-                onPress={() => navigation.navigate("ActivityDetail", { activityId: result.id })}
-            />
+        <>
+            {result ? (
+                <Band {...SECTION} flush action={action}>
+                    <Finish race={race} result={result} />
+                </Band>
+            ) : (
+                <WaitingSection {...SECTION} action={action} result={activities} icon={Flag} advice={advice} />
+            )}
             <ActionSheet
                 open={choosing}
                 onClose={() => setChoosing(false)}
                 title="Which was the race?"
                 actions={choices}
             />
-        </Band>
+        </>
     );
 }
 

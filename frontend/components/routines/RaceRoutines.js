@@ -5,7 +5,7 @@ import ListChecks from "lucide-react-native/icons/list-checks";
 import Pencil from "lucide-react-native/icons/pencil";
 import { StyleSheet } from "react-native";
 import { tickRoutineItem } from "../../../backend/races/raceEntries.js";
-import { ROUTINE_KINDS, tickedCount } from "../../../shared/routines/routines.js";
+import { ROUTINE_KINDS, routinesFor, tickedCount } from "../../../shared/routines/routines.js";
 import useRoutines from "../../hooks/routines/useRoutines.js";
 import { colors, sizes, space } from "../../theme/index.js";
 import { notifyError } from "../../utils/notify.js";
@@ -62,11 +62,12 @@ function Checklist({ routine, race }) {
     );
 }
 
-/** Every routine, with the ticks of one race. */
+/** The routines for a race's sport, with that race's ticks. */
 export default function RaceRoutines({ race }) {
     const routines = useRoutines();
-    if (routines.data.length > 0) {
-        return routines.data.map((routine) => <Checklist key={routine.id} routine={routine} race={race} />);
+    const fitting = routinesFor(race, routines.data);
+    if (fitting.length > 0) {
+        return fitting.map((routine) => <Checklist key={routine.id} routine={routine} race={race} />);
     }
     return (
         <WaitingSection title="Routines" result={routines} icon={ListChecks} advice={ADVICE}>

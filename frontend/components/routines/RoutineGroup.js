@@ -3,6 +3,7 @@ import ListChecks from "lucide-react-native/icons/list-checks";
 import { useState } from "react";
 import { saveRoutine } from "../../../backend/routines/routineEntries.js";
 import { reordered } from "../../../shared/routines/routines.js";
+import { SPORTS } from "../../../shared/sports.js";
 import useAction from "../../hooks/useAction.js";
 import ActionPill from "../common/ActionPill.js";
 import Band from "../common/Band.js";
@@ -18,11 +19,11 @@ export default function RoutineGroup({ title, routines }) {
     const move = useAction((index, step) => Promise.all(reordered(routines, index, step).map(saveRoutine)));
     if (routines.length === 0) return null;
 
-    function renderRoutine({ id, title: name, items, pending }, index) {
+    function renderRoutine({ id, title: name, sport, items, pending }, index) {
         const row = {
             icon: ListChecks,
             title: name,
-            subtitle: `${items.length} ${items.length === 1 ? "item" : "items"}`,
+            subtitle: `${items.length} ${items.length === 1 ? "item" : "items"} · ${SPORTS[sport]?.label ?? "Every race"}`,
         };
         return isReordering ? (
             <ListRow key={id} {...row}>

@@ -66,6 +66,7 @@ export default function RoutineItemsField({ control, error }) {
                             control={control}
                             index={index}
                             returnKeyType="next"
+                            submitBehavior="submit"
                             onSubmitEditing={() => addAt(index + 1)}
                         />
                         {renderButtons(index, `item ${index + 1}`)}

@@ -4,8 +4,7 @@ import { useShallow } from "zustand/react/shallow";
 import { keyOf, liveSources, openSource, retrySource } from "../../../backend/data/liveSources.js";
 import withPendingWrites from "../../../backend/data/pendingWrites.js";
 import { outbox } from "../../../backend/outbox/outbox.js";
-
-const touches = (source, { path }) => path === source || path.slice(0, path.lastIndexOf("/")) === source.from;
+import { touches } from "../../../shared/data/overlayWrites.js";
 
 /**
  * A `{ data, status, retry }` for each document path or query. Each paints from its stored copy (unless `keep` is

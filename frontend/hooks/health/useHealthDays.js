@@ -12,7 +12,6 @@ import useQuery from "../data/useQuery.js";
 import useAthlete from "../session/useAthlete.js";
 import useHealthDocument from "./useHealthDocument.js";
 
-const USUAL_YEARS = 2;
 const ALL_YEARS = 60;
 
 /**
@@ -29,8 +28,9 @@ export default function useHealthDays(day, { allYears = false } = {}) {
         useShallow(({ writes }) => writes.filter(({ path }) => path.startsWith(from))),
     );
 
-    const recentYears = useQuery(latestHealthYears({ uid, count: USUAL_YEARS }));
-    const oldestLoaded = recentYears.data[USUAL_YEARS - 1]?.year;
+    const usualYears = latestHealthYears({ uid });
+    const recentYears = useQuery(usualYears);
+    const oldestLoaded = recentYears.data[usualYears.limit - 1]?.year;
     const needsOlder = oldestLoaded && (allYears || addDays(day, -2 * BASELINE_DAYS) < `${oldestLoaded}-01-01`);
     const everyYear = useQuery(needsOlder ? latestHealthYears({ uid, count: ALL_YEARS }) : null);
     const years = everyYear.data.length > 0 ? everyYear.data : recentYears.data;

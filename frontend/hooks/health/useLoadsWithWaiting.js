@@ -1,14 +1,15 @@
 import { useMemo } from "react";
 import countedLegs from "../../../shared/activities/countedLegs.js";
 import { latestBurns } from "../../../shared/queries/nutrition.js";
-import useDailyLoads from "../progress/useDailyLoads.js";
+import { allLoadYears } from "../../../shared/queries/progress.js";
+import useDayTotals from "../progress/useDayTotals.js";
 import useAthlete from "../session/useAthlete.js";
 import useLatestRows from "./useLatestRows.js";
 
 /** The athlete's { [day]: load }, in which an activity that still waits to upload already counts. */
 export default function useLoadsWithWaiting(fromDay, toDay) {
     const { id: uid } = useAthlete();
-    const stored = useDailyLoads(uid, fromDay, toDay);
+    const stored = useDayTotals(allLoadYears({ uid }), { fromDay, toDay });
     const { data: activities, wholeFrom } = useLatestRows(latestBurns({ uid }));
 
     const data = useMemo(() => {

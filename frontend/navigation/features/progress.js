@@ -1,3 +1,13 @@
+import keepOnPhone from "../../../backend/offline/keepOnPhone.js";
+import { gearTotalsPath } from "../../../shared/progress/paths.js";
+import {
+    allLoadYears,
+    latestRaces,
+    latestVolumeYears,
+    ownGear,
+    ownRoutines,
+    weeklyGoals,
+} from "../../../shared/queries/progress.js";
 import GearScreen from "../../screens/gear/GearScreen.js";
 import ProgressPage from "../../screens/progress/ProgressPage.js";
 import EditRaceScreen from "../../screens/races/EditRaceScreen.js";
@@ -21,5 +31,9 @@ export default {
     pages: [
         { tab: "Progress", name: "Progress", label: "Progress", component: ProgressPage },
         { tab: "Progress", name: "Races", label: "Races", component: RacesPage },
+    ],
+    whileSignedIn: [
+        keepOnPhone(latestRaces, weeklyGoals, ownRoutines, ownGear),
+        keepOnPhone(allLoadYears, latestVolumeYears, ({ uid }) => gearTotalsPath(uid)),
     ],
 };

@@ -1,4 +1,5 @@
-import keepRoutesOnPhone from "../../../backend/routes/keepRoutesOnPhone.js";
+import keepOnPhone from "../../../backend/offline/keepOnPhone.js";
+import { routesPage } from "../../../shared/queries/routes.js";
 import DrawRoute from "../../screens/routes/DrawRoute.js";
 import RouteDetail from "../../screens/routes/RouteDetail.js";
 import RouteFromActivity from "../../screens/routes/RouteFromActivity.js";
@@ -16,5 +17,5 @@ export default {
             composer: true,
         },
     ],
-    whileSignedIn: [keepRoutesOnPhone],
+    whileSignedIn: [keepOnPhone(routesPage)],
 };

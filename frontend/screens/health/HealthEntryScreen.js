@@ -1,6 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useMemo, useState } from "react";
-import { useForm } from "react-hook-form";
 import saveTypedHealth from "../../../backend/health/saveTypedHealth.js";
 import { healthForm } from "../../../shared/health/healthForm.js";
 import { isLoggableDay } from "../../../shared/health/loggableDay.js";
@@ -11,9 +9,9 @@ import FieldFrame from "../../components/forms/FieldFrame.js";
 import DayPicker from "../../components/health/DayPicker.js";
 import HealthFields from "../../components/health/HealthFields.js";
 import useHealthDays from "../../hooks/health/useHealthDays.js";
-import useSaveAndClose from "../../hooks/health/useSaveAndClose.js";
 import useToday from "../../hooks/session/useToday.js";
 import useUnits from "../../hooks/session/useUnits.js";
+import useScreenForm from "../../hooks/useScreenForm.js";
 import { formatDayTitle } from "../../utils/formatDates.js";
 import { notifyDone } from "../../utils/notify.js";
 
@@ -26,18 +24,17 @@ export default function HealthEntryScreen({ route }) {
     const usualHrvMethod = days.findLast((day) => day.hrvMethod)?.hrvMethod;
     const form = useMemo(() => healthForm({ document, units, usualHrvMethod }), [document, units, usualHrvMethod]);
 
-    // Choosing another day brings up that day's values, and keeps what has just been typed.
-    const { control, handleSubmit, formState } = useForm({
-        resolver: zodResolver(form.schema),
+    const { control, saveButton } = useScreenForm({
+        schemaFor: () => form.schema,
         defaultValues: form.defaultValues,
+        // Choosing another day brings up that day's values, and keeps what has just been typed.
         values: form.defaultValues,
-        resetOptions: { keepDirtyValues: true },
-    });
-
-    const saveButton = useSaveAndClose(handleSubmit, Object.keys(formState.dirtyFields).length > 0, async (changes) => {
-        if (Object.keys(changes).length === 0) return;
-        await saveTypedHealth({ date, changes, document, days, today });
-        notifyDone(date === today ? "Readings saved" : `Saved under ${formatDayTitle(date, today)}`);
+        resetOptions: { keepDirtyValues: true, keepDirty: true },
+        async save(changes) {
+            if (Object.keys(changes).length === 0) return;
+            await saveTypedHealth({ date, changes, document, days, today });
+            notifyDone(date === today ? "Readings saved" : `Saved under ${formatDayTitle(date, today)}`);
+        },
     });
 
     return (

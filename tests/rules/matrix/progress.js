@@ -37,12 +37,13 @@ export default [
         data: {
             kind: "pre",
             title: "Morning",
+            sport: null,
             items: [{ id: "number", text: "Race number" }],
             position: 0,
             editedAt: 5,
         },
-        change: { position: 1, editedAt: 6 },
-        forged: [{ kind: "during" }, { items: Array(41).fill({ id: "a", text: "a" }) }],
+        change: { position: 1, sport: "triathlon", editedAt: 6 },
+        forged: [{ kind: "during" }, { sport: "chess" }, { items: Array(41).fill({ id: "a", text: "a" }) }],
         ...OWNERS_OWN,
     },
     {

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { raceSchema } from "../../../shared/races/raceForm.js";
 import { racePredictionSec, raceResult, targetLegs } from "../../../shared/races/races.js";
-import { reordered, tickedCount } from "../../../shared/routines/routines.js";
+import { reordered, routineFromStarter, routinesFor, tickedCount } from "../../../shared/routines/routines.js";
 import { formatTempo } from "../../../shared/units/format.js";
 import { typedDraft } from "../../support/drafts.js";
 import { activityOf, raceOf, typedRun } from "../../support/progress.js";
@@ -59,6 +59,19 @@ test("the result is the day's activity nearest the distance, unless the athlete 
         { sport: "swimming" },
     ];
     assert.deepEqual(changes.map(resultOf), ["race", "race", "warmUp", "race", undefined]);
+});
+
+test("a warm-up alone is no result until the athlete chooses it", () => {
+    const day = [{ id: "warmUp", ...activityOf(typedRun(2000, 700)) }];
+    assert.equal(raceResult(raceOf(), day), null);
+    assert.equal(raceResult(raceOf({ activityId: "warmUp" }), day).id, "warmUp");
+});
+
+test("a routine for one sport stays off the other races", () => {
+    const routines = ["raceMorning", "transition"].map((starter) => routineFromStarter(starter, () => "id"));
+    const titlesFor = (sport) => routinesFor(raceOf({ sport }), routines).map(({ title }) => title);
+    assert.deepEqual(titlesFor("running"), ["Race morning"]);
+    assert.deepEqual(titlesFor("triathlon"), ["Race morning", "Triathlon transition"]);
 });
 
 test("ticks belong to one race", () => {

@@ -36,6 +36,13 @@ test("a newcomer's first weeks are no spike, and a long break has no ratio", () 
     assert.equal(loadOn(daily(60, 100), addDays(TODAY, 42)).balance, "none");
 });
 
+test("the first run after a long break is no spike, and a week off is no fresh start", () => {
+    assert.equal(loadOn({ "2019-05-01": 60, [TODAY]: 30 }, TODAY).balance, "starting");
+    const balanceAfter = (days) =>
+        loadOn({ ...daily(60, 100), [addDays(TODAY, days)]: 30 }, addDays(TODAY, days)).balance;
+    assert.deepEqual([8, 43].map(balanceAfter), ["fresh", "starting"]);
+});
+
 test("load falls on the athlete's local day", () => {
     const lateRun = typedRun(5000, 1500, { startAt: Date.parse("2026-06-01T23:30-07:00"), utcOffsetMin: -420 });
     assert.deepEqual(Object.keys(DAY_TOTALS.loadYears([entryOf("late", lateRun)])), ["2026-06-01"]);
