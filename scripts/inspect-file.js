@@ -49,9 +49,9 @@ function inspectDraft(draft) {
 
 /** Rejects with the reason that the app would show. A health file that names no time zone is read in UTC. */
 export async function inspectFile(bytes) {
-    const { activities, routes, workouts, health } = readWorkoutFile(new Uint8Array(bytes));
+    const { activities, routes, workouts, health, isWhole } = readWorkoutFile(new Uint8Array(bytes));
     return {
-        activities: activities.map(inspectDraft),
+        activities: activities.map((draft) => ({ ...inspectDraft(draft), isWhole })),
         routes: routes.map(({ name, distanceM }) => ({ name, distanceM: rounded(distanceM, DIGITS) })),
         workouts,
         health: health.map(({ measuredAt, stressCount, ...day }) => ({ ...day, source: "file" })),

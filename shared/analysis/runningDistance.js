@@ -1,6 +1,9 @@
 import { metresBetween } from "../geo/distance.js";
 
-/** Ground covered between positions, but not across a pause. NaN where there is no position. */
+// Faster than any sport: the receiver was still at its last trip's end, or lost its place for a moment.
+const LEAP_MPS = 150;
+
+/** Ground covered between positions, but not across a pause or a leap. NaN where there is no position. */
 function distanceAlong({ timeSec, lat, lng }, pauses) {
     const count = timeSec.length;
     const distanceM = new Float64Array(count).fill(NaN);
@@ -12,7 +15,8 @@ function distanceAlong({ timeSec, lat, lng }, pauses) {
         if (last >= 0) {
             while (nextPause < pauses.length && pauses[nextPause].endSec <= timeSec[last]) nextPause++;
             const isPaused = nextPause < pauses.length && pauses[nextPause].startSec < timeSec[index];
-            if (!isPaused) total += metresBetween(lat[last], lng[last], lat[index], lng[index]);
+            const stepM = isPaused ? 0 : metresBetween(lat[last], lng[last], lat[index], lng[index]);
+            if (stepM <= LEAP_MPS * Math.max(1, timeSec[index] - timeSec[last])) total += stepM;
         }
         distanceM[index] = total;
         last = index;

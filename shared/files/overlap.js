@@ -8,6 +8,9 @@ const ANY_SPORT = ["other", "multisport", "triathlon"];
 
 export const endOf = ({ startAt, elapsedSec }) => startAt + elapsedSec * 1000;
 
+/** As yoga at noon may, between the two halves of a commute that was kept as one ride. */
+const fitsInPause = (inner, outer) => inner.elapsedSec <= outer.elapsedSec - outer.movingSec;
+
 /** The time of a typed entry is a guess, and the phone makes one recording at a time, so those match nothing. */
 export function isSameWorkout(a, b) {
     const pair = [a, b];
@@ -15,7 +18,8 @@ export function isSameWorkout(a, b) {
     if (pair.every((each) => !each.externalId)) return false;
 
     const sharedSec = (Math.min(endOf(a), endOf(b)) - Math.max(a.startAt, b.startAt)) / 1000;
-    const sportsAgree = a.sport === b.sport || pair.some((each) => ANY_SPORT.includes(each.sport));
+    const isAnySport = pair.some((each) => ANY_SPORT.includes(each.sport));
+    const sportsAgree = a.sport === b.sport || (isAnySport && !fitsInPause(a, b) && !fitsInPause(b, a));
     return sportsAgree
         ? sharedSec >= SHARE_OF_SHORTER * Math.min(a.elapsedSec, b.elapsedSec)
         : sharedSec >= SHARE_OF_LONGER * Math.max(a.elapsedSec, b.elapsedSec);

@@ -89,6 +89,7 @@ test("an import waits for a recording, survives a stop and a restart, and keeps 
     await allSent();
     assert.equal((await activitiesOf(athlete)).length, 1);
 
+    useRecordingStore.setState({ recording: null });
     await openApp(athlete, device);
     await eventually(() => assert.equal(useImportStore.getState().job.added.activities, 1));
     controls.resumeImport();
@@ -98,6 +99,17 @@ test("an import waits for a recording, survives a stop and a restart, and keeps 
     const { added, duplicates, isFinished } = useImportStore.getState().job;
     assert.deepEqual([added.activities, duplicates, isFinished, (await activitiesOf(athlete)).length], [8, 0, true, 8]);
     assert.ok(longestQueue <= 5);
+});
+
+test("an activity that a Strava archive lists without a file is stored, once", async () => {
+    const { athlete } = await openApp();
+    const csv =
+        'Activity ID,Activity Date,Activity Name,Activity Type,Moving Time\n7,"4 May 2024, 08:00:00",Gym,Workout,900';
+    const files = { "strava.zip": zipSync({ "activities.csv": Buffer.from(csv) }) };
+    await importFiles(files);
+    const { duplicates } = await importFiles(files);
+    const stored = (await activitiesOf(athlete)).map(({ title, startAt, elapsedSec }) => [title, startAt, elapsedSec]);
+    assert.deepEqual([duplicates, stored], [1, [["Gym", START_AT, 900]]]);
 });
 
 test("a full disk stops an import without losing a file", async () => {

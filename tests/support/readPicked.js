@@ -9,7 +9,7 @@ export default async function readPicked(files, { resumeAfter = 0 } = {}) {
     const found = [];
     async function visit(file) {
         try {
-            found.push({ ...file, contents: readWorkoutFile(await file.read()) });
+            found.push(file.draft ? file : { ...file, contents: readWorkoutFile(await file.read()) });
         } catch (error) {
             found.push({ ...file, error });
         }

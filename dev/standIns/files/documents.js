@@ -1,7 +1,35 @@
 // Blobs in IndexedDB stand for the phone's cache folder: they outlast a reload and are read in slices.
-import { del, get, set } from "idb-keyval";
+import { createStore, del, get, promisifyRequest, set } from "idb-keyval";
 
-const scratchBlobs = new Map();
+const cache = createStore("stand-ins/cache", "pieces");
+// A file is stored as its pieces, under `[uri, order]`, so that an append does not write all of it again.
+const piecesOf = (uri) => IDBKeyRange.bound([uri, 0], [uri, Infinity]);
+const joined = new Map();
+
+async function blobAt(uri) {
+    if (!joined.has(uri)) {
+        const pieces = await cache("readonly", (store) => promisifyRequest(store.getAll(piecesOf(uri))));
+        if (pieces.length === 0) throw new Error(`No such file: ${uri}`);
+        joined.set(uri, new Blob(pieces));
+    }
+    return joined.get(uri);
+}
+
+function discard(uri) {
+    joined.delete(uri);
+    return del(piecesOf(uri), cache);
+}
+
+async function createFile(uri, content) {
+    let order = 0;
+    async function append(bytes) {
+        await set([uri, order++], new Blob([bytes]), cache);
+        joined.delete(uri);
+    }
+    await discard(uri);
+    await append(content);
+    return { uri, append };
+}
 
 function chooseFiles(multiple) {
     return new Promise((resolve) => {
@@ -16,27 +44,19 @@ function chooseFiles(multiple) {
 }
 
 async function copyToCache(file) {
-    const uri = `cache:picked/${crypto.randomUUID()}`;
-    await set(uri, file);
+    const { uri } = await createFile(`cache:picked/${crypto.randomUUID()}`, file);
     return { name: file.name, uri, size: file.size };
 }
 
 export default {
     pick: async ({ multiple = false } = {}) => Promise.all((await chooseFiles(multiple)).map(copyToCache)),
-
-    exists: async (uri) => (await get(uri)) !== undefined,
+    exists: async (uri) => (await get([uri, 0], cache)) !== undefined,
 
     async read(uri, offset, length) {
-        const blob = scratchBlobs.get(uri) ?? (await get(uri));
-        if (!blob) throw new Error(`No such file: ${uri}`);
+        const blob = await blobAt(uri);
         return new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
     },
 
-    async createScratch(name) {
-        const uri = `cache:scratch/${name}`;
-        scratchBlobs.set(uri, new Blob());
-        return { uri, append: async (bytes) => scratchBlobs.set(uri, new Blob([scratchBlobs.get(uri), bytes])) };
-    },
-
-    discard: async (uri) => scratchBlobs.delete(uri) || del(uri),
+    createScratch: (name) => createFile(`cache:scratch/${name}`, ""),
+    discard,
 };

@@ -1,23 +1,9 @@
-// A Strava archive keeps titles, descriptions and corrected sports in activities.csv, not in the files.
-import { strFromU8 } from "fflate";
-import Papa from "papaparse";
 import { withCadenceInSteps } from "../drafts/cadence.js";
-import { baseName } from "../fileNames.js";
 import sportFromWords from "../sportFromWords.js";
 
-export const LISTING_NAME = "activities.csv";
-
-/** Each file's name, mapped to its row. The headings are in the athlete's language, so columns go by their place. */
-export function readListing(bytes) {
-    const listing = new Map();
-    for (const [, , title, type, notes, ...rest] of Papa.parse(strFromU8(bytes)).data) {
-        const path = rest.find((cell) => cell.startsWith("activities/"));
-        if (path) listing.set(baseName(path), { title, type, notes });
-    }
-    return listing;
-}
-
-export function withListing(draft, { title, type, notes }) {
+/** A draft as its archive lists it: in a row `{ title, type, notes }` of its own, or in one of the rows `byStart`. */
+export function withListing(draft, listed) {
+    const { title, type, notes } = listed.byStart?.get(draft.startAt) ?? listed;
     const { sport, indoor, assisted } = sportFromWords(type);
     const titled = { ...draft, title: title || draft.title, choices: { notes, ...draft.choices } };
     if (sport === "other" || draft.segments.length > 0) return titled;

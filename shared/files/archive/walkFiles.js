@@ -2,11 +2,13 @@ import FileError from "../FileError.js";
 import { baseName } from "../fileNames.js";
 import { MAX_FIT_BYTES, MAX_XML_BYTES, checkFileCount, checkInnerArchive, checkSize } from "../limits.js";
 import { sizeLimitOf } from "../readWorkoutFile.js";
-import { LISTING_NAME, readListing } from "./stravaListing.js";
+import readListings from "./readListings.js";
 import zipDirectory from "./zipDirectory.js";
 import { entryBytes, unpackEntry } from "./zipEntries.js";
 
 const HEAD_BYTES = 12;
+const NO_FILE = "This has no file, and its row in activities.csv could not be read. Request the archive in English.";
+const NO_TITLES = "This list could not be read, so its titles and notes are missing.";
 const isArchive = (entry) => /\.zip$/i.test(entry.path);
 // Photos, JSON and the "._" twins that macOS adds are no failures: an export is full of them.
 const isWanted = (entry) => /^(?!\._).*\.(zip|(fit|gpx|tcx)(\.gz)?)$/i.test(baseName(entry.path));
@@ -22,36 +24,47 @@ async function inTurn(walk, items, [from, to], step) {
     }
 }
 
+const refused = (name, error) => ({ name, read: () => Promise.reject(error) });
+
+/** The entries worth reading, and then as a ready `file` each thing that only the archive's lists tell of. */
+function itemsOf(entries, { typed, unreadable }) {
+    const files = [
+        ...typed.map(({ title, draft }) => (draft ? { name: title, draft } : refused(title, new FileError(NO_FILE)))),
+        ...unreadable.map((name) => refused(name, new FileError(NO_TITLES))),
+    ];
+    return [...entries.filter(isWanted), ...files.map((file) => ({ file, size: 0 }))];
+}
+
+function fileOf(source, entry, { byName, byStart }) {
+    const name = baseName(entry.path);
+    async function read() {
+        checkSize(entry.size, /\.fit$/i.test(name) ? MAX_FIT_BYTES : MAX_XML_BYTES);
+        return entryBytes(source, entry);
+    }
+    return { name, read, inArchive: true, listed: byName.get(name) ?? (byStart.size > 0 ? { byStart } : null) };
+}
+
 /** An archive that cannot be opened is visited like a file that cannot be read. */
-async function walkArchive(walk, { name, open, level, seen }, span) {
-    let source, wanted, listing;
+async function walkArchive(walk, { name, open, level, seen, outerListings }, span) {
+    let source, items, listings;
     try {
         source = await open();
         const entries = await zipDirectory(source);
         checkFileCount((seen.count += entries.length));
-        wanted = entries.filter(isWanted);
-        if (wanted.length === 0 && level === 1) throw new FileError("This archive holds no FIT, GPX or TCX files.");
-        const listed = entries.find((entry) => baseName(entry.path) === LISTING_NAME && entry.size <= MAX_XML_BYTES);
-        listing = listed && readListing(await entryBytes(source, listed));
+        const own = await readListings(source, entries);
+        // Garmin's list lies outside the archive that holds its files.
+        listings = outerListings?.byStart.size > 0 ? outerListings : own;
+        items = itemsOf(entries, own);
+        if (items.length === 0 && level === 1) throw new FileError("This archive holds no FIT, GPX or TCX files.");
     } catch (error) {
-        return walk.visit({ name, progress: span[1], read: () => Promise.reject(error) });
+        return walk.visit({ ...refused(name, error), progress: span[1] });
     }
 
-    await inTurn(walk, wanted, span, (entry, entrySpan) => {
-        const entryName = baseName(entry.path);
-        if (isArchive(entry))
-            return walkInner(walk, source, entry, { name: entryName, level: level + 1, seen }, entrySpan);
-        async function read() {
-            checkSize(entry.size, /\.fit$/i.test(entryName) ? MAX_FIT_BYTES : MAX_XML_BYTES);
-            return entryBytes(source, entry);
-        }
-        return walk.visit({
-            name: entryName,
-            progress: entrySpan[1],
-            read,
-            inArchive: true,
-            listed: listing?.get(entryName),
-        });
+    await inTurn(walk, items, span, (item, itemSpan) => {
+        if (!isArchive(item))
+            return walk.visit({ ...(item.file ?? fileOf(source, item, listings)), progress: itemSpan[1] });
+        const inner = { name: baseName(item.path), level: level + 1, seen, outerListings: listings };
+        return walkInner(walk, source, item, inner, itemSpan);
     });
 }
 
@@ -65,7 +78,10 @@ async function walkInner(walk, outer, entry, archive, span) {
     const scratch = await walk.documents.createScratch(`archive-${archive.level}.zip`);
     async function open() {
         checkInnerArchive(archive.level, entry.size);
-        await unpackEntry(outer, entry, (piece) => scratch.append(piece).then(walk.breathe));
+        await unpackEntry(outer, entry, async (piece) => {
+            await scratch.append(piece).then(walk.breathe);
+            if (walk.isStopped()) throw new FileError("The import was stopped.");
+        });
         return sourceOf(walk.documents, { uri: scratch.uri, size: entry.size });
     }
     try {
@@ -79,6 +95,7 @@ async function walkInner(walk, outer, entry, archive, span) {
  * Calls `walk.visit({ name, progress, read, inArchive, listed })` for each picked file and each workout file in a
  * picked archive, from the `progress` given as `walk.resumeAfter` until `walk.isStopped()`. Nothing is unpacked before
  * `read()`, so only one file is in memory at a time. `walk.breathe()` is awaited during long stretches of unpacking.
+ * An activity that an archive lists without a file is visited as `{ name, progress, draft }`.
  */
 export default function walkFiles(picked, walk) {
     return inTurn(walk, picked, [0, 1], async (file, span) => {

@@ -6,6 +6,14 @@ import samplesOfReadings from "./samplesOfReadings.js";
 
 // FIT keeps times before July 1998 for clocks that count from power-on; an unset clock elsewhere says 1970.
 export const FIRST_REAL_SECOND = 631_065_600 + 0x10000000;
+// Athletes correct a treadmill's distance, but never by this much.
+const LEAST_SHARE_OF_SAMPLED = 0.1;
+
+function believedTotals(totals, samples) {
+    const { distanceM, ...others } = totals;
+    const sampledM = samples?.distanceM?.at(-1) - samples?.distanceM?.find((metres) => metres >= 0);
+    return distanceM < LEAST_SHARE_OF_SAMPLED * sampledM ? others : totals;
+}
 
 /**
  * The draft of an activity read from a file. `start` is in seconds since 1970, and `origin` names the format and
@@ -28,7 +36,7 @@ export default function fileDraft({ origin, start, readings, totals, indoor, ...
         pauses: [],
         laps: [],
         segments: [],
-        totals,
+        totals: believedTotals(totals, samples),
         details: null,
         ...described,
     });

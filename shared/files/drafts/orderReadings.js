@@ -2,7 +2,7 @@ import { mapColumns } from "../../samples/columns.js";
 import createSampleBuilder from "../../samples/createSampleBuilder.js";
 
 // A few points this far from all the others come from a clock that was not set yet, or from damaged bytes.
-const STRAY_GAP_SEC = 12 * 3600;
+export const STRAY_GAP_SEC = 12 * 3600;
 const STRAY_SHARE = 0.05;
 
 function risesStrictly(timeSec) {

@@ -3,6 +3,7 @@ import groupLegs from "../drafts/groupLegs.js";
 import { lapZones } from "../drafts/lapZones.js";
 import legsDraft from "../drafts/legsDraft.js";
 import orderReadings from "../drafts/orderReadings.js";
+import closeUpDays from "./closeUpDays.js";
 import { secondsOf, statedOffsetMin } from "./fitUnits.js";
 import readDetails, { lengthReadings } from "./readDetails.js";
 import readHeartbeats from "./readHeartbeats.js";
@@ -38,10 +39,16 @@ function timerStops(events, lastRecordTime) {
     return from !== null && from >= lastRecordTime ? [...stops, { from, to: Infinity }] : stops;
 }
 
-export default function readFitActivities(index, summary) {
+function readingsOf(index, summary) {
     const records = readRecords(index, summary.field_description);
-    const extras = [readHeartbeats(index), records.distanceM ? null : lengthReadings(summary)];
-    const readings = orderReadings(...extras.filter(Boolean), records);
+    // The first pool watches give their records a distance but no time.
+    const hasDistance = records.distanceM?.some((metres, row) => metres > 0 && records.timeSec[row] > 0);
+    const extras = [readHeartbeats(index), hasDistance ? null : lengthReadings(summary)];
+    return orderReadings(...extras.filter(Boolean), records);
+}
+
+export default function readFitActivities(index, decoded) {
+    const { summary, readings } = closeUpDays(decoded, readingsOf(index, decoded));
     const groups = groupLegs(readLegs(summary, readings.timeSec, index.isWhole));
     const { manufacturer = "unknown", product = 0 } = summary.file_id[0] ?? {};
     const title = summary.workout_step.length > 0 && summary.workout[0]?.wkt_name;

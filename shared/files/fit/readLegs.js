@@ -42,11 +42,14 @@ function fittedToRecords(stated, timeSec) {
         (indexAtLeast(timeSec, stated.start - CLOCK_SLACK_SEC) > FEW_RECORDS &&
             legEnd(stated) > last + CLOCK_SLACK_SEC);
     const leg = isStartWrong ? { ...stated, start: first } : stated;
-    // Some apps give the timer's time as the elapsed time too.
+    // Some apps give the timer's time as the elapsed time too, or swap the two.
     const omitsPauses =
         !(leg.durationSec > leg.totals.movingSec + 1) &&
         timeSec.length - indexAtLeast(timeSec, legEnd(leg) + CLOCK_SLACK_SEC) > FEW_RECORDS;
-    return omitsPauses ? { ...leg, durationSec: last - leg.start } : { ...leg, slackSec: LONGEST_CORRECTION_SEC };
+    if (!omitsPauses) return { ...leg, slackSec: LONGEST_CORRECTION_SEC };
+    // A distance that comes from the records needs their moving time, or the pace is wrong.
+    const movingSec = leg.totals.distanceM ? leg.durationSec : null;
+    return { ...leg, durationSec: last - leg.start, totals: statedFigures({ ...leg.totals, movingSec }) };
 }
 
 const isUsable = (leg) => leg.start >= 0 && leg.durationSec >= 1;

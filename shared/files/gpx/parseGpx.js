@@ -13,6 +13,13 @@ const POINT_CHANNELS = new Map([
     ["watts", "powerW"],
 ]);
 
+function pointAt({ lat, lon }) {
+    const point = blankPoint();
+    point.lat = xmlNumber(lat);
+    point.lng = xmlNumber(lon);
+    return point;
+}
+
 /** A GPX file's tracks and routes, each as `{ isTrack, name, type, utcOffsetMin, segments: [[point]] }`. */
 export default function parseGpx(xml) {
     const paths = [];
@@ -23,10 +30,11 @@ export default function parseGpx(xml) {
     const isWhole = walkXml(xml, {
         open(name, getAttributes) {
             if (name === "trkpt" || name === "rtept") {
-                const { lat, lon } = getAttributes();
-                point = blankPoint();
-                point.lat = xmlNumber(lat);
-                point.lng = xmlNumber(lon);
+                point = pointAt(getAttributes());
+                path?.segments[path.segments.length - 1].push(point);
+            } else if (name === "rpt") {
+                // Garmin's planner keeps the road to the next route point inside the one before it.
+                path?.segments.at(-1).push(pointAt(getAttributes()));
             } else if (name === "trkseg") {
                 path?.segments.push([]);
             } else if (name === "trk" || name === "rte") {
@@ -37,7 +45,6 @@ export default function parseGpx(xml) {
         close(name, text, parent) {
             if (point && path) {
                 if (name === "trkpt" || name === "rtept") {
-                    path.segments[path.segments.length - 1].push(point);
                     point = null;
                 } else if (name === "time") {
                     point.timeSec = xmlSeconds(text);

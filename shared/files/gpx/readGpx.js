@@ -8,21 +8,28 @@ import parseGpx from "./parseGpx.js";
 
 // Loggers start a new track at every loss of signal, and keep days of outings in one file.
 const SAME_OUTING_GAP_SEC = 4 * 3600;
+// A track no longer than this is one outing, however long its breaks.
+const ONE_OUTING_SEC = 24 * 3600;
 // Some apps start a segment at every lap, without stopping.
 const SHORTEST_PAUSE_SEC = 3;
 // Older Strava exports have numbers for types.
-const NUMBERED_TYPES = { 1: "ride", 4: "hike", 9: "run", 10: "walk" };
+const NUMBERED_TYPES = {
+    ...{ 1: "ride", 4: "hike", 7: "nordic ski", 8: "roller ski", 9: "run", 10: "walk", 16: "swim" },
+    ...{ 17: "virtual ride", 18: "e-bike ride", 21: "canoe", 22: "kayak", 23: "row", 24: "paddle" },
+};
 
 const sportLabel = ({ type, name }) => (/^\d*$/.test(type) ? (NUMBERED_TYPES[type] ?? name) : type);
 
 function timedStretches(track) {
-    return track.segments
+    const stretches = track.segments
         .map((segment) => {
             const points = segment.filter((point) => !Number.isNaN(point.timeSec));
             const times = Float64Array.from(points, (point) => point.timeSec).sort();
             return { track, points, from: times[0], to: times[times.length - 1] };
         })
         .filter(({ points }) => points.length > 0);
+    const isOneOuting = stretches.at(-1)?.to - stretches[0]?.from <= ONE_OUTING_SEC;
+    return stretches.map((stretch, order) => ({ ...stretch, resumes: isOneOuting && order > 0 }));
 }
 
 function groupOutings(stretches) {
@@ -30,7 +37,7 @@ function groupOutings(stretches) {
     for (const stretch of stretches.sort((a, b) => a.from - b.from)) {
         const last = outings.at(-1)?.at(-1);
         const continues = last?.track.type === stretch.track.type && stretch.from - last.to < SAME_OUTING_GAP_SEC;
-        if (continues) outings.at(-1).push(stretch);
+        if (continues || (stretch.resumes && last?.track === stretch.track)) outings.at(-1).push(stretch);
         else outings.push([stretch]);
     }
     return outings;

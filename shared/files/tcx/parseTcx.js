@@ -29,7 +29,7 @@ function keepNumber(target, fields, name, text, parent) {
     if (field && !Number.isNaN(value)) target[field] = value;
 }
 
-/** A TCX file's activities and courses, each as `{ isCourse, sport, name, notes, utcOffsetMin, laps, points }`. */
+/** A TCX file's activities and courses, each as `{ isCourse, sport, planName, name, notes, utcOffsetMin, laps, points }`. */
 export default function parseTcx(xml) {
     const entries = [];
     let entry, lap, point;
@@ -51,6 +51,7 @@ export default function parseTcx(xml) {
         close(name, text, parent) {
             if (point && name === "trackpoint") {
                 entry.points.push(point);
+                if (lap) lap.firstPointAt ??= point.timeSec;
                 point = null;
             } else if (point && name === "time") point.timeSec = xmlSeconds(text);
             else if (point) keepNumber(point, POINT_CHANNELS, name, text, parent);
@@ -58,6 +59,8 @@ export default function parseTcx(xml) {
             else if (lap && name === "intensity") lap.intensity = text.trim().toLowerCase();
             else if (lap) keepNumber(lap, LAP_FIGURES, name, text, parent);
             else if ((name === "name" || name === "notes") && ENTRIES.has(parent)) entry[name] = text.trim();
+            // Polar names there the sports that TCX has no word for.
+            else if (entry && name === "name" && parent === "plan") entry.planName = text.trim();
         },
     });
     return { entries, isWhole };

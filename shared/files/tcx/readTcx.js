@@ -1,5 +1,6 @@
 import { sumOf, weightedMeanOf } from "../../analysis/numbers.js";
 import { statedFigures } from "../../analysis/statedFigures.js";
+import { FIRST_REAL_SECOND } from "../drafts/fileDraft.js";
 import fileRoute from "../drafts/fileRoute.js";
 import groupLegs from "../drafts/groupLegs.js";
 import { lapZones } from "../drafts/lapZones.js";
@@ -23,9 +24,12 @@ function timedLaps(laps, end) {
     }));
 }
 
+/** A lap with no start, or one from a clock that was not set yet, starts at its first point. */
+const withStart = (lap) => (lap.start >= FIRST_REAL_SECOND ? lap : { ...lap, start: lap.firstPointAt ?? lap.start });
+
 function legOf(entry) {
     const readings = orderReadings(readingsOfPoints(entry.points));
-    const laps = entry.laps.filter((lap) => lap.start >= 0);
+    const laps = entry.laps.map(withStart).filter((lap) => lap.start >= 0);
     const figures = entry.laps.map(statedFigures);
     const totals = statedFigures({
         movingSec: sumOf(figures, "movingSec"),
@@ -38,7 +42,7 @@ function legOf(entry) {
     const pointsSec = (readings.timeSec.at(-1) ?? start) - start;
     const durationSec = totals.movingSec > pointsSec + LAST_POINT_SLACK_SEC ? totals.movingSec : pointsSec;
     const timed = timedLaps(laps, start + durationSec);
-    return { ...sportFromWords(entry.sport), start, durationSec, totals, readings, laps: timed, entry };
+    return { ...sportFromWords(entry.sport, entry.planName), start, durationSec, totals, readings, laps: timed, entry };
 }
 
 function draftOf(legs) {

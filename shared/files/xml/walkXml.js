@@ -1,7 +1,4 @@
 import { Parser, decode } from "saxen";
-import FileError from "../FileError.js";
-
-const ENDS_EARLY = /unexpected end|unclosed/;
 
 // The parser drops an attribute with blanks around its equals sign, which XML allows.
 const closeUpAttributes = (xml) => xml.replace(/\b(lat|lon|Sport|StartTime)(\s+=\s*|=\s+)(?=["'])/g, "$1=");
@@ -14,7 +11,7 @@ const decodeText = (text) =>
 
 /**
  * Calls `open(name, getAttributes)` and `close(name, text, parentName)` for every element. Names come in lower
- * case and without their namespace prefix. Returns false if the document ends before its last element does.
+ * case and without their namespace prefix. Returns false if the document is cut short or damaged, and stops there.
  */
 export default function walkXml(xml, { open, close }) {
     const localNames = new Map();
@@ -36,11 +33,7 @@ export default function walkXml(xml, { open, close }) {
         close(parents.pop(), text, parents[parents.length - 1]);
         text = "";
     });
-    parser.on("error", (error, getContext) => {
-        if (!ENDS_EARLY.test(error.message))
-            throw new FileError(`The file is damaged at line ${getContext().line + 1}.`);
-        isWhole = false;
-    });
+    parser.on("error", () => (isWhole = false));
     parser.parse(closeUpAttributes(xml));
     return isWhole;
 }

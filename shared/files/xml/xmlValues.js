@@ -2,7 +2,7 @@ import FileError from "../FileError.js";
 
 const PLAIN_UTC = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d{3})?Z$/;
 const DATE_TIME =
-    /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(?::(\d\d(?:[.,]\d{1,3})?)\d*)? ?(?:Z|UTC|([+-])(\d\d):?(\d\d)?)?$/i;
+    /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(?::(\d\d(?:[.,]\d{1,3})?)\d*)? ?(?:Z|UTC|([+-])(\d\d):?(\d\d)?Z?)?(?:\[.+\])?$/i;
 
 const quoted = (text) => `"${text.trim().slice(0, 40)}"`;
 
@@ -13,7 +13,7 @@ export function xmlNumber(text = "") {
     const value = Number(trimmed);
     if (Number.isFinite(value)) return value;
     if (/^[+-]?\d+,\d+$/.test(trimmed)) return Number(trimmed.replace(",", "."));
-    if (/^(nan|null|none|-?inf(inity)?)$/i.test(trimmed)) return NaN;
+    if (/^(nan|null|none|n\/a|-+|-?inf(inity)?)$/i.test(trimmed)) return NaN;
     throw new FileError(`The file has ${quoted(text)} where a number should be.`);
 }
 

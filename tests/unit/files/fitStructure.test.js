@@ -57,6 +57,34 @@ test("a damaged file keeps its session, and a timestamp decades off is dropped",
     assert.deepEqual([draft.totals.elapsedSec, draft.totals.distanceM, draft.samples.timeSec.at(-1)], [3000, 9000, 60]);
 });
 
+test("weeks that the timer did not count are closed up, towards the longer part", () => {
+    const MONTH = 30 * 86_400;
+    const later = (from, to) => eachSecond(from, to, (second) => record(MONTH + second, steady(second)));
+    function closedUp(messages, elapsedSec) {
+        const stated = [lap(0, elapsedSec, { 8: u32(100_000) }), session("run", 0, elapsedSec, { timerSec: 100 })];
+        const { startAt, totals, samples, laps } = draftOf(fitFile([messages, stated]));
+        return [(startAt - START_AT) / 1000, totals.elapsedSec, samples.timeSec.at(-1), laps[0].durationSec];
+    }
+    assert.deepEqual(closedUp([records(20), later(21, 100)], 100), [MONTH, 100, 100, 100], "a clock set on the way");
+    assert.deepEqual(closedUp([records(80), later(81, 100)], MONTH + 100), [0, 100, 100, 100], "resumed weeks later");
+    assert.deepEqual(closedUp(records(100), MONTH), [0, 100, 100, 100], "saved weeks later");
+});
+
+test("a timer and an elapsed time that are swapped are put right", () => {
+    const paused = [records(50), eachSecond(500, 550, (second) => record(second, steady(second - 450)))];
+    const { totals } = draftOf(fitFile([paused, session("run", 0, 100, { timerSec: 550, distanceM: 300 })]));
+    assert.deepEqual(totals, { movingSec: 100, distanceM: 300, elapsedSec: 550 });
+});
+
+test("pool records without times give way to the lengths", () => {
+    const lengths = [0, 1].map((done) => [
+        message(101, { 2: u32(T0 + 30 * done), 3: u32(30_000), 12: choice(1) }),
+        message(20, { 253: u32(0xffffffff), 5: u32(2500 * (done + 1)) }),
+    ]);
+    const { samples } = draftOf(fitFile([lengths, session("swim", 0, 60, { fields: { 44: u16(2500) } })]));
+    assert.deepEqual([...samples.distanceM], [0, 25, 50]);
+});
+
 test("an empty session leaves the figures to the records", () => {
     assert.deepEqual(draftOf(fitFile([records(90), message(18, { 2: u32(T0), 9: u32(0) })])).totals, {
         elapsedSec: 90,

@@ -34,6 +34,11 @@ test("workouts back to back, typed entries and what the owner set apart all coun
     for (const other of others) assert.deepEqual(verdicts(PHONE, other), { phone: null, [other.id]: null });
 });
 
+test("a session of no known sport in the long pause of a commute counts", () => {
+    const commute = activity("commute", 0, 600, { sport: "cycling", movingSec: 3600 });
+    assert.deepEqual(verdicts(commute, activity("yoga", 240, 300, { sport: "other" })), { commute: null, yoga: null });
+});
+
 test("a plainly better record takes over, unless it is history or the owner chose", () => {
     const detailed = activity("watch", 0, 58, { hasSamples: true });
     assert.equal(verdicts(PHONE, detailed).phone, "watch");

@@ -35,6 +35,7 @@ const SPELLINGS = {
     "padded values": (xml) => xml.replace(/>([^<\n]+)</g, ">\n  $1\n<"),
     "single quotes and spaced attributes": (xml) => xml.replace(/="([^"]*)"/g, " = '$1'"),
     "decimal commas": (xml) => xml.replace(/([>"]\d+)\.(\d+[<"])/g, "$1,$2"),
+    "a zone's name after the time": (xml) => xml.replaceAll(".000Z", "+00:00[Europe/Lisbon]"),
     "times without a zone": (xml) => xml.replace(/T([\d:]+)\.000Z/g, " $1"),
 };
 
@@ -115,9 +116,45 @@ test("a TCX course is a route", () => {
     assert.deepEqual([activities, routes[0].name, Math.round(routes[0].distanceM)], [[], "Hill", 150]);
 });
 
-test("XML that is cut short gives what it holds", () => {
-    const { activities, isWhole } = read(runGpx().split("08:00:41")[0]);
-    assert.deepEqual([isWhole, activities[0].totals.elapsedSec], [false, 40]);
+test("XML that is cut short or damaged gives what it holds", () => {
+    const damaged = [runGpx().split("08:00:41")[0], runGpx().replace("</trkseg>", ""), `${runGpx()}pt></trk></gpx>`];
+    const outcomes = damaged
+        .map(read)
+        .map(({ activities, isWhole }) => `${isWhole} ${activities[0].totals.elapsedSec}`);
+    assert.deepEqual(outcomes, ["false 40", "false 60", "false 60"]);
+});
+
+test("a track with a break of five hours is one activity", () => {
+    const [draft, ...others] = read(gpxFile(gpxTrack([points(0, 50), points(18_050, 18_100)]))).activities;
+    assert.deepEqual([draft.pauses, others], [[{ startSec: 50, endSec: 18_050 }], []]);
+});
+
+test("a first fix at the last trip's end, or one far off on the way, adds no distance", async () => {
+    const track = [gpxPoint(0, { lat: 48 }), ...points(1, 29), gpxPoint(30, { lat: 46 }), ...points(31, 60)];
+    const { activities } = await inspectFile(Buffer.from(gpxFile(gpxTrack([track]))));
+    assert.equal(Math.round(activities[0].distanceM), 171);
+});
+
+test("a route follows the road that Garmin's planner keeps inside its points", () => {
+    const road = '<extensions><gpxx:rpt lat="47.01" lon="8"/><gpxx:rpt lat="47" lon="8"/></extensions>';
+    const { routes } = read(gpxFile(`<rte><rtept lat="47" lon="8">${road}</rtept><rtept lat="47" lon="8"/></rte>`));
+    assert.equal(Math.round(routes[0].distanceM), 2224);
+});
+
+test("a TCX lap with no start, or one in 1970, starts at its first point", () => {
+    for (const start of ["", 'StartTime="1970-01-01T00:00:00Z"']) {
+        assert.deepEqual(read(RUN_TCX.replace(/StartTime="[^"]*"/, start)), read(RUN_TCX));
+    }
+});
+
+test("a TCX sport of Other is named by its plan", () => {
+    const plan = "<Training><Plan><Name>Open water swimming</Name></Plan></Training>";
+    assert.equal(read(tcxFile(tcxActivity("Other", tcxLap(0, 9), plan))).activities[0].sport, "swimming");
+});
+
+test("a stated distance far below the recorded one is not believed", async () => {
+    const xml = tcxFile(tcxActivity("Running", tcxLap(0, 100).replace(">300<", ">0.3<")));
+    assert.equal((await inspectFile(Buffer.from(xml))).activities[0].distanceM, 300);
 });
 
 test("what cannot be read with certainty is refused with its cause", () => {
@@ -126,7 +163,7 @@ test("what cannot be read with certainty is refused with its cause", () => {
         /"04\/05\/2024 08:00" where a time/,
     );
     assert.throws(() => read(runGpx().replace("400.5", "400 m")), /"400 m" where a number/);
-    assert.throws(() => read(runGpx().replace("</ele>", "</elevation>")), /damaged at line 5/);
+    assert.throws(() => read(runGpx().replace("</ele>", "</elevation>")), /damaged before anything/);
     assert.throws(() => read("<html><body>Sign in</body></html>"), /not a FIT, GPX or TCX file/);
     assert.throws(() => read(""), /empty/);
 });
