@@ -17,6 +17,28 @@ const BLUETOOTH = {
     neverForLocation: true,
 };
 
+const APPLE_HEALTH = {
+    NSHealthShareUsageDescription:
+        "Tercet reads your workouts, sleep, heart data and weight to show your training and recovery.",
+    // The App Store asks for this text from every app that links HealthKit's writing calls, as the library does.
+    NSHealthUpdateUsageDescription: "Tercet only reads from Apple Health, and saves nothing to it.",
+    background: false,
+};
+
+const HEALTH_CONNECT = [
+    "EXERCISE",
+    "EXERCISE_ROUTES",
+    "HEART_RATE",
+    "POWER",
+    "DISTANCE",
+    "SLEEP",
+    "HEART_RATE_VARIABILITY",
+    "RESTING_HEART_RATE",
+    "WEIGHT",
+    "BODY_FAT",
+    "HEALTH_DATA_HISTORY",
+].map((name) => `android.permission.health.READ_${name}`);
+
 const PHOTOS_TEXT = "Tercet attaches the photos and videos that you choose to an activity.";
 
 /** `assets` is the path from the Expo project that is being built, the root or dev/, to the assets folder. */
@@ -42,7 +64,7 @@ export const tercetConfig = (assets) => ({
         allowBackup: false,
         adaptiveIcon: { foregroundImage: `${assets}/adaptive-icon.png`, backgroundColor: PAGE_COLOUR },
         // expo-task-manager delivers fixes as persisted jobs, which Android refuses without RECEIVE_BOOT_COMPLETED.
-        permissions: ["RECEIVE_BOOT_COMPLETED", "POST_NOTIFICATIONS", "VIBRATE", "WAKE_LOCK"],
+        permissions: ["RECEIVE_BOOT_COMPLETED", "POST_NOTIFICATIONS", "VIBRATE", "WAKE_LOCK", ...HEALTH_CONNECT],
         blockedPermissions: ["SYSTEM_ALERT_WINDOW", "READ_MEDIA_VISUAL_USER_SELECTED"].map(
             (name) => `android.permission.${name}`,
         ),
@@ -52,6 +74,8 @@ export const tercetConfig = (assets) => ({
         ["expo-build-properties", { android: { minSdkVersion: 26 } }],
         ["expo-location", LOCATION],
         ["react-native-ble-manager", BLUETOOTH],
+        ["@kingstinct/react-native-healthkit", APPLE_HEALTH],
+        "react-native-health-connect",
         ["react-native-maps", { androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_ANDROID_MAPS_KEY }],
         ["expo-image-picker", { photosPermission: PHOTOS_TEXT, cameraPermission: false, microphonePermission: false }],
         [

@@ -53,8 +53,11 @@ function PhaseStack({ routes, overlays }) {
     );
 }
 
+const shownPhase = ({ phase, isOfferingWatch }) =>
+    phase === PHASE.ready && isOfferingWatch ? PHASE.onboarding : phase;
+
 export default function RootNavigator() {
-    const phase = useSessionStore((session) => session.phase);
+    const phase = useSessionStore(shownPhase);
     const routes = routesByPhase[phase];
     if (!routes?.length) return <StartingScreen unreachable={phase === PHASE.unreachable} />;
     return <PhaseStack key={phase} routes={routes} overlays={phase === PHASE.ready ? SIGNED_IN_OVERLAYS : []} />;

@@ -9,6 +9,7 @@ export const PHASE = Object.freeze({
     ready: "ready",
 });
 
-export const useSessionStore = create(() => ({ phase: PHASE.loading, athlete: null }));
+/** `isOfferingWatch` keeps Onboarding on the screen for one more step after the account has been made. */
+export const useSessionStore = create(() => ({ phase: PHASE.loading, athlete: null, isOfferingWatch: false }));
 
 export const currentAthlete = () => useSessionStore.getState().athlete;

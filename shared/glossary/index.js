@@ -10,6 +10,7 @@ import progress from "./progress.js";
 import recording from "./recording.js";
 import routes from "./routes.js";
 import social from "./social.js";
+import watch from "./watch.js";
 
 /** Every "?" in the app: term → { title, text }. */
 export default Object.assign(
@@ -24,6 +25,7 @@ export default Object.assign(
     health,
     nutrition,
     social,
+    watch,
     coaching,
     insights,
 );

@@ -70,6 +70,10 @@ test("acceptance 1: a new account signs up, onboards and sees the empty Feed", a
     await button(tooltip, "Close").click();
     await shoot(page, "onboarding-5");
     await button(page, "Finish").click();
+    await expect(page.getByRole("heading", { name: "Connect your watch" })).toBeVisible();
+    await expect(button(page, "Connect")).toHaveCount(2);
+    await shoot(page, "onboarding-watch");
+    await button(page, "Not now").click();
 
     await expect(page.getByText(EMPTY_FEED)).toBeVisible();
     const { uid } = await liveContext.auth.getUserByEmail(`${handle}@tercet.example`);

@@ -1,5 +1,4 @@
-const BUTTON_STYLE =
-    "min-height: 44px; border: 0; border-radius: 10px; font: inherit; font-weight: 600; cursor: pointer";
+import showDialog, { BUTTON_STYLE } from "../showDialog.js";
 
 const CONSENT_PAGE = `
     <form method="dialog" style="display: grid; gap: 10px; font: 15px/1.4 system-ui, sans-serif">
@@ -14,24 +13,11 @@ const CONSENT_PAGE = `
         <button value="fail" formnovalidate style="${BUTTON_STYLE}; background: none; color: #b42318">Simulate a failure</button>
     </form>`;
 
-function askConsent() {
-    const dialog = Object.assign(document.createElement("dialog"), { innerHTML: CONSENT_PAGE, ariaLabel: "Demo ID" });
-    dialog.style.cssText =
-        "width: 270px; padding: 24px; border: 0; border-radius: 18px; color-scheme: light; box-shadow: 0 0 0 100vmax #000a";
-    document.body.append(dialog);
-    dialog.showModal();
-    return new Promise((resolve) => {
-        dialog.addEventListener("close", () => {
-            resolve({ choice: dialog.returnValue, email: dialog.querySelector("input").value });
-            dialog.remove();
-        });
-    });
-}
-
 export default {
     label: "Demo ID",
     async authorize() {
-        const { choice, email } = await askConsent();
+        const dialog = await showDialog("Demo ID", CONSENT_PAGE).closed;
+        const [choice, email] = [dialog.returnValue, dialog.querySelector("input").value];
         if (choice === "fail") throw new Error("server_error");
         if (choice !== "allow") return null;
         // The Auth emulator takes bare claims in place of a signed token.

@@ -1,3 +1,6 @@
+import useHasSources from "../../hooks/watch/useHasSources.js";
+import WatchSources from "./WatchSources.js";
+
 export default function WatchSettings() {
-    return null;
+    return useHasSources() && <WatchSources title="Watch sync" term="watchSync" />;
 }

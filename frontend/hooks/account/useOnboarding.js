@@ -1,18 +1,25 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 
 import checkHandle from "../../../backend/account/checkHandle.js";
 import createAccount from "../../../backend/account/createAccount.js";
 import { withEstimates } from "../../../shared/account/estimates.js";
 import { getServices } from "../../state/services.js";
+import { useSessionStore } from "../../state/sessionStore.js";
 import useToday from "../session/useToday.js";
 
-/** Gathers the answers of `stepCount` steps and creates the account after the last. The session then moves on by itself. */
+const endOffer = () => useSessionStore.setState({ isOfferingWatch: false });
+
+/** Gathers the answers of `stepCount` steps and creates the account after the last. A watch is then offered until `endOffer`. */
 export default function useOnboarding(stepCount) {
     const today = useToday();
     const [index, setIndex] = useState(0);
     const [answers, setAnswers] = useState(() => ({ units: "metric", timeZone: getServices().clock.timeZone() }));
 
+    useEffect(() => endOffer, []);
+
     async function finish(athlete) {
+        const { watchPlatform, healthStore } = getServices();
+        useSessionStore.setState({ isOfferingWatch: Boolean(watchPlatform) || (await healthStore.isAvailable()) });
         try {
             await createAccount(withEstimates(athlete, today));
         } catch (error) {
@@ -35,5 +42,5 @@ export default function useOnboarding(stepCount) {
         setIndex(index - 1);
     }
 
-    return { index, answers, next, back };
+    return { index, answers, next, back, endOffer };
 }

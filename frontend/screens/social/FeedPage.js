@@ -8,6 +8,7 @@ import ActivityList from "../../components/social/ActivityList.js";
 import EmptyFeed from "../../components/social/feed/EmptyFeed.js";
 import FeedTopBar from "../../components/social/feed/FeedTopBar.js";
 import SortMenu from "../../components/social/feed/SortMenu.js";
+import ReconnectBanner from "../../components/watch/ReconnectBanner.js";
 import useFeed from "../../hooks/social/useFeed.js";
 import { colors, sizes, space } from "../../theme/index.js";
 
@@ -17,6 +18,13 @@ const PERIODS = [
     { value: 30, label: "30 days" },
     { value: 365, label: "Year" },
 ];
+
+const Banners = () => (
+    <>
+        <ReconnectBanner />
+        <RaceDayBanner />
+    </>
+);
 
 export default function FeedPage() {
     const [{ sort, days }, setSelection] = useState({ sort: "newest", days: null });
@@ -45,7 +53,7 @@ export default function FeedPage() {
                 role="feed"
                 paged={feed}
                 empty={<EmptyFeed days={days} onShowAllTime={() => choosePeriod(null)} />}
-                ListHeaderComponent={RaceDayBanner}
+                ListHeaderComponent={Banners}
                 refreshControl={
                     <RefreshControl refreshing={feed.refreshing} onRefresh={feed.refresh} tintColor={colors.primary} />
                 }

@@ -1,5 +1,6 @@
 import FileError from "../../../shared/files/FileError.js";
 import readWorkoutFile from "../../../shared/files/readWorkoutFile.js";
+import { DAY_MS } from "../../../shared/time/days.js";
 import { arrivalFields } from "../../../shared/watch/connection.js";
 import storeImportedActivity from "../files/storeImportedActivity.js";
 
@@ -8,7 +9,9 @@ export default async function importFile(context, { athlete, connectedAt }, byte
     const { activities, health } = readWorkoutFile(bytes, { timeZone: athlete.timeZone });
     let added = 0;
     for (const found of activities) {
-        if (found.startAt === null) throw new FileError("This workout has no date. Import its file to give it one.");
+        if (found.startAt === null || found.startAt > context.clock.now() + DAY_MS) {
+            throw new FileError("This workout has no date that can be true. Import its file to give it one.");
+        }
         const draft = { ...found, source: "watch" };
         if (await storeImportedActivity(context, { draft, athlete, fields: arrivalFields(draft, connectedAt) }))
             added++;

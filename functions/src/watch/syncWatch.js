@@ -48,7 +48,7 @@ export default async function syncWatch(context, uid) {
         try {
             await catchUp(context, { ask, link, tally });
         } catch (error) {
-            await show({ isBehind: true });
+            if (error.failure !== "expired") await show({ isBehind: true });
             throw error;
         }
         await show({ isBehind: false, lastSyncAt: context.clock.now() });

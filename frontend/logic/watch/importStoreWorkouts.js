@@ -1,0 +1,38 @@
+import importActivity, { isImported } from "../../../backend/files/importActivity.js";
+import FileError from "../../../shared/files/FileError.js";
+import { arrivalFields } from "../../../shared/watch/connection.js";
+import workoutDraft, { isStillArriving } from "../../../shared/watch/workoutDraft.js";
+import { getServices } from "../../state/services.js";
+
+async function importWorkout({ athlete, link }, { externalId, read }) {
+    if (await isImported({ uid: athlete.id, externalId, isAutomatic: true })) return "skipped";
+    try {
+        const workout = await read();
+        if (isStillArriving(workout, getServices().clock.now())) return "arriving";
+        const draft = workoutDraft(workout);
+        const fields = arrivalFields(draft, link.connectedAt);
+        return (await importActivity({ draft, athlete, fields, isAutomatic: true })) ? "added" : "skipped";
+    } catch (error) {
+        // These two mean a workout without a duration, or one beyond Tercet's limits.
+        return error instanceof FileError || error instanceof RangeError ? "skipped" : "failed";
+    }
+}
+
+/**
+ * Imports the workouts written since the last read, and counts the outcomes. One that failed or is still arriving
+ * holds the mark back, so the next read meets it again, but it does not hold up the rest.
+ */
+export default async function importStoreWorkouts(sync) {
+    const { reader, link, since, takeTurn, saveMarks } = sync;
+    const outcomes = { added: 0, skipped: 0, arriving: 0, failed: 0 };
+    let page = { mark: link.marks.workouts, hasMore: true };
+    while (page.hasMore) {
+        page = await reader.readChanges("workouts", page.mark, since);
+        for (const item of page.items) {
+            await takeTurn();
+            outcomes[await importWorkout(sync, item)] += 1;
+        }
+        if (outcomes.arriving + outcomes.failed === 0) await saveMarks({ workouts: page.mark });
+    }
+    return outcomes;
+}
