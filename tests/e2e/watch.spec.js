@@ -147,7 +147,7 @@ test("watch sync: a workout that arrives in four ways counts once in the Feed, l
     const totalOf = (years) => async () =>
         (await readDayTotals(liveContext.db, years, { uid, fromDay: day, toDay: day }))[day];
     await expect.poll(totalOf(loadYears)).toBe(load);
-    await expect.poll(totalOf(volumeYears)).toMatchObject({ running: { distanceM } });
+    await expect.poll(totalOf(volumeYears)).toMatchObject({ running: { distanceM: Math.round(distanceM) } });
     await press(page, "Back");
     await expect(cards(page)).toHaveText([/Recorded on the phone/]);
 });
