@@ -54,6 +54,28 @@ test("acceptance 9: filtering laps by interval lists only the interval laps", as
     await expect.poll(async () => (await lap.get()).get("zone")).toBe("warmup");
 });
 
+test("the owner's menu previews an activity, keeps it out of records and makes a route", async ({ page, athlete }) => {
+    const id = await store(athlete, demoDraft("easyRun", { startAt: yesterday() }), { visibility: "public" });
+    await openAs(page, athlete, `/activities/${id}`);
+    await chooseFromMenu(page, "Preview as others see it");
+    await expect(named(page, "region", "Heart-rate zones")).toHaveCount(0);
+    await expect(named(page, "region", "Splits")).toBeVisible();
+    await shoot(page, "activity-preview");
+    await press(page, "End preview");
+    await expect(named(page, "region", "Heart-rate zones")).toBeVisible();
+
+    await chooseFromMenu(page, "Exclude from records");
+    await expect(page.getByText("Not in records")).toBeVisible();
+    const activity = liveContext.db.doc(`activities/${id}`);
+    await expect.poll(async () => (await activity.get()).get("excludeFromRecords")).toBe(true);
+
+    await chooseFromMenu(page, "Make a route");
+    await shoot(page, "activity-route");
+    await press(page, "Save route");
+    const routes = liveContext.db.collection(`users/${athlete.id}/routes`);
+    await expect.poll(async () => (await routes.get()).size).toBe(1);
+});
+
 test("a triathlon's segments open as their own sports, for a stranger too", async ({ page, otherPage, athlete }) => {
     const id = await store(athlete, demoDraft("triathlon", { startAt: yesterday() }), { visibility: "public" });
     await openAs(page, athlete);

@@ -3,12 +3,10 @@ import { unsentImports } from "../../../backend/files/importActivity.js";
 import { outbox } from "../../../backend/outbox/outbox.js";
 import { useImportStore } from "../../state/importStore.js";
 import { isRecording, useRecordingStore } from "../../state/recordingStore.js";
+import breathe from "./breathe.js";
 
 // Online, a short queue keeps whatever else the athlete logs from waiting behind a whole history.
 const MOST_UNSENT = { online: 5, offline: 100 };
-
-/** Lets the app draw and take touches. */
-const breathe = () => new Promise((resolve) => setTimeout(resolve));
 
 function obstacle() {
     if (isRecording()) return "recording";
