@@ -9,7 +9,3 @@ export const RETURN_URL = "tercet://watch-connected";
 export const watchConnectionPath = (uid) => `watchConnections/${uid}`;
 
 export const historyStart = (connectedAt) => connectedAt - HISTORY_DAYS * DAY_MS;
-
-/** What ended before its source was connected arrives private, and alerts nobody. */
-export const arrivalFields = ({ startAt, totals }, connectedAt) =>
-    startAt + totals.elapsedSec * 1000 < connectedAt ? { visibility: "private", isHistory: true } : {};

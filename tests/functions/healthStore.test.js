@@ -2,8 +2,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import deleteActivity from "../../backend/activities/deleteActivity.js";
+import saveActivity from "../../backend/activities/saveActivity.js";
 import { connection } from "../../backend/connection.js";
 import { outbox } from "../../backend/outbox/outbox.js";
+import { finishedWorkout } from "../../dev/seed/wornDays.js";
 import { connectHealthStore, loadHealthLink, saveHealthLink } from "../../frontend/logic/watch/healthLink.js";
 import syncHealthStore from "../../frontend/logic/watch/syncHealthStore.js";
 import { provideServices } from "../../frontend/state/services.js";
@@ -39,6 +41,7 @@ async function connectedPhone(t, storeName) {
     useSessionStore.setState({ athlete });
     await connectHealthStore();
     return {
+        athlete,
         phone,
         device,
         /** As after a restart, from what the phone has stored. */
@@ -138,4 +141,15 @@ test("a workout waits a few minutes for its route, and a full phone loses nothin
     assert.deepEqual(await sync(), [0, 0]);
     phone.aheadMs = 6 * MINUTE_MS;
     assert.deepEqual(await sync(), [1, 0]);
+});
+
+test("the store's record of a workout that was just saved as private is stored as private", async (t) => {
+    const { athlete, phone, sync, activities } = await connectedPhone(t, "Health Connect");
+    phone.write("workout", runOf());
+    await saveActivity({ athlete, draft: finishedWorkout(runOf()), fields: { visibility: "private" } });
+    await sync();
+    assert.deepEqual(
+        (await activities()).map(({ visibility }) => visibility),
+        ["private", "private"],
+    );
 });

@@ -1,5 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { finishedWorkout } from "../../dev/seed/wornDays.js";
+import storeActivity from "../../functions/src/activities/storeActivity.js";
 import readDocument from "../../functions/src/common/readDocument.js";
 import readRows from "../../functions/src/common/readRows.js";
 import { TRIGGERS } from "../../functions/src/createFunctions.js";
@@ -17,10 +19,12 @@ const HOUR_MS = 60 * MINUTE_MS;
 const yesterday = addDays(dayAtOffset(Date.now(), 0), -1);
 
 async function connectedAthlete() {
-    const { id: uid } = await newAthlete(context);
+    const athlete = await newAthlete(context);
+    const uid = athlete.id;
     await connectWatch(context, uid);
     const watch = watchOf(uid);
     return {
+        athlete,
         uid,
         watch,
         run: (daysAgo) => watch.finishWorkout({ distanceM: 1000, startAt: daysAgo && Date.now() - daysAgo * DAY_MS }),
@@ -63,6 +67,18 @@ test("the last 90 days arrive private and as history, over several pages, and a 
     );
     assert.equal((await day(yesterday)).isHistory, true);
     assert.ok((await connection()).lastSyncAt > 0);
+});
+
+test("the watch's record of a workout that was saved as private is stored as private", async () => {
+    const { athlete, run, sync, activities } = await connectedAthlete();
+    const fields = { visibility: "private", hideMap: true };
+    await storeActivity(context, { athlete, draft: finishedWorkout({ distanceM: 1000 }), fields });
+    await run();
+    await sync();
+    assert.deepEqual(
+        (await activities()).map(({ visibility, hideMap }) => ({ visibility, hideMap })),
+        [fields, fields],
+    );
 });
 
 test("racing syncs store a workout once, and a second delivery keeps edits and deletions", async () => {

@@ -7,7 +7,7 @@ const page = (body) => `<!doctype html>
 <title>${PLATFORM_NAME}</title>
 <link rel="icon" href="data:,">
 <style>
-    body { max-width: 340px; margin: 0 auto; padding: 28px 24px; background: white; color: #1a1d24; font: 15px/1.45 system-ui, sans-serif }
+    body { max-width: 340px; margin: 0 auto; padding: 22px 24px; background: white; color: #1a1d24; font: 15px/1.45 system-ui, sans-serif }
     header { color: #0b6b53; font-weight: 800; letter-spacing: 0.08em; text-transform: uppercase }
     h1 { margin: 14px 0; font-size: 23px; line-height: 1.2 }
     ul { margin: 0 0 14px; padding: 0; list-style: none }
@@ -22,9 +22,9 @@ ${body}`;
 export const CONSENT_PAGE = page(`
 <h1>Share your data with Tercet?</h1>
 <ul>
-    <li>Read your workouts and their routes</li>
+    <li>Read your workouts and routes</li>
     <li>Read your sleep and daily health</li>
-    <li>Send planned workouts to your watch</li>
+    <li>Send workouts to your watch</li>
 </ul>
 <form method="post">
     <label><input type="checkbox" name="withPast" checked>Give an empty account a made-up past</label>

@@ -11,7 +11,7 @@ export default function ReconnectBanner() {
             tone="warning"
             icon={Watch}
             title="Watch sync stopped"
-            message={`Reconnect ${name} to catch up.`}
+            message={`Access to ${name} has expired. Nothing is lost.`}
             action={{ label: "Reconnect", busy: connect.busy, onPress: connect.run }}
         />
     );

@@ -1,8 +1,15 @@
+import fetchRows from "../../../backend/data/fetchRows.js";
 import importActivity, { isImported } from "../../../backend/files/importActivity.js";
+import { outbox } from "../../../backend/outbox/outbox.js";
+import { overlayRows } from "../../../shared/data/overlayWrites.js";
 import FileError from "../../../shared/files/FileError.js";
-import { arrivalFields } from "../../../shared/watch/connection.js";
+import arrivalFields from "../../../shared/watch/arrivalFields.js";
 import workoutDraft, { isStillArriving } from "../../../shared/watch/workoutDraft.js";
 import { getServices } from "../../state/services.js";
+
+// Offline, only what waits in the outbox is known. The server compares with the rest when the workout reaches it.
+const readKnownRows = async (spec) =>
+    overlayRows(spec, await fetchRows(spec).catch(() => []), outbox.getState().writes);
 
 async function importWorkout({ athlete, link }, { externalId, read }) {
     if (await isImported({ uid: athlete.id, externalId, isAutomatic: true })) return "skipped";
@@ -10,7 +17,7 @@ async function importWorkout({ athlete, link }, { externalId, read }) {
         const workout = await read();
         if (isStillArriving(workout, getServices().clock.now())) return "arriving";
         const draft = workoutDraft(workout);
-        const fields = arrivalFields(draft, link.connectedAt);
+        const fields = await arrivalFields(readKnownRows, { draft, athlete, connectedAt: link.connectedAt });
         return (await importActivity({ draft, athlete, fields, isAutomatic: true })) ? "added" : "skipped";
     } catch (error) {
         // These two mean a workout without a duration, or one beyond Tercet's limits.

@@ -3,6 +3,7 @@ import { activityPath } from "../../../shared/activities/paths.js";
 import { LONGEST_ACTIVITY_SEC } from "../../../shared/analysis/statedFigures.js";
 import { rowOf } from "../../../shared/data/querySpec.js";
 import { endOf, settleDuplicates, tiedTo } from "../../../shared/files/overlap.js";
+import inheritedPrivacy from "../../../shared/privacy/inheritedPrivacy.js";
 import { activitiesStartedBetween } from "../../../shared/queries/files.js";
 import buildQuery from "../common/buildQuery.js";
 
@@ -21,22 +22,29 @@ async function readGroup(db, get, seed, toAt = endOf(seed)) {
     return groupEnd > toAt ? readGroup(db, get, seed, groupEnd) : group;
 }
 
-function correctionsOf(group) {
+/** A copy that arrived unasked must not put a workout back in others' feeds once the athlete has deleted it. */
+const outlivesDeleted = ({ source, duplicateOf }, group) =>
+    source === "watch" && duplicateOf && !group.some(({ id }) => id === duplicateOf);
+
+function correctionsOf(group, seed) {
     const verdicts = settleDuplicates(group);
     return group.flatMap((activity) => {
         const duplicateOf = verdicts.get(activity.id);
-        const listed = isListed({ ...activity, duplicateOf });
-        const isRight = duplicateOf === activity.duplicateOf && listed === activity.listed;
-        return isRight ? [] : [{ id: activity.id, duplicateOf, listed }];
+        const privacy = inheritedPrivacy(activity, { group, verdicts, seed });
+        if (!duplicateOf && outlivesDeleted(activity, group)) privacy.visibility = "private";
+        const fields = { ...privacy, duplicateOf, listed: isListed({ ...privacy, duplicateOf }) };
+        const isRight = Object.entries(fields).every(([field, value]) => activity[field] === value);
+        return isRight ? [] : [{ id: activity.id, ...fields }];
     });
 }
 
 async function settleAround(db, seed) {
     // Nearly every activity overlaps nothing, and a plain read takes no locks while an import stores its neighbours.
-    if (correctionsOf(await readGroup(db, (query) => query.get(), seed)).length === 0) return;
+    if (correctionsOf(await readGroup(db, (query) => query.get(), seed), seed).length === 0) return;
     await db.runTransaction(async (transaction) => {
         const group = await readGroup(db, (query) => transaction.get(query), seed);
-        for (const { id, ...fields } of correctionsOf(group)) transaction.update(db.doc(activityPath(id)), fields);
+        for (const { id, ...fields } of correctionsOf(group, seed))
+            transaction.update(db.doc(activityPath(id)), fields);
     });
 }
 

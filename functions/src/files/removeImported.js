@@ -1,3 +1,4 @@
+import { templatesOfImport } from "../../../shared/queries/coaching.js";
 import { activitiesOfImport, healthDaysOfImport, routesOfImport } from "../../../shared/queries/files.js";
 import accountExists from "../common/accountExists.js";
 import buildQuery from "../common/buildQuery.js";
@@ -31,7 +32,7 @@ async function removeHealthValues(db, { uid, importId }, { firstHealthDay: fromD
 /** Deleting an import's record undoes the import. The server does it, so that it finishes with the phone away. */
 export default async function removeImported(context, { params, before, after }) {
     if (after || !before) return;
-    for (const query of [activitiesOfImport, routesOfImport]) {
+    for (const query of [activitiesOfImport, routesOfImport, templatesOfImport]) {
         while ((await removeSome(context, params.uid, query(params))) > 0);
     }
     if (before.firstHealthDay) await removeHealthValues(context.db, params, before);

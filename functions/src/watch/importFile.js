@@ -1,7 +1,8 @@
 import FileError from "../../../shared/files/FileError.js";
 import readWorkoutFile from "../../../shared/files/readWorkoutFile.js";
 import { DAY_MS } from "../../../shared/time/days.js";
-import { arrivalFields } from "../../../shared/watch/connection.js";
+import arrivalFields from "../../../shared/watch/arrivalFields.js";
+import readRows from "../common/readRows.js";
 import storeImportedActivity from "../files/storeImportedActivity.js";
 
 /** Stores a file's activities. Resolves with how many were new, and with its health readings. */
@@ -13,8 +14,8 @@ export default async function importFile(context, { athlete, connectedAt }, byte
             throw new FileError("This workout has no date that can be true. Import its file to give it one.");
         }
         const draft = { ...found, source: "watch" };
-        if (await storeImportedActivity(context, { draft, athlete, fields: arrivalFields(draft, connectedAt) }))
-            added++;
+        const fields = await arrivalFields((spec) => readRows(context.db, spec), { draft, athlete, connectedAt });
+        if (await storeImportedActivity(context, { draft, athlete, fields })) added += 1;
     }
     return { added, readings: health };
 }
