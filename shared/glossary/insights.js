@@ -45,7 +45,7 @@ export default {
     },
     raceCalendar: {
         title: "Your race",
-        text: "The date and the target come from the race that you entered under Races. The longer a race lasts, the longer the taper before it and the recovery after it.",
+        text: "The date, distance and target come from the race that you entered under Races. The longer a race lasts, the longer the taper before it and the recovery after it.",
     },
     longRun: {
         title: "Long run",

@@ -3,6 +3,7 @@ import { fadingFitness, fresh, loadSpike, monotony, noRestDay } from "./detector
 import * as races from "./detectors/races.js";
 import { lowHrv, raisedRestingHr, sleepDebt } from "./detectors/recovery.js";
 import { betterPace, easyTooHard } from "./detectors/running.js";
+import { restBeforePush } from "./liveCards.js";
 
 const row = (detect, kind, weight, liveDays, repeatDays, topic) => ({
     detect,
@@ -49,6 +50,5 @@ export default function findPatterns(history, kind) {
             const found = detect(history);
             return found ? { ...traits, ...found, pattern, key: `${topic}/${found.subject ?? ""}` } : [];
         });
-    const needsRest = findings.some((finding) => finding.kind === "rest");
-    return findings.filter((finding) => !needsRest || finding.kind !== "push");
+    return restBeforePush(findings);
 }

@@ -16,11 +16,14 @@ const CALLS_FOR_FULL_REST = ["raceRecovery", "loadSpike", "raisedRestingHr", "no
 
 const toFives = (loads) => loads.map((load) => 5 * Math.round(load / 5));
 
+const rangeOf = (level, typicalLoad) =>
+    toFives(LOAD_SHARES[level].map((share) => share * (typicalLoad ?? SESSION.assumedLoad)));
+
 const loadsOver = (movingSec, efforts, athlete) =>
     movingSec ? toFives(efforts.map((effort) => loadOf({ movingSec, effort }, [], athlete).load)) : null;
 
 /** What the body or the calendar has against a hard day, as `{ level, reason }`, or null. */
-function caution(history, readiness, restCard) {
+function caution(history, readiness, showsRestCard) {
     const findings = findPatterns(history, "rest");
     const serious = findings.find(({ pattern }) => CALLS_FOR_FULL_REST.includes(pattern));
     const [race] = racesAhead(history, 1, 3);
@@ -34,8 +37,8 @@ function caution(history, readiness, restCard) {
     if (readiness.level === "moderate") {
         return { level: "easy", reason: `Your readiness is ${readiness.score}, so you are not fully recovered.` };
     }
-    return restCard
-        ? { level: "easy", reason: `You have only just been told “${restCard.title}”. Come back gently.` }
+    return showsRestCard
+        ? { level: "easy", reason: "Your figures look better, but a recent card advised rest. Come back gently." }
         : null;
 }
 
@@ -59,6 +62,20 @@ function byRhythm(history, { score }, typicalLoad) {
     return { level: "hard", reason: `${recovered} last days have left room for a demanding session.` };
 }
 
+/** The day's rhythm, held back so that following the advice cannot itself earn a warning. */
+function withinLimits(history, readiness, typicalLoad) {
+    const { loads, today } = history;
+    const advice = byRhythm(history, readiness, typicalLoad);
+    const overloads = (level) =>
+        findPatterns({ ...history, loads: { ...loads, [today]: rangeOf(level, typicalLoad)[1] } }, "rest").length > 0;
+    if (!overloads(advice.level)) return advice;
+    const days = valuesOf(dailyLoads(loads, addDays(today, -1), 6)).filter(Boolean);
+    const week = `You trained on ${days.length} of the last 6 days, for a load of ${formatNumber(total(days))}.`;
+    return overloads("easy")
+        ? { level: "rest", reason: `${week} That leaves no room for more today.` }
+        : { level: "easy", reason: `${week} A hard day on top would be too much.` };
+}
+
 /** A human coach's workout stands. With cause for caution, the athlete is sent to their coach. */
 function withWorkout(workout, warning, athlete) {
     const level = workout.intensity === "easy" ? "easy" : "hard";
@@ -77,10 +94,10 @@ const hardestOf = (workouts) =>
 
 /**
  * `{ level: "rest" | "easy" | "hard", range: [least, most] load, reason, doneLoad, workouts }`, where `workouts` are
- * those that a coach assigned for today. It needs no food, goals, weeks or routines in the history. A `restCard` that is
- * on show keeps the day from being hard.
+ * those that a coach assigned for today. It needs no food, goals, weeks or routines in the history. A rest card that
+ * is on show keeps the day from being hard.
  */
-export default function todaysAdvice(history, restCard) {
+export default function todaysAdvice(history, showsRestCard) {
     const { athlete, healthDays, loads, predictions, today } = history;
     const sessions = valuesOf(dailyLoads(loads, addDays(today, -1), SESSION.days)).filter(Boolean);
     const typicalLoad = sessions.length >= SESSION.fewest ? median(sessions) : null;
@@ -89,7 +106,7 @@ export default function todaysAdvice(history, restCard) {
 
     function verdict() {
         const [race] = racesAhead(history, 0, 0);
-        const warning = caution(history, readiness, restCard);
+        const warning = caution(history, readiness, showsRestCard);
         if (race) {
             const seconds = race.targetSec ?? racePredictionSec(race, predictions);
             const advice = warning?.level === "rest" ? warning.reason : "Warm up well, and don't start too fast.";
@@ -101,13 +118,12 @@ export default function todaysAdvice(history, restCard) {
         }
         const isPlanDone = workouts.every(({ isDone }) => isDone);
         if (workouts.length === 0 || (isPlanDone && warning))
-            return warning ?? byRhythm(history, readiness, typicalLoad);
+            return warning ?? withinLimits(history, readiness, typicalLoad);
         const durationSec = total(workouts.map((workout) => workout.durationSec));
         const planned = withWorkout({ ...hardestOf(workouts), durationSec }, warning, athlete);
         return isPlanDone ? { ...planned, reason: "You have done what your coach set for today." } : planned;
     }
 
     const { level, reason, range } = verdict();
-    const usualRange = toFives(LOAD_SHARES[level].map((share) => share * (typicalLoad ?? SESSION.assumedLoad)));
-    return { level, reason, range: range ?? usualRange, doneLoad: loads[today] ?? 0, workouts };
+    return { level, reason, range: range ?? rangeOf(level, typicalLoad), doneLoad: loads[today] ?? 0, workouts };
 }

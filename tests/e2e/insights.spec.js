@@ -25,7 +25,7 @@ test("a hard day on top of a heavy week brings a card unasked", async ({ page })
     await importRuns(liveContext, athlete, athlete.today, [...USUAL_RUNS, [5, 80], [2, 90]]);
     await openAs(page, athlete, "/coach");
     await expect(page.getByText("Nothing to point out")).toBeVisible();
-    await expect(named(page, "region", "Today's advice")).toContainText("Hard day");
+    await expect(named(page, "region", "Today's advice")).toContainText(/Rest day.*0–25.*no room for more/);
     await shoot(page, "insights-empty");
 
     await page.goto("/manual-entry");
@@ -39,7 +39,7 @@ test("a hard day on top of a heavy week brings a card unasked", async ({ page })
     await expect(named(card, "group", "Usual week")).toContainText("216");
     await expect(card.getByRole("img", { name: /^Daily load chart/ })).toBeVisible();
     await expect(card).toContainText("Spring 10K");
-    await expect(named(page, "region", "Today's advice")).toContainText("Rest day");
+    await expect(named(page, "region", "Today's advice")).toContainText("Your load has jumped");
     await shoot(page, "insights-spike", { tall: true });
 
     await press(card, "Open Progress");

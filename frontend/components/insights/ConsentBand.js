@@ -5,7 +5,7 @@ import Band from "../common/Band.js";
 import Button from "../common/Button.js";
 
 export const WHAT_IS_SENT =
-    "The AI service gets your questions and a summary of your training, recovery, food, goals, races and workouts, with their titles and notes, and your age, sex and weight. It never gets your name, e-mail address or GPS data.";
+    "The AI service gets your questions and a summary of your training, recovery, food, goals, races and workouts, with their titles and notes, and your age, sex, weight and training zones. It never gets your name, e-mail address or GPS data.";
 
 export default function ConsentBand({ mayDecline = false }) {
     const { setMode } = useCoachMode();

@@ -1,10 +1,8 @@
-import { readablePlans } from "../../../shared/coaching/plans.js";
 import { workoutOf } from "../../../shared/insights/history.js";
 import todaysAdvice from "../../../shared/insights/todaysAdvice.js";
 import { firstRecentDay } from "../../../shared/progress/periods.js";
 import { predictRaces } from "../../../shared/progress/predictions.js";
-import { latestPlans } from "../../../shared/queries/coaching.js";
-import useQuery from "../data/useQuery.js";
+import useOwnPlans from "../coaching/useOwnPlans.js";
 import useHealthDays from "../health/useHealthDays.js";
 import useLoadsWithWaiting from "../health/useLoadsWithWaiting.js";
 import useRecentEntries from "../progress/useRecentEntries.js";
@@ -13,14 +11,14 @@ import useAthlete from "../session/useAthlete.js";
 import useToday from "../session/useToday.js";
 
 /** A result whose `data` is the advice. It is worked out on the phone, so it is there each morning and offline. */
-export default function useTodaysAdvice(restCard) {
+export default function useTodaysAdvice(showsRestCard) {
     const athlete = useAthlete();
     const today = useToday();
     const loads = useLoadsWithWaiting(firstRecentDay(today), today);
     const health = useHealthDays(today);
     const entries = useRecentEntries();
     const races = useRaces();
-    const plans = useQuery(latestPlans({ uid: athlete.id }));
+    const plans = useOwnPlans();
 
     // Advice from half of its inputs could say "hard" to someone who should rest.
     const missing = [loads, ...health.results, entries, races, plans].filter(({ status }) => status !== "ready");
@@ -36,9 +34,7 @@ export default function useTodaysAdvice(restCard) {
         entries: entries.data,
         predictions: predictRaces(entries.data),
         races: races.data,
-        workouts: readablePlans(plans.data.filter(({ date }) => date === today)).map((plan) =>
-            workoutOf(plan, athlete),
-        ),
+        workouts: plans.data.filter(({ date }) => date === today).map((plan) => workoutOf(plan, athlete)),
     };
-    return { status: "ready", data: todaysAdvice(history, restCard) };
+    return { status: "ready", data: todaysAdvice(history, showsRestCard) };
 }

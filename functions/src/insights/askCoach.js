@@ -1,7 +1,7 @@
 import { logger } from "firebase-functions";
 import { HttpsError } from "firebase-functions/v2/https";
 import { COACH_UNAVAILABLE, questionSchema } from "../../../shared/insights/chat.js";
-import liveCards from "../../../shared/insights/liveCards.js";
+import liveCards, { saysRest } from "../../../shared/insights/liveCards.js";
 import { COACH_MODES } from "../../../shared/insights/modes.js";
 import { exchangePath, insightPath } from "../../../shared/insights/paths.js";
 import { latestExchanges, latestInsights } from "../../../shared/queries/insights.js";
@@ -31,8 +31,8 @@ async function readConversation({ db, clock }, athlete, today, insightId) {
         readRows(db, latestExchanges({ uid, limit: REMEMBERED_EXCHANGES })),
         insightId ? readDocument(db, insightPath(uid, insightId)) : null,
     ]);
-    const restCard = liveCards(cards, clock.now()).find(({ kind }) => kind === "rest");
-    const summary = summariseAthlete(history, { activities, restCard, askedAbout });
+    const showsRestCard = saysRest(liveCards(cards, clock.now()));
+    const summary = summariseAthlete(history, { activities, showsRestCard, askedAbout });
     return { summary, earlier: exchanges.reverse() };
 }
 

@@ -37,7 +37,7 @@ const loggedFoodOf = ({ athlete, entries, food }, isRecent) =>
         });
 
 /** What the chat knows. It names each field that goes out, so no identity or place gets in with a whole document. */
-export default function summariseAthlete(history, { activities, restCard, askedAbout }) {
+export default function summariseAthlete(history, { activities, showsRestCard, askedAbout }) {
     const { athlete, today } = history;
     const { sex, weightKg, hrRest, hrMax, ftpW, sports, units } = athlete;
     const shown = (value, format, sport) => (value ? figureText({ value, format, sport }, units) : null);
@@ -47,7 +47,7 @@ export default function summariseAthlete(history, { activities, restCard, askedA
         distance: shown(distanceM, "distance", sport),
     });
     const isRecent = (day) => day > addDays(today, -MOST.days) && day <= today;
-    const { level, range, reason, doneLoad } = todaysAdvice(history, restCard);
+    const { level, range, reason, doneLoad } = todaysAdvice(history, showsRestCard);
     const load = loadChange(history);
 
     return {
@@ -85,15 +85,13 @@ export default function summariseAthlete(history, { activities, restCard, askedA
             done: shown(done, metric, sport) ?? "nothing",
             goal: shown(target, metric, sport),
         })),
-        plannedWorkouts: history.workouts
-            .slice(-MOST.workouts)
-            .map(({ date, name, summary, isAssigned, isDone }) => ({
-                date,
-                name,
-                summary,
-                byHumanCoach: isAssigned,
-                isDone,
-            })),
+        plannedWorkouts: history.workouts.slice(-MOST.workouts).map(({ date, name, summary, isAssigned, isDone }) => ({
+            date,
+            name,
+            summary,
+            byHumanCoach: isAssigned,
+            isDone,
+        })),
         findings: findPatterns(history)
             .slice(0, MOST.findings)
             .map((finding) => describeCard(finding, units)),

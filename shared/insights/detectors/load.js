@@ -142,12 +142,15 @@ export function fresh(history) {
     if (!week || week.change > FRESH.change || score < FRESH.readiness) return null;
     // After a long break the way back is gentle, however rested the body is.
     if (isEasingOff(history) || loadChange(history, FADING.days)?.change <= FADING.change) return null;
+    const hasCoachedPlan = history.workouts.some(({ isAssigned, date }) => isAssigned && date >= today);
     return {
         title: "Fresh and ready to push",
         body: `Your readiness is ${score} after a week ${percent(week.change)} lighter than usual. The rest has done its work.`,
         next: inViewOfRace(
             history,
-            "Make your next session a hard one: intervals or a tempo effort.",
+            hasCoachedPlan
+                ? "Give your coach's next hard workout your best, and tell them that you could take more."
+                : "Make your next session a hard one: intervals or a tempo effort.",
             "It will pay off at",
         ),
         figures: [figure("Readiness", score, "count", "readiness"), ...weekFigures(week).slice(0, 2)],

@@ -136,6 +136,7 @@ export function raceWeek(history) {
         next: `Keep sessions short and try nothing new. ${routines.length > 0 ? preparation : "Write a pre-race routine, so that nothing is forgotten."}`,
         figures: [
             raceDay(race),
+            ...(race.distanceM ? [figure("Distance", race.distanceM, "distance", "raceCalendar", race.sport)] : []),
             ...(routines.length > 0 ? [figure("Left to tick", open, "count", "routineItems")] : []),
         ],
     };

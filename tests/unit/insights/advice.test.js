@@ -4,7 +4,7 @@ import todaysAdvice from "../../../shared/insights/todaysAdvice.js";
 import { dayAgo, plainHistory, TODAY } from "../../support/insights.js";
 import { raceOf } from "../../support/progress.js";
 
-const adviceFor = (changes, restCard) => todaysAdvice(plainHistory(changes), restCard);
+const adviceFor = (changes, showsRestCard) => todaysAdvice(plainHistory(changes), showsRestCard);
 const verdict = ({ level, range }) => [level, ...range];
 const strained = (daysAgo) => (daysAgo < 3 ? { restingHr: 59 } : {});
 const workout = (intensity, fields) => ({
@@ -34,7 +34,20 @@ test("the level follows recovery and yesterday, and the range the athlete's typi
 
 test("a newcomer starts gently, and a rest card keeps the day from being hard", () => {
     assert.deepEqual(verdict(adviceFor({ runOn: () => null, morningOn: () => null })), ["easy", 25, 50]);
-    assert.equal(adviceFor({}, { title: "Your load has jumped" }).level, "easy");
+    assert.equal(adviceFor({}, true).level, "easy");
+});
+
+test("the advice stops short of a load that would be called a spike", () => {
+    const afterWeekOf = (load) =>
+        adviceFor({
+            morningOn: () => null,
+            runOn: (daysAgo) => [2, 5].includes(daysAgo % 7) && { load: daysAgo < 7 ? load : 100 },
+        });
+    assert.deepEqual(
+        [70, 110, 150].map((load) => afterWeekOf(load).level),
+        ["hard", "easy", "rest"],
+    );
+    assert.match(afterWeekOf(150).reason, /2 of the last 6 days, for a load of 300/);
 });
 
 test("the days before a race are light, and race day is hard", () => {
