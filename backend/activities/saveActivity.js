@@ -1,11 +1,14 @@
 import activityDocuments from "../../shared/activities/activityDocuments.js";
 import { connection } from "../connection.js";
+import { uploadEntries } from "../media/uploads.js";
 import { enqueue } from "../outbox/outbox.js";
 import activityEntry from "./activityEntry.js";
 import newActivityId from "./newActivityId.js";
 
 /** Resolves with the activity's id once it is safe on the phone. Saving twice under one `id` makes one activity. */
 export default async function saveActivity({ draft, athlete, fields, id = newActivityId() }) {
-    await enqueue(activityEntry(activityDocuments({ id, draft, athlete, fields, now: connection.clock.now() })));
+    const documents = activityDocuments({ id, draft, athlete, fields, now: connection.clock.now() });
+    const { title, media } = documents[0].data;
+    await enqueue({ ...activityEntry(documents), followedBy: uploadEntries({ id, title }, media) });
     return id;
 }

@@ -11,7 +11,7 @@ const dependsOn = (entry, earlier) =>
 /**
  * Sends stored entries in order. An entry leaves only when `send` resolves or the athlete discards it. One that is
  * refused or keeps failing holds up only those that depend on it. Each `lane` sends one entry at a time, so a video
- * does not delay a food entry.
+ * does not delay a food entry. The entries in `followedBy` are stored with theirs, and join the queue once it is sent.
  */
 export default function createQueue({ store, send, onChange, onSent, onRefused, delayMs = backOffMs }) {
     let entries = [];
@@ -34,6 +34,19 @@ export default function createQueue({ store, send, onChange, onSent, onRefused, 
         const result = lastChange.then(work);
         lastChange = result.catch(() => loaded);
         return result;
+    }
+
+    const add = (draft) =>
+        inTurn(async () => {
+            const position = (entries.at(-1)?.position ?? 0) + 1;
+            const entry = await store.add({ writes: [], ...draft, id: newId(), position });
+            setEntries([...entries, entry]);
+            return entry.id;
+        });
+
+    async function addFollowers({ followedBy = [], queuedAt }) {
+        const isNew = (follower) => !entries.some(({ subject }) => subject === follower.subject);
+        for (const follower of followedBy.filter(isNew)) await add({ ...follower, queuedAt });
     }
 
     const drop = (entry) =>
@@ -61,6 +74,7 @@ export default function createQueue({ store, send, onChange, onSent, onRefused, 
             const whole = await store.withBulk(entry);
             if (!whole) throw Object.assign(new Error("Its data is no longer on this phone."), { code: "data-loss" });
             await send(whole);
+            await addFollowers(entry);
             if (!stopped) onSent?.(entry);
             failures.delete(entry.id);
             await drop(entry);
@@ -94,13 +108,7 @@ export default function createQueue({ store, send, onChange, onSent, onRefused, 
     return {
         loaded,
         wake,
-        add: (draft) =>
-            inTurn(async () => {
-                const position = (entries.at(-1)?.position ?? 0) + 1;
-                const entry = await store.add({ writes: [], ...draft, id: newId(), position });
-                setEntries([...entries, entry]);
-                return entry.id;
-            }),
+        add,
         retry: (id) => mark(id, null),
         discard: (id) => drop({ id }),
         stop() {

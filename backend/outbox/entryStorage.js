@@ -9,8 +9,8 @@ export default function entryStorage({ storage, files, uid }) {
     const readPart = async (id, part) => JSON.parse(await files.read(fileOf(id, part)));
 
     async function save(entry) {
-        const { writes, payload, ...head } = entry;
-        const body = JSON.stringify({ writes, payload });
+        const { writes, payload, followedBy, ...head } = entry;
+        const body = JSON.stringify({ writes, payload, followedBy });
         const inFile = body.length > LARGEST_INLINE;
         if (inFile) await files.write(fileOf(entry.id, "body"), body);
         const stored = { ...(inFile ? head : entry), inFile, version: FORMAT_VERSION };

@@ -78,6 +78,13 @@ export const retryEntry = (id) => queue.retry(id);
 
 export const discardEntry = (id) => queue.discard(id);
 
+/** The athlete's own discarding. An entry's `ifGivenUp` is another that tidies up after it. */
+export async function giveUpEntry({ id, ifGivenUp }) {
+    const isWaiting = outbox.getState().entries.some((entry) => entry.id === id);
+    if (ifGivenUp && isWaiting) await enqueue(ifGivenUp);
+    await discardEntry(id);
+}
+
 /** A document that exists only in the outbox so far, bulk or not; null if none waits there. */
 export async function readQueuedDocument(path) {
     const holding = outbox.getState().entries.filter((entry) => entry.writes.some((write) => write.path === path));

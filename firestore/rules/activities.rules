@@ -50,7 +50,7 @@ match /activities/{activityId} {
             && activity.legGear.keys().hasOnly(sportIds())
             && (activity.planId == null || isText(activity.planId, 1, 200))
             && (activity.preferredAt == null || activity.preferredAt is int)
-            && isList(activity.media, 13);
+            && isMediaList(activity.media);
     }
 
     function hasOrigin(activity) {

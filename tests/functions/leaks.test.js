@@ -4,18 +4,24 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { initializeTestEnvironment } from "@firebase/rules-unit-testing";
 import { collection, collectionGroup, doc, getDoc, getDocs, setDoc, setLogLevel, updateDoc } from "firebase/firestore";
+import saveActivity from "../../backend/activities/saveActivity.js";
+import updateProfile from "../../backend/account/updateProfile.js";
 import addActivity from "../../dev/seed/addActivity.js";
 import { demoDraft } from "../../dev/seed/demoDrafts.js";
 import { addRoute } from "../../dev/seed/routes.js";
+import pickProfilePicture from "../../frontend/logic/media/pickProfilePicture.js";
 import storeActivity from "../../functions/src/activities/storeActivity.js";
 import { continueRecut, startRecut } from "../../functions/src/privacy/recutHistory.js";
 import runHooks from "../../functions/src/runHooks.js";
 import buildRules from "../../scripts/lib/buildRules.js";
 import { decodeTrack } from "../../shared/geo/track.js";
 import { zonesPath } from "../../shared/privacy/zones.js";
+import { typedDraft } from "../support/drafts.js";
 import { closestApproachM, corners, placeAt, runAlong, zoneAt } from "../support/ground.js";
+import openMediaPhone from "../support/mediaPhone.js";
 import { dumpDatabase, isolatedContext, newAthlete } from "../support/server.js";
 import { follow } from "../support/social.js";
+import { locationsIn, taggedPhoto, taggedVideo } from "../support/taggedMedia.js";
 
 setLogLevel("silent");
 
@@ -101,4 +107,23 @@ test("nothing that a follower or a stranger can read holds a coordinate in a zon
         await runHooks("onActivity", context, change);
     }
     assert.deepEqual(await assertNothingLeaks([HOME, WORK]), []);
+});
+
+test("no photo, video, poster or profile picture that others can read has the location that its original had", async () => {
+    const originals = { photo: taggedPhoto(), video: await taggedVideo() };
+    for (const original of Object.values(originals)) assert.ok(locationsIn(original) >= 6, "the search finds tags");
+
+    const phone = await openMediaPhone(context, owner);
+    const media = [await phone.attach("photo", originals.photo), await phone.attach("video", originals.video)];
+    const draft = typedDraft("running", { elapsedSec: 600 });
+    await saveActivity({ draft, athlete: owner, fields: { visibility: "public", media } });
+    await updateProfile(owner, { picture: await pickProfilePicture() });
+    await phone.allSent();
+    phone.close();
+
+    const files = (await everythingReadable())
+        .flatMap(({ data, poster, picture }) => data ?? poster ?? picture ?? [])
+        .map((text) => Buffer.from(text.split(",").at(-1), "base64"));
+    assert.ok(files.length >= 5 * viewers.length, "each viewer reads two files, two posters and the picture");
+    assert.deepEqual(files.filter(locationsIn), []);
 });

@@ -15,6 +15,13 @@ jest.mock("../../backend/data/fetchDocument.js", () => require("./support/demoSe
 jest.mock("../../backend/data/callFunction.js", () => () => new Promise(() => {}));
 jest.mock("firebase/auth", () => ({ onAuthStateChanged: require("./support/demoServer.js").onAuthStateChanged }));
 jest.mock("firebase/firestore", () => ({ doc: () => null, onSnapshot: () => () => null, updateDoc: async () => null }));
+jest.mock("firebase/firestore/lite", () => ({
+    doc: (db, path) => path,
+    getDoc: (path) =>
+        require("./support/demoServer.js")
+            .fetchSource(path)
+            .then((data) => ({ data: () => data })),
+}));
 
 const { demo } = demoDatabase;
 let errors;

@@ -25,6 +25,7 @@ import TextField from "../forms/TextField.js";
 import BodyFields from "./BodyFields.js";
 import IdentityFields from "./IdentityFields.js";
 import LimitFields from "./LimitFields.js";
+import PictureField from "./PictureField.js";
 
 const PARTS = [identityForm, bioForm, sportsForm, bodyForm, limitsForm];
 
@@ -34,10 +35,11 @@ export default function ProfileForm({ title, athlete, profile }) {
     const [opened] = useState({ athlete, profile });
     const { schema, defaultValues } = joinForms(PARTS, { ...opened.athlete, ...opened.profile }, today);
     const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(schema), defaultValues });
-    const allowLeave = useLeaveGuard(formState.isDirty);
+    const [picture, setPicture] = useState(profile.picture);
+    const allowLeave = useLeaveGuard(formState.isDirty || picture !== opened.profile.picture);
 
     const save = useAction(async (values) => {
-        await saveProfileEdits(opened, values, today);
+        await saveProfileEdits(opened, { ...values, picture }, today);
         notifyDone("Profile saved");
         allowLeave();
         goBack();
@@ -47,6 +49,7 @@ export default function ProfileForm({ title, athlete, profile }) {
     return (
         <Screen title={title} footer={<Button label="Save" busy={save.busy} onPress={submit} />}>
             <Band title="Public profile">
+                <PictureField profile={profile} picture={picture} onChange={setPicture} />
                 <IdentityFields control={control} ownHandle={profile.handle} />
                 <TextField multiline control={control} name="bio" label="Bio" />
             </Band>

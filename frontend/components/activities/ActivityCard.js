@@ -8,6 +8,7 @@ import AppText from "../common/AppText.js";
 import Stat from "../common/Stat.js";
 import StatGrid from "../common/StatGrid.js";
 import Tappable from "../common/Tappable.js";
+import MediaStrip from "../media/MediaStrip.js";
 import ActivityPicture from "../privacy/ActivityPicture.js";
 import RecordMedals from "../progress/RecordMedals.js";
 import DetailsSummary from "../recording/details/DetailsSummary.js";
@@ -60,6 +61,7 @@ export default function ActivityCard({ activity, footer }) {
                 {activity.isMultisport && <SegmentTable legs={activity.legs} />}
                 <DetailsSummary details={activity.details} compact />
             </Tappable>
+            <MediaStrip activity={activity} />
             {footer}
         </View>
     );

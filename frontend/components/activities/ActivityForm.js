@@ -6,6 +6,7 @@ import { z } from "zod";
 import defaultTitle from "../../../shared/activities/defaultTitle.js";
 import { LONGEST_NOTES, LONGEST_TITLE, UNCHOSEN } from "../../../shared/activities/ownerFields.js";
 import { utcOffsetMin } from "../../../shared/time/days.js";
+import useAttaching from "../../hooks/media/useAttaching.js";
 import useAthlete from "../../hooks/session/useAthlete.js";
 import useAction from "../../hooks/useAction.js";
 import useLeaveGuard from "../../hooks/useLeaveGuard.js";
@@ -15,10 +16,11 @@ import ChoiceField from "../forms/ChoiceField.js";
 import SwitchField from "../forms/SwitchField.js";
 import TextField from "../forms/TextField.js";
 import GearFields from "../gear/GearFields.js";
+import MediaField from "../media/MediaField.js";
 import EffortField from "./EffortField.js";
 import { VISIBILITY_OPTIONS, visibilityOption } from "./visibilities.js";
 
-const FIELD_NAMES = ["title", "notes", "effort", "gearId", "legGear", "visibility", "hideMap"];
+const FIELD_NAMES = ["title", "notes", "media", "effort", "gearId", "legGear", "visibility", "hideMap"];
 
 const textUpTo = (longest) => z.string().trim().max(longest, `Keep this to ${longest} characters.`);
 const resolver = zodResolver(z.looseObject({ title: textUpTo(LONGEST_TITLE), notes: textUpTo(LONGEST_NOTES) }));
@@ -46,12 +48,14 @@ export default function ActivityForm({
     ...screenProps
 }) {
     const athlete = useAthlete();
-    const { control, handleSubmit, formState, resetField, subscribe } = useForm({
+    const { control, handleSubmit, formState, resetField, subscribe, getValues, setValue } = useForm({
         resolver,
         defaultValues: startingValues(saved, athlete),
     });
     const visibility = useWatch({ control, name: "visibility" });
-    const allowLeave = useLeaveGuard(dirty || formState.isDirty);
+    const attaching = useAttaching({ getValues, setValue });
+    const isPreparing = attaching.share !== null;
+    const allowLeave = useLeaveGuard(dirty || formState.isDirty || isPreparing);
     const save = useAction(handleSubmit((fields) => onSave(fields, allowLeave)));
     const offsetMin = draft.utcOffsetMin ?? utcOffsetMin(draft.startAt, athlete.timeZone);
 
@@ -64,7 +68,14 @@ export default function ActivityForm({
     return (
         <Screen
             padded
-            footer={<Button label={submitLabel} busy={save.busy} onPress={() => save.run()} />}
+            footer={
+                <Button
+                    label={isPreparing ? "Preparing…" : submitLabel}
+                    disabled={isPreparing}
+                    busy={save.busy}
+                    onPress={() => save.run()}
+                />
+            }
             {...screenProps}
         >
             {children}
@@ -75,6 +86,7 @@ export default function ActivityForm({
                 placeholder={defaultTitle({ ...draft, utcOffsetMin: offsetMin })}
             />
             <TextField control={control} name="notes" label="Notes" placeholder="How did it go?" multiline />
+            <MediaField control={control} attaching={attaching} activityId={saved?.id} />
             <EffortField control={control} name="effort" />
             <GearFields
                 control={control}

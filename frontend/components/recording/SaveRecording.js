@@ -27,8 +27,8 @@ const DISCARD = {
     destructive: true,
 };
 
-const logDescription = ({ title, notes, effort, visibility, hideMap }) =>
-    logEvent("describe", { description: { title, notes, effort, visibility, hideMap } });
+const logDescription = ({ title, notes, media, effort, visibility, hideMap }) =>
+    logEvent("describe", { description: { title, notes, media, effort, visibility, hideMap } });
 
 const withDetails = (draft, details) => ({
     ...draft,

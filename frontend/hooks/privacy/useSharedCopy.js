@@ -1,33 +1,15 @@
-import { useEffect, useEffectEvent } from "react";
-
-import backOffMs from "../../../backend/data/backOffMs.js";
 import { cutStamp, isCutFor, sharedCopyPath } from "../../../shared/privacy/sharedCopies.js";
 import useDocument from "../data/useDocument.js";
+import useRetryWhile from "../data/useRetryWhile.js";
 import useAthlete from "../session/useAthlete.js";
 import usePrivacyZones from "./usePrivacyZones.js";
-
-/** A refused listener is dead, and nothing tells a viewer when the new cut is ready. */
-function useRetryWhile(isRefused, retry) {
-    const tryAgain = useEffectEvent(retry);
-    useEffect(() => {
-        if (!isRefused) return undefined;
-        let timer;
-        function wait(tries) {
-            timer = setTimeout(() => {
-                tryAgain();
-                wait(tries + 1);
-            }, backOffMs(tries));
-        }
-        wait(0);
-        return () => clearTimeout(timer);
-    }, [isRefused]);
-}
 
 /** One of the copies that the server cuts for others. It is "notReady" while missing, refused or out of date. */
 export default function useSharedCopy(activity, name) {
     const isOwner = activity?.ownerId === useAthlete().id;
     const zones = usePrivacyZones(isOwner);
     const copy = useDocument(activity ? sharedCopyPath(activity.id, name) : null);
+    // A refused listener is dead, and nothing tells a viewer when the new cut is ready.
     useRetryWhile(copy.status === "denied", copy.retry);
 
     if (!activity || !["ready", "denied"].includes(copy.status)) return copy;

@@ -14,10 +14,11 @@ function changesTo(before, after) {
  * Saves what the form changed in the `athlete` and `profile` that it opened with, so that a weight synced meanwhile is
  * kept. A new handle goes first: it alone needs the server, and can be refused.
  */
-export default async function saveProfileEdits({ athlete, profile }, { handle, displayName, bio, ...body }, today) {
+export default async function saveProfileEdits({ athlete, profile }, values, today) {
+    const { handle, displayName, bio, picture, ...body } = values;
     if (handle !== profile.handle) await renameHandle(handle);
 
-    const profileChanges = changesTo(profile, { displayName, bio });
+    const profileChanges = changesTo(profile, { displayName, bio, picture });
     if (profileChanges) await updateProfile({ ...profile, handle }, profileChanges);
 
     const athleteChanges = changesTo(athlete, withEstimates(body, today));

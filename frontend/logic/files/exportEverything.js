@@ -7,7 +7,9 @@ import {
 import createZipWriter from "../../../shared/files/archive/createZipWriter.js";
 import { MIME_TYPES, safeFileName } from "../../../shared/files/fileNames.js";
 import writeFitActivity from "../../../shared/files/fit/writeFitActivity.js";
+import { extensionOf } from "../../../shared/media/attachments.js";
 import { getServices } from "../../state/services.js";
+import exportMedia from "../media/exportMedia.js";
 
 /** A JSON list, written a page at a time. */
 async function addRecords(zip, section, isStopped) {
@@ -25,8 +27,17 @@ async function addRecords(zip, section, isStopped) {
     await entry.end("\n]\n");
 }
 
+const attachmentsOf = ({ id, title, media }, name) =>
+    media.map((mediaId, index) => ({
+        activityId: id,
+        mediaId,
+        title,
+        path: `media/${name.replace(/\.fit$/, `-${index + 1}.${extensionOf(mediaId)}`)}`,
+    }));
+
 async function addActivities(zip, { isStopped, onDone }) {
     const leftOut = [];
+    const attachments = [];
     let page = await fetchActivityPage();
     while (page.length > 0 && !isStopped()) {
         const drafts = await Promise.all(page.map(fetchActivityDraft));
@@ -34,10 +45,22 @@ async function addActivities(zip, { isStopped, onDone }) {
             // The end of the id keeps two Morning Runs of one day apart.
             const name = safeFileName(`${activity.day} ${activity.id.slice(-6)} ${activity.title}`, "fit");
             if (drafts[order]) await zip.open(`activities/${name}`).end(writeFitActivity(activity, drafts[order]));
-            else leftOut.push(activity.title);
+            else leftOut.push(`the FIT file of ${activity.title}`);
+            attachments.push(...attachmentsOf(activity, name));
             onDone();
         }
         page = await fetchActivityPage(page.at(-1));
+    }
+    return { leftOut, attachments };
+}
+
+/** They go last, so that they are what is left out of an archive that fills up. */
+async function addAttachments(zip, attachments, { isStopped, onDone }) {
+    const leftOut = new Set();
+    for (const { title, ...attachment } of attachments) {
+        if (isStopped()) break;
+        if (!(await exportMedia(zip, attachment))) leftOut.add(`photos or videos of ${title}`);
+        onDone();
     }
     return leftOut;
 }
@@ -53,12 +76,15 @@ export default async function exportEverything({ today, onProgress, isStopped })
     const file = await sharing.createFile(name, MIME_TYPES.zip);
     const zip = createZipWriter(file.append);
     let done = 0;
-    const onDone = () => onProgress((done += 1), sections.length + activityCount);
+    let total = sections.length + activityCount;
+    const onDone = () => onProgress((done += 1), total);
     let archive = null;
     keepAwake.set(true, "export");
     try {
-        const leftOut = await addActivities(zip, { isStopped, onDone });
+        const { leftOut, attachments } = await addActivities(zip, { isStopped, onDone });
+        total += attachments.length;
         for (const section of sections) if (!isStopped()) await addRecords(zip, section, isStopped).then(onDone);
+        leftOut.push(...(await addAttachments(zip, attachments, { isStopped, onDone })));
         if (!isStopped()) archive = { name, size: await zip.close(), activityCount, leftOut, share: file.share };
     } finally {
         keepAwake.set(false, "export");

@@ -16,6 +16,7 @@ import AppText from "../../components/common/AppText.js";
 import Band from "../../components/common/Band.js";
 import Screen from "../../components/common/Screen.js";
 import DuplicateNotice from "../../components/files/DuplicateNotice.js";
+import MediaStrip from "../../components/media/MediaStrip.js";
 import ActivityMap from "../../components/privacy/ActivityMap.js";
 import RecordMedals from "../../components/progress/RecordMedals.js";
 import DetailsSummary from "../../components/recording/details/DetailsSummary.js";
@@ -45,6 +46,7 @@ function Summary({ activity, isOwner, show }) {
             {isOwner ? <OwnerTags activity={activity} /> : <ActivityTags activity={activity} />}
             <RecordMedals activity={activity} compact />
             <Totals figures={figures} />
+            <MediaStrip activity={activity} />
             <ReactionBar key={show} activity={activity} show={show} />
         </Band>
     );

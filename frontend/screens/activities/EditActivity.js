@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import editActivity from "../../../backend/activities/editActivity.js";
 import loadRecorded from "../../../backend/activities/loadRecorded.js";
+import changeMedia from "../../../backend/media/changeMedia.js";
 import storedDraft from "../../../shared/activities/storedDraft.js";
 import { changedDraft } from "../../../shared/activities/workoutForm.js";
 import ActivityForm from "../../components/activities/ActivityForm.js";
@@ -31,9 +32,10 @@ function Editor({ activity, athlete }) {
         return changedDraft(storedDraft({ activity, ...(await loadRecorded(activity)) }), changes);
     }
 
-    async function save(fields, allowLeave) {
+    async function save({ media, ...fields }, allowLeave) {
         const draft = workout.isDirty ? await editedDraft() : null;
         await editActivity(activity, changedFields(fields, opened), { athlete, draft });
+        await changeMedia(activity, { opened: opened.media, chosen: media });
         notifyDone("Changes saved");
         allowLeave();
         goBack();

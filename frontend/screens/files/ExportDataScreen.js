@@ -2,6 +2,7 @@ import Activity from "lucide-react-native/icons/activity";
 import Archive from "lucide-react-native/icons/archive";
 import Braces from "lucide-react-native/icons/braces";
 import CircleCheck from "lucide-react-native/icons/circle-check";
+import Images from "lucide-react-native/icons/images";
 import Lock from "lucide-react-native/icons/lock";
 import Share from "lucide-react-native/icons/share";
 import { useStore } from "zustand";
@@ -28,8 +29,9 @@ const CONTENTS = [
     {
         icon: Braces,
         title: "Your other records as JSON",
-        subtitle: "Profile, health, food, gear, races, routes, comments and more. Not photos or videos.",
+        subtitle: "Profile, health, food, gear, races, routes, comments and more.",
     },
+    { icon: Images, title: "Your photos and videos", subtitle: "As many as fit in an archive of 4 GB." },
     {
         icon: Lock,
         color: "warning",
@@ -74,7 +76,7 @@ export default function ExportDataScreen() {
                     />
                 )}
                 {archive?.leftOut.length > 0 && (
-                    <Banner tone="warning" title="No FIT file could be made of" message={archive.leftOut.join(", ")} />
+                    <Banner tone="warning" title="The archive lacks" message={archive.leftOut.join(", ")} />
                 )}
             </Band>
             <Band title="What is in it" flush>

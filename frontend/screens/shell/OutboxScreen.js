@@ -4,7 +4,7 @@ import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import Trash from "lucide-react-native/icons/trash";
 import { FlatList } from "react-native";
 import { useStore } from "zustand";
-import { discardEntry, outbox, retryEntry } from "../../../backend/outbox/outbox.js";
+import { giveUpEntry, outbox, retryEntry } from "../../../backend/outbox/outbox.js";
 import ActionPill from "../../components/common/ActionPill.js";
 import EmptyState from "../../components/common/EmptyState.js";
 import IconButton from "../../components/common/IconButton.js";
@@ -16,10 +16,10 @@ import useAction from "../../hooks/useAction.js";
 import { confirm } from "../../state/overlayStore.js";
 import { formatInstant } from "../../utils/formatDates.js";
 
-async function askToDiscard({ id, label }) {
-    const message = `"${label}" exists only on this phone. Discarding it cannot be undone.`;
+async function askToDiscard(entry) {
+    const message = `"${entry.label}" exists only on this phone. Discarding it cannot be undone.`;
     if (await confirm({ title: "Discard this entry?", message, confirmLabel: "Discard", destructive: true })) {
-        await discardEntry(id);
+        await giveUpEntry(entry);
     }
 }
 

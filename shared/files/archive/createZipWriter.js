@@ -1,4 +1,4 @@
-import { Zip, ZipDeflate, strToU8 } from "fflate";
+import { Zip, ZipDeflate, ZipPassThrough, strToU8 } from "fflate";
 import joinBytes from "./joinBytes.js";
 
 /** A zip archive that goes to `append` as it is made. Finish each entry with `end` before opening the next. */
@@ -13,8 +13,10 @@ export default function createZipWriter(append) {
     const flush = () => append(joinBytes(unwritten.splice(0)));
 
     return {
-        open(path) {
-            const entry = new ZipDeflate(path, { level: 1 });
+        size: () => size,
+
+        open(path, { compress = true } = {}) {
+            const entry = compress ? new ZipDeflate(path, { level: 1 }) : new ZipPassThrough(path);
             zip.add(entry);
             function push(content, isLast) {
                 entry.push(typeof content === "string" ? strToU8(content) : content, isLast);

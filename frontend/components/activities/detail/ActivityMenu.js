@@ -4,6 +4,7 @@ import Eye from "lucide-react-native/icons/eye";
 import Medal from "lucide-react-native/icons/medal";
 import Pencil from "lucide-react-native/icons/pencil";
 import Route from "lucide-react-native/icons/route";
+import Share from "lucide-react-native/icons/share";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
 
@@ -12,6 +13,7 @@ import editActivity from "../../../../backend/activities/editActivity.js";
 import useAction from "../../../hooks/useAction.js";
 import useGoBack from "../../../hooks/useGoBack.js";
 import { confirm } from "../../../state/overlayStore.js";
+import { sizes } from "../../../theme/index.js";
 import { notifyDone } from "../../../utils/notify.js";
 import ActionSheet from "../../common/ActionSheet.js";
 import IconButton from "../../common/IconButton.js";
@@ -33,7 +35,7 @@ export default function ActivityMenu({ activity, onPreview }) {
     const remove = useAction(async () => {
         const isSure = await confirm({
             title: "Delete this activity?",
-            message: `“${activity.title}” and its kudos and comments will be gone for good.`,
+            message: `“${activity.title}” and its photos, videos, kudos and comments will be gone for good.`,
             confirmLabel: "Delete",
             destructive: true,
         });
@@ -43,8 +45,14 @@ export default function ActivityMenu({ activity, onPreview }) {
         notifyDone("Activity deleted");
     });
 
+    const story = {
+        label: "Share to story",
+        icon: Share,
+        onPress: () => navigation.navigate("ShareStory", { activityId }),
+    };
     const actions = [
         { label: "Edit", icon: Pencil, onPress: () => navigation.navigate("EditActivity", { activityId }) },
+        story,
         activity.visibility !== "private" && { label: "Preview as others see it", icon: Eye, onPress: onPreview },
         activity.hasTrack && {
             label: "Make a route",
@@ -62,6 +70,7 @@ export default function ActivityMenu({ activity, onPreview }) {
 
     return (
         <>
+            <IconButton size={sizes.icon} {...story} />
             <IconButton icon={Ellipsis} label="Activity menu" onPress={() => setOpen(true)} />
             <ActionSheet open={open} onClose={() => setOpen(false)} title="Activity" actions={actions} />
         </>
