@@ -1,10 +1,9 @@
 import editWrites from "../../shared/activities/editWrites.js";
 import { activityPath } from "../../shared/activities/paths.js";
+import { AUDIENCES } from "../../shared/privacy/audiences.js";
 import { connection } from "../connection.js";
 import { nextEditedAt } from "../outbox/logEntryWrites.js";
 import { enqueue } from "../outbox/outbox.js";
-
-const AUDIENCES = ["private", "followers", "public"];
 
 const showsMore = (before, after) =>
     AUDIENCES.indexOf(after.visibility) > AUDIENCES.indexOf(before.visibility) || (before.hideMap && !after.hideMap);

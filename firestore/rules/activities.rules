@@ -4,10 +4,10 @@ function activityPath(activityId) {
 
 // A query proves one of these from its own filters. Coaching comes last because it costs a look-up for each owner.
 function isShownToViewer(activity) {
-    return signedIn() && (
-        ((activity.listed == true || activity.visibility == 'followers') && follows(activity.ownerId))
+    return signedIn() && activity.listed == true && (
+        follows(activity.ownerId)
         || (activity.visibility == 'public' && !blockedWith(activity.ownerId))
-        || ((activity.listed == true || activity.visibility == 'followers') && coaches(activity.ownerId))
+        || coaches(activity.ownerId)
     );
 }
 

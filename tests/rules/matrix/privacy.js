@@ -38,6 +38,9 @@ export default [
     sharedCopy("public", [...VIEWERS, "endedCoach", "stranger"], { activity: { visibility: "public" } }),
     sharedCopy("indoor", VIEWERS, { name: "series", activity: { hasTrack: false }, copy: { zonesRevision: null } }),
     sharedCopy("private", ["owner"], { activity: { visibility: "private", listed: false } }),
+    // Hiding the copy that counts would be of no use if its duplicate could be read.
+    sharedCopy("duplicate", ["owner"], { activity: { listed: false } }),
+    sharedCopy("public-duplicate", ["owner"], { activity: { visibility: "public", listed: false } }),
     sharedCopy("before-first-zone", ["owner"], { copy: { zonesRevision: null } }),
     sharedCopy("older-zones", ["owner"], { name: "series", copy: { zonesRevision: "a" } }),
     sharedCopy("older-track", ["owner"], { activity: { trackRevision: 2 } }),
