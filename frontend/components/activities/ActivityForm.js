@@ -17,6 +17,7 @@ import SwitchField from "../forms/SwitchField.js";
 import TextField from "../forms/TextField.js";
 import GearFields from "../gear/GearFields.js";
 import MediaField from "../media/MediaField.js";
+import NoZoneNotice from "../privacy/NoZoneNotice.js";
 import EffortField from "./EffortField.js";
 import { VISIBILITY_OPTIONS, visibilityOption } from "./visibilities.js";
 
@@ -52,7 +53,8 @@ export default function ActivityForm({
         resolver,
         defaultValues: startingValues(saved, athlete),
     });
-    const visibility = useWatch({ control, name: "visibility" });
+    const [visibility, hideMap] = useWatch({ control, name: ["visibility", "hideMap"] });
+    const hasTrack = Boolean(draft.hasTrack ?? draft.samples?.lat);
     const attaching = useAttaching({ getValues, setValue });
     const isPreparing = attaching.share !== null;
     const allowLeave = useLeaveGuard(dirty || formState.isDirty || isPreparing);
@@ -103,9 +105,10 @@ export default function ActivityForm({
                 options={VISIBILITY_OPTIONS}
                 hint={visibilityOption(visibility).hint}
             />
-            {Boolean(draft.hasTrack ?? draft.samples?.lat) && (
+            {hasTrack && (
                 <SwitchField control={control} name="hideMap" label="Hide map" hint="Others see only your stats." />
             )}
+            {hasTrack && visibility !== "private" && !hideMap && <NoZoneNotice />}
             {after}
         </Screen>
     );

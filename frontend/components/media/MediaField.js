@@ -70,7 +70,14 @@ export default function MediaField({ control, attaching: { share, refusals, add,
 const styles = StyleSheet.create({
     grid: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -space.xs },
     cell: { width: "25%", aspectRatio: 1, padding: space.xs },
-    tile: { flex: 1, borderRadius: radius.md, overflow: "hidden", backgroundColor: colors.well },
+    tile: {
+        flex: 1,
+        borderWidth: sizes.hairline,
+        borderColor: colors.hairline,
+        borderRadius: radius.md,
+        overflow: "hidden",
+        backgroundColor: colors.well,
+    },
     centred: { flex: 1, alignItems: "center", justifyContent: "center", gap: space.xs },
     close: {
         position: "absolute",
