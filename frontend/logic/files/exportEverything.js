@@ -10,6 +10,7 @@ import writeFitActivity from "../../../shared/files/fit/writeFitActivity.js";
 import { extensionOf } from "../../../shared/media/attachments.js";
 import { getServices } from "../../state/services.js";
 import exportMedia from "../media/exportMedia.js";
+import breathe from "./breathe.js";
 
 /** A JSON list, written a page at a time. */
 async function addRecords(zip, section, isStopped) {
@@ -48,6 +49,8 @@ async function addActivities(zip, { isStopped, onDone }) {
             else leftOut.push(`the FIT file of ${activity.title}`);
             attachments.push(...attachmentsOf(activity, name));
             onDone();
+            await breathe();
+            if (isStopped()) break;
         }
         page = await fetchActivityPage(page.at(-1));
     }
