@@ -1,5 +1,5 @@
 // The part of the activity form that says what was done. A manual entry has all of it; a recorded or imported
-// activity has only its sport, place and details.
+// activity has only its sport, place and details, and its distance if the phone could not measure one.
 import { z } from "zod";
 import { speedOf } from "../analysis/numbers.js";
 import { LONGEST_ACTIVITY_SEC } from "../analysis/statedFigures.js";
@@ -56,6 +56,17 @@ export function detailsFor({ sport, indoor, details }) {
     return details?.[kind] ? { [kind]: details[kind] } : null;
 }
 
+/** Whether a recording covered ground that neither GPS nor its details measured, as on a treadmill. */
+export const needsTypedDistance = ({ sport, indoor }, hasTrack) =>
+    !hasTrack && Boolean(SPORTS[sport].tempo) && !detailsKind(sport, indoor);
+
+/** The names of the figures that the form asks for. */
+export function typedFigures(values, activity) {
+    if (!activity || activity.source === "manual") return askedFigures(values, detailsDistanceM(detailsFor(values)));
+    if (activity.source !== "gps" || !needsTypedDistance(values, activity.hasTrack)) return [];
+    return [values.sport === "swimming" ? "swimM" : "distanceM"];
+}
+
 /** `{ startAt, utcOffsetMin }`. An edit within its day keeps the activity's own offset, wherever the athlete is now. */
 export function startOf({ day, time }, { activity, athlete }) {
     const [hours, minutes] = time.split(":").map(Number);
@@ -107,10 +118,17 @@ export function workoutSchema(values, { activity, athlete, now }) {
         assisted: z.boolean().transform((assisted) => assisted && values.sport === "cycling"),
         details: z.preprocess(() => detailsFor(values), detailsSchema),
     };
-    if (activity && activity.source !== "manual") return z.object(described);
+    const asked = typedFigures(values, activity);
+    if (asked.length === 0) return z.object(described);
 
     const { shape } = typedForm(figureFields(athlete.units), activity && savedFigures(activity));
-    const asked = askedFigures(values, detailsDistanceM(detailsFor(values)));
+    if (activity?.source === "gps") {
+        const [name] = asked;
+        const isPossible = (distanceM) => distanceM <= SPORTS[values.sport].maxSpeedMps * activity.elapsedSec;
+        return z
+            .object({ ...described, [name]: shape[name].refine(isPossible, "This is too far for the time recorded.") })
+            .transform(({ [name]: distanceM, ...changes }) => ({ ...changes, distanceM }));
+    }
     return z
         .object({
             ...described,
@@ -131,9 +149,9 @@ export function workoutSchema(values, { activity, athlete, now }) {
 }
 
 /** A stored draft with the form's changes. Other pool lengths or stations mean another distance. */
-export function changedDraft(draft, changes) {
+export function changedDraft(draft, { distanceM: typedM, ...changes }) {
     const changed = { ...draft, ...changes };
-    const distanceM = detailsDistanceM(changed.details);
-    if (!distanceM || distanceM === detailsDistanceM(draft.details)) return changed;
-    return { ...changed, totals: { ...changed.totals, distanceM } };
+    const countedM = detailsDistanceM(changed.details);
+    const distanceM = countedM && countedM !== detailsDistanceM(draft.details) ? countedM : typedM;
+    return distanceM === undefined ? changed : { ...changed, totals: { ...changed.totals, distanceM } };
 }

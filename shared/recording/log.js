@@ -3,13 +3,18 @@
 
 export const LOG_VERSION = 1;
 
-/** The line break comes first, so that a write cut off midway cannot spoil the next one. */
+const escaped = (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, "0")}`;
+
+/**
+ * A write can be cut off midway. The line break comes first so that it cannot spoil the next one, and the text is ASCII
+ * because iOS refuses to read a whole file that holds half a character.
+ */
 export function encodeEvent(number, event) {
     const row =
         event.type === "fix"
             ? [number, event.at, event.lat, event.lng, event.accuracyM, event.altitudeM, event.speedMps]
             : [number, event];
-    return `\n${JSON.stringify(row)}`;
+    return `\n${JSON.stringify(row).replace(/[^ -~]/g, escaped)}`;
 }
 
 function parseLine(line) {

@@ -1,4 +1,5 @@
 // A recording is what its log adds up to. Events change it in place, so that an event costs the same at any length.
+import { LONGEST_ACTIVITY_SEC } from "../analysis/statedFigures.js";
 import { unroll } from "../coaching/steps.js";
 import { SPORTS, TRIATHLON_SEGMENTS } from "../sports.js";
 import { detailsKind } from "./details.js";
@@ -74,6 +75,9 @@ export function liveDetailsKind({ setup }) {
 /** Presses fall on whole seconds and never go back, even if the phone's clock does. */
 export const secondAt = (recording, at) =>
     Math.max(Math.round((at - recording.startAt) / 1000), recording.lastPressSec);
+
+/** A forgotten recording finishes by itself at the longest time that can be saved, and cannot be resumed. */
+export const hasRunOut = (recording, at) => secondAt(recording, at) >= LONGEST_ACTIVITY_SEC;
 
 export const canUndoStage = (recording, second) =>
     recording.stageStarts.length > 1 && !isHeld(recording) && second - lastOf(recording.stageStarts) < UNDO_SEC;
@@ -151,6 +155,9 @@ const PRESSES = {
         recording.options = { ...recording.options, ...changes };
         switchSpan(recording.autoPauseSpans, recording.options.autoPause, second);
     },
+    route(recording, { route }) {
+        recording.setup = { ...recording.setup, route };
+    },
     details(recording, { details }) {
         recording.details = details;
     },
@@ -164,7 +171,10 @@ const PRESSES = {
 
 export function applyEvent(recording, event) {
     if (event.at > recording.lastEventAt) recording.lastEventAt = event.at;
-    if (event.type === "fix") {
+    if (hasRunOut(recording, event.at) && event.type !== "describe" && event.type !== "step") {
+        recording.lastPressSec = LONGEST_ACTIVITY_SEC;
+        PRESSES.finish(recording, event);
+    } else if (event.type === "fix") {
         applyFix(recording, event);
     } else if (event.type === "reading") {
         applyReading(recording, event);

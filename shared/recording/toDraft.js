@@ -1,4 +1,3 @@
-import { LONGEST_ACTIVITY_SEC } from "../analysis/statedFigures.js";
 import { detailsDistanceM } from "./details.js";
 import { lastOf } from "./recording.js";
 import { completedExercises } from "./strength.js";
@@ -45,8 +44,7 @@ function detailsOf(recording, elapsedSec) {
 /** The draft of a finished recording. */
 export default function toDraft(recording) {
     const { setup, startAt, lastEventAt, stageStarts } = recording;
-    const endSec = Math.min(elapsedSecAt(recording, lastEventAt), LONGEST_ACTIVITY_SEC);
-    const elapsedSec = Math.max(endSec, lastOf(stageStarts) + 1);
+    const elapsedSec = Math.max(elapsedSecAt(recording, lastEventAt), lastOf(stageStarts) + 1);
     const whole = measureSpan(recording, 0, elapsedSec);
     const samples = toSamples(recording, elapsedSec);
     const details = detailsOf(recording, elapsedSec);

@@ -109,6 +109,23 @@ test("case: a walk queued offline survives a restart, waits for its own athlete,
     expect(await savedActivities(other, 0)).toEqual([]);
 });
 
+test("double taps neither pause nor save a treadmill run, whose distance is typed", async ({ page, athlete }) => {
+    const doubleTap = (name) => page.getByRole("button", { name, exact: true }).dblclick({ delay: 50 });
+    await openAs(page, athlete, "/record");
+    await pick(page, "Run");
+    await pick(page, "Indoor");
+    await doubleTap("Start");
+    await expect(page.getByRole("button", { name: "Pause", exact: true })).toBeVisible();
+    await play(page, 1800);
+    await doubleTap("Finish");
+    await page.getByRole("textbox", { name: "Distance" }).fill("62");
+    await press(page, "Save activity");
+    await expect(page.getByText("Correct the figures marked in red.")).toBeVisible();
+    await page.getByRole("textbox", { name: "Distance" }).fill("6,2");
+    await shoot(page, "save-treadmill");
+    await expect(figure(await saveRecording(page, "Treadmill"), "Distance")).toContainText("6.20");
+});
+
 test("each state of the location permission says what to do before the start", async ({ page, athlete }) => {
     const start = page.getByRole("button", { name: "Start", exact: true });
     await openAs(page, athlete, "/record");

@@ -102,4 +102,12 @@ test("a followed route shows and speaks its turn, and warns when it is left", as
     const { said, buzzes } = await phoneOutputs(page);
     expect(said.join(" ")).toMatch(/In 40 metres, turn left\..*off the route\..*Back on the route\..*end of the route/);
     expect(buzzes).toBeGreaterThanOrEqual(4);
+
+    await press(page, "Options");
+    await press(page, "Route: To the lake");
+    await press(page, "No route");
+    await expect(guidance).toBeHidden();
+    await page.goto(`/routes/${id}`);
+    await press(page, "Follow this route");
+    await expect(guidance).toContainText("End of the route");
 });

@@ -1,9 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
-import { askedFigures, figureFields, TRIATHLON_DISTANCES } from "../../../shared/activities/figureFields.js";
-import { detailsFor } from "../../../shared/activities/workoutForm.js";
+import { figureFields, TRIATHLON_DISTANCES } from "../../../shared/activities/figureFields.js";
 import { speedOf } from "../../../shared/analysis/numbers.js";
-import { detailsDistanceM } from "../../../shared/recording/details.js";
 import { formatDurationWords, formatTempo } from "../../../shared/units/format.js";
 import useUnits from "../../hooks/session/useUnits.js";
 import { space } from "../../theme/index.js";
@@ -44,15 +42,15 @@ function DistancePresets({ form, values, fields }) {
     );
 }
 
-/** The typed figures of a manual entry, two to a row. */
-export default function FigureFields({ form, values }) {
+/** The typed figures called `names`, two to a row. */
+export default function FigureFields({ form, values, names }) {
     const units = useUnits();
     const fields = figureFields(units);
     return (
         <>
             {values.sport === "triathlon" && <DistancePresets form={form} values={values} fields={fields} />}
             <View style={styles.grid}>
-                {askedFigures(values, detailsDistanceM(detailsFor(values))).map((name) => (
+                {names.map((name) => (
                     <TextField
                         key={name}
                         control={form.control}

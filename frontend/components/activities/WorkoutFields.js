@@ -1,6 +1,6 @@
 import { useController } from "react-hook-form";
 
-import { detailsFor, EARLIEST_DAY } from "../../../shared/activities/workoutForm.js";
+import { detailsFor, EARLIEST_DAY, typedFigures } from "../../../shared/activities/workoutForm.js";
 import { detailsKind } from "../../../shared/recording/details.js";
 import { SPORTS } from "../../../shared/sports.js";
 import useToday from "../../hooks/session/useToday.js";
@@ -14,15 +14,10 @@ import TimeField from "../forms/TimeField.js";
 import { SPORT_OPTIONS } from "../common/sportIcons.js";
 import DetailsEditor from "../recording/details/DetailsEditor.js";
 import FigureFields from "./FigureFields.js";
+import placeOptions from "./placeOptions.js";
 
 // A recording has no segments to turn into a triathlon's.
 const SINGLE_SPORTS = SPORT_OPTIONS.filter(({ value }) => value !== "triathlon");
-
-const placeOptions = (sport) =>
-    SPORTS[sport].places.map((place) => {
-        const [indoors, outdoors] = sport === "swimming" ? ["Pool", "Open water"] : ["Indoor", "Outdoor"];
-        return place === "indoor" ? { value: true, label: indoors } : { value: false, label: outdoors };
-    });
 
 function DetailsField({ control, values }) {
     const { field, fieldState } = useController({ control, name: "details" });
@@ -45,6 +40,7 @@ export default function WorkoutFields({ workout: { form, values }, activity }) {
     const { sport, indoor } = values;
     const isManual = !activity || activity.source === "manual";
     if (!isManual && activity.isMultisport) return null;
+    const figures = typedFigures(values, activity);
 
     return (
         <>
@@ -69,14 +65,12 @@ export default function WorkoutFields({ workout: { form, values }, activity }) {
                 />
             )}
             {isManual && (
-                <>
-                    <FieldRow>
-                        <DateField control={control} name="day" label="Date" min={EARLIEST_DAY} max={today} />
-                        <TimeField control={control} name="time" label="Start" />
-                    </FieldRow>
-                    <FigureFields form={form} values={values} />
-                </>
+                <FieldRow>
+                    <DateField control={control} name="day" label="Date" min={EARLIEST_DAY} max={today} />
+                    <TimeField control={control} name="time" label="Start" />
+                </FieldRow>
             )}
+            {figures.length > 0 && <FigureFields form={form} values={values} names={figures} />}
             {detailsKind(sport, indoor) && <DetailsField control={control} values={values} />}
         </>
     );

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import liveFigures from "../../../shared/recording/liveFigures.js";
 import { formatDistance, formatDuration } from "../../../shared/units/format.js";
+import useLiveValue from "../../hooks/recording/useLiveValue.js";
 import useTickingNow from "../../hooks/recording/useTickingNow.js";
 import useUnits from "../../hooks/session/useUnits.js";
 import { useRecordingStore } from "../../state/recordingStore.js";
@@ -15,7 +16,7 @@ import statusLooks from "./statusLooks.js";
 
 /** A recording folded away above the footer. It renders nothing when there is none. */
 export default function RecordingStrip() {
-    const recording = useRecordingStore((state) => state.recording);
+    const recording = useLiveValue("recording");
     return recording && <Strip recording={recording} />;
 }
 

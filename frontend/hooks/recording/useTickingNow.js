@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 
 import { getServices } from "../../state/services.js";
+import { isOnScreen } from "./useLiveValue.js";
 
 const LOOK_EVERY_MS = 200;
 
@@ -10,7 +11,7 @@ const wholeSecondsFrom = (originAt) => originAt + Math.round((getServices().cloc
 export default function useTickingNow(originAt = 0) {
     const [now, setNow] = useState(() => wholeSecondsFrom(originAt));
     useEffect(() => {
-        const timer = setInterval(() => setNow(wholeSecondsFrom(originAt)), LOOK_EVERY_MS);
+        const timer = setInterval(() => isOnScreen() && setNow(wholeSecondsFrom(originAt)), LOOK_EVERY_MS);
         return () => clearInterval(timer);
     }, [originAt]);
     return now;

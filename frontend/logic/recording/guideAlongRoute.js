@@ -38,10 +38,13 @@ export default function guideAlongRoute() {
     let follower = null;
     onRecordingProgress((recording) => {
         const route = recording?.setup.route;
-        if (!route) follower = null;
+        if (follower && follower.route !== route) {
+            follower = null;
+            useRecordingStore.setState({ guidance: null });
+        }
         if (!route || follower?.seen === recording.gps.track.timeSec.length) return;
 
-        follower ??= { course: prepareRoute(decodeTrack(route.trackPolyline)[0]), state: NOT_STARTED, seen: 0 };
+        follower ??= { route, course: prepareRoute(decodeTrack(route.trackPolyline)[0]), state: NOT_STARTED, seen: 0 };
         const cues = catchUp(follower, recording.gps.track);
         useRecordingStore.setState({ guidance: guidanceOf(follower.course, follower.state) });
         if (cues.length > 0) announce(cues, recording.setup.units);

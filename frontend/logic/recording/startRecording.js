@@ -43,7 +43,7 @@ export default async function startRecording(choices) {
             utcOffsetMin: utcOffsetMin(at, timeZone),
             planId,
             workout: workout && withOwnTargets(workoutOf(workout), athlete),
-            route: indoor || !route ? null : { id: route.id, name: route.name, trackPolyline: route.trackPolyline },
+            route: indoor ? null : route,
             stations: hasCourse ? withNames(stations) : null,
         }),
     );

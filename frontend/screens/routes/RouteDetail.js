@@ -21,8 +21,10 @@ import useRoute from "../../hooks/routes/useRoute.js";
 import useAction from "../../hooks/useAction.js";
 import useGoBack from "../../hooks/useGoBack.js";
 import shareRouteGpx from "../../logic/files/shareRouteGpx.js";
+import { logEvent } from "../../logic/recording/recorder.js";
 import { confirm } from "../../state/overlayStore.js";
-import { notifyDone } from "../../utils/notify.js";
+import { useRecordingStore } from "../../state/recordingStore.js";
+import { notifyDone, notifyError } from "../../utils/notify.js";
 
 const GONE = { icon: RouteOff, title: "Route not found", message: "It may have been deleted." };
 
@@ -61,7 +63,13 @@ export default function RouteDetail({ navigation, route: { params } }) {
         },
         { label: "Delete", icon: Trash, destructive: true, onPress: remove.run },
     ];
-    const follow = () => navigation.navigate("Record", { routeId: route.id }, { pop: true });
+
+    function follow() {
+        const { recording } = useRecordingStore.getState();
+        if (recording?.finished || recording?.setup.indoor) notifyError("Save or discard this recording first.");
+        else if (recording) logEvent("route", { route });
+        navigation.navigate("Record", { routeId: route.id }, { pop: true });
+    }
 
     return (
         <Screen

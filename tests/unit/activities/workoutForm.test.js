@@ -74,3 +74,18 @@ test("correcting a recorded swim's lengths corrects its distance", () => {
     assert.equal(changedDraft(swim, { details: pool(42) }).totals.distanceM, 1050);
     assert.equal(changedDraft(swim, { details: pool(40) }).totals.distanceM, 1010);
 });
+
+test("a treadmill run's distance can be typed, corrected and cleared, but a track's cannot", () => {
+    const draft = typedDraft("running", { elapsedSec: 1800, distanceM: 5000 }, { source: "gps", indoor: true });
+    const recorded = activityDocuments({ id: "owner_1", draft, athlete: ATHLETE, now })[0].data;
+    function edit(distanceM, activity = recorded) {
+        const values = { ...startingWorkout({ activity, athlete: ATHLETE, now }), distanceM };
+        const { data, error } = workoutSchema(values, { activity, athlete: ATHLETE, now }).safeParse(values);
+        return error ? error.issues.map(({ message }) => message) : changedDraft(draft, data).totals;
+    }
+    assert.deepEqual(edit("6,2"), { elapsedSec: 1800, distanceM: 6200 });
+    assert.deepEqual(edit(""), { elapsedSec: 1800, distanceM: null });
+    assert.deepEqual(edit("62"), ["This is too far for the time recorded."]);
+    assert.deepEqual(edit("far"), ["Enter a number in km."]);
+    assert.deepEqual(edit("6,2", { ...recorded, hasTrack: true }), draft.totals);
+});

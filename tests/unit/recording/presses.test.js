@@ -104,6 +104,20 @@ test("a log that was cut off and then written again gives each event once", () =
     assert.deepEqual(replayLog(log.slice(0, -9) + undoOnwards), { recording: rig.recording, nextNumber: 6 });
 });
 
+test("a log is ASCII whatever is typed, so that a cut cannot split a character", () => {
+    const rig = triathlon();
+    rig.press("describe", 10, { description: { title: "Zürich 🏊\n\\u" } });
+    assert.match(rig.log(), /^[\n -~]+$/);
+    assert.deepEqual(replayLog(rig.log()).recording, rig.recording);
+});
+
+test("a recording left paused finishes by itself after 100 hours, and stays finished", () => {
+    const rig = triathlon();
+    rig.press("pause", 600);
+    rig.press("resume", 100 * 3600);
+    assert.deepEqual([rig.recording.finished, rig.finish(101 * 3600).totals.elapsedSec], [true, 600]);
+});
+
 test("a log of another format version is refused", () => {
     assert.throws(() => replayLog(triathlon().log().replace('"version":1', '"version":2')), /another version/);
 });

@@ -89,6 +89,17 @@ test("a full disk is shown, and what could not be written is written later", asy
     assert.deepEqual(shown(), ["recording", 200, 600]);
 });
 
+test("a failed write is tried again with a later fix, even if no timer runs", async (context) => {
+    context.mock.timers.enable({ apis: ["setTimeout"] });
+    device.disk.full = true;
+    await run(0, 100);
+    device.disk.full = false;
+    await run(101, 110);
+    await settled();
+    await reopenAt(110);
+    assert.deepEqual(shown(), ["recording", 110, 330]);
+});
+
 test("starting again never replaces an unsaved recording", async () => {
     await run(0, 60);
     await relaunch();

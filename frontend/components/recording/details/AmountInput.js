@@ -6,7 +6,7 @@ import BareInput from "../../forms/BareInput.js";
 import FieldFrame from "../../forms/FieldFrame.js";
 
 /** A number typed through a `field` of shared/input. It reports null when empty, and NaN while it cannot be read. */
-export default function AmountInput({ field, value, onChange, style, ...inputProps }) {
+export default function AmountInput({ field, value, onChange, compact = true, style, ...inputProps }) {
     const [typed, setTyped] = useState(null);
     const isCurrent = typed !== null && Object.is(typed.value, value);
 
@@ -25,8 +25,8 @@ export default function AmountInput({ field, value, onChange, style, ...inputPro
                 invalid={Number.isNaN(value)}
                 keyboardType={field.keyboardType}
                 selectTextOnFocus
-                style={styles.box}
-                inputStyle={styles.input}
+                style={compact && styles.box}
+                inputStyle={compact && styles.input}
                 {...inputProps}
             />
         </FieldFrame>

@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import liveTrack from "../../../../shared/recording/liveTrack.js";
@@ -7,9 +7,9 @@ import { space } from "../../../theme/index.js";
 import AppText from "../../common/AppText.js";
 import TrackMap from "../../maps/TrackMap.js";
 
-export default function LiveMap({ recording }) {
+function LiveMap({ recording }) {
     const route = useDecodedTrack(recording.setup.route?.trackPolyline ?? "");
-    const track = useMemo(() => liveTrack(recording), [recording]);
+    const track = liveTrack(recording);
     const position = track.at(-1)?.at(-1);
 
     if (position || route.length > 0)
@@ -22,6 +22,12 @@ export default function LiveMap({ recording }) {
         </View>
     );
 }
+
+// The timer and the sensors change several times a second, and the track only when the athlete has moved.
+export default memo(
+    LiveMap,
+    (before, after) => before.lastMove === after.lastMove && before.recording.setup === after.recording.setup,
+);
 
 const styles = StyleSheet.create({
     map: { flexGrow: 20, minHeight: 180 },

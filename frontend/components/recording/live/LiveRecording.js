@@ -6,15 +6,16 @@ import { StyleSheet, View } from "react-native";
 import liveFigures from "../../../../shared/recording/liveFigures.js";
 import { liveDetailsKind } from "../../../../shared/recording/recording.js";
 import useKeepAwake from "../../../hooks/recording/useKeepAwake.js";
+import useLiveValue from "../../../hooks/recording/useLiveValue.js";
 import useTickingNow from "../../../hooks/recording/useTickingNow.js";
 import { logEvent } from "../../../logic/recording/recorder.js";
 import { restFor } from "../../../logic/recording/restTimer.js";
-import { useRecordingStore } from "../../../state/recordingStore.js";
 import { haptic } from "../../../utils/haptics.js";
 import Band from "../../common/Band.js";
 import Screen from "../../common/Screen.js";
 import Sheet from "../../common/Sheet.js";
 import RouteGuidance from "../../routes/RouteGuidance.js";
+import RoutePicker from "../../routes/RoutePicker.js";
 import BigButton from "../BigButton.js";
 import DetailsEditor from "../details/DetailsEditor.js";
 import RecordingOptions from "../RecordingOptions.js";
@@ -36,7 +37,7 @@ export default function LiveRecording({ recording }) {
     const { sport, indoor } = setup;
     const now = useTickingNow(recording.startAt);
     const figures = liveFigures(recording, now);
-    const guidance = useRecordingStore((state) => state.guidance);
+    const guidance = useLiveValue("guidance");
     const [locked, setLocked] = useState(false);
     const [choosing, setChoosing] = useState(false);
     useKeepAwake(options.keepAwake, "recording");
@@ -95,9 +96,10 @@ export default function LiveRecording({ recording }) {
                         />
                     </Band>
                 )}
-                {!indoor && <LiveMap recording={recording} />}
+                {!indoor && <LiveMap recording={recording} lastMove={recording.gps.motion?.anchor} />}
             </View>
             <Sheet open={choosing} onClose={() => setChoosing(false)} title="Options" flush>
+                {!indoor && <RoutePicker value={setup.route} onChange={(route) => logEvent("route", { route })} />}
                 <RecordingOptions
                     sport={sport}
                     indoor={indoor}

@@ -13,6 +13,7 @@ import useAction from "../../../hooks/useAction.js";
 import { keepSensorsConnected } from "../../../logic/recording/sensorLinks.js";
 import startRecording from "../../../logic/recording/startRecording.js";
 import { space } from "../../../theme/index.js";
+import placeOptions from "../../activities/placeOptions.js";
 import Band from "../../common/Band.js";
 import LinkRow from "../../common/LinkRow.js";
 import Screen from "../../common/Screen.js";
@@ -25,11 +26,6 @@ import CourseRow from "./CourseRow.js";
 import SportGrid from "./SportGrid.js";
 import StartDock from "./StartDock.js";
 import WorkoutPicker from "./WorkoutPicker.js";
-
-const placeOptions = (sport) => [
-    { value: false, label: sport === "swimming" ? "Open water" : "Outdoor" },
-    { value: true, label: sport === "swimming" ? "Pool" : "Indoor" },
-];
 
 export default function RecordSetup({ routeId, planId, templateId }) {
     const navigation = useNavigation();

@@ -30,12 +30,16 @@ const OBSTACLES = {
 export default function StartDock({ sport, indoor, workout, location, onStart }) {
     const navigation = useNavigation();
     const access = indoor ? "unneeded" : location.access;
+    const enterManually = () => navigation.replace("ManualEntry", { sport });
 
     if (access === "unasked") {
         return (
             <>
                 <Banner icon={MapPin} message="Tercet needs your location to draw your track and measure distance." />
-                <Button label="Allow location" onPress={location.askForForeground} />
+                <FieldRow>
+                    <Button label="Enter manually" variant="secondary" onPress={enterManually} />
+                    <Button label="Allow location" onPress={location.askForForeground} />
+                </FieldRow>
             </>
         );
     }
@@ -51,7 +55,7 @@ export default function StartDock({ sport, indoor, workout, location, onStart })
                         variant="secondary"
                         onPress={() => getServices().phoneSettings.open()}
                     />
-                    <Button label="Enter manually" onPress={() => navigation.replace("ManualEntry", { sport })} />
+                    <Button label="Enter manually" onPress={enterManually} />
                 </FieldRow>
             </>
         );
