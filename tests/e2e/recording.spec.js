@@ -120,7 +120,7 @@ test("double taps neither pause nor save a treadmill run, whose distance is type
     await doubleTap("Finish");
     await page.getByRole("textbox", { name: "Distance" }).fill("62");
     await press(page, "Save activity");
-    await expect(page.getByText("Correct the figures marked in red.")).toBeVisible();
+    await expect(page.getByText("Correct the distance, or leave it empty.")).toBeVisible();
     await page.getByRole("textbox", { name: "Distance" }).fill("6,2");
     await shoot(page, "save-treadmill");
     await expect(figure(await saveRecording(page, "Treadmill"), "Distance")).toContainText("6.20");
