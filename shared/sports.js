@@ -7,6 +7,8 @@ const DEFAULTS = {
     places: ["outdoor", "indoor"],
     maxSpeedMps: 12,
     autoPause: true,
+    // Whether a power meter can measure it. One in range of any other sport is not measuring this athlete.
+    hasPower: true,
     recordDistancesM: [],
     // Typical effort, for when neither heart rate nor power was measured.
     met: 6,
@@ -27,6 +29,7 @@ const ROWS = {
         label: "Swimming",
         noun: "Swim",
         icon: "swim",
+        hasPower: false,
         tempo: "swimPace",
         places: ["indoor", "outdoor"],
         autoPause: false,
@@ -41,7 +44,7 @@ const ROWS = {
         autoPause: false,
         met: 9,
     },
-    walking: { label: "Walking", noun: "Walk", icon: "walk", tempo: "pace", met: 3.5 },
+    walking: { label: "Walking", noun: "Walk", icon: "walk", hasPower: false, tempo: "pace", met: 3.5 },
     xcSkiing: {
         label: "Cross-country skiing",
         noun: "Ski",
@@ -57,7 +60,15 @@ const ROWS = {
         tempo: "paddlePace",
         recordDistancesM: [500, 1000, 2000, 5000, 10000],
     },
-    strength: { label: "Strength", noun: "Strength", icon: "strength", places: ["indoor"], autoPause: false, met: 5 },
+    strength: {
+        label: "Strength",
+        noun: "Strength",
+        icon: "strength",
+        hasPower: false,
+        places: ["indoor"],
+        autoPause: false,
+        met: 5,
+    },
     fitnessRacing: {
         label: "Indoor fitness racing",
         noun: "Fitness race",
@@ -66,11 +77,25 @@ const ROWS = {
         autoPause: false,
         met: 9,
     },
-    climbing: { label: "Climbing", noun: "Climb", icon: "climb", places: ["indoor", "outdoor"], autoPause: false },
+    climbing: {
+        label: "Climbing",
+        noun: "Climb",
+        icon: "climb",
+        hasPower: false,
+        places: ["indoor", "outdoor"],
+        autoPause: false,
+    },
     other: { label: "Other", noun: "Workout", icon: "other", tempo: "speed", met: 5 },
     // Legs in another order than a triathlon's, and the changes between legs. Neither can be picked.
     multisport: { label: "Multisport", noun: "Multisport", icon: "multisport", places: [], autoPause: false, met: 9 },
-    transition: { label: "Transition", noun: "Transition", icon: "transition", places: [], autoPause: false },
+    transition: {
+        label: "Transition",
+        noun: "Transition",
+        icon: "transition",
+        hasPower: false,
+        places: [],
+        autoPause: false,
+    },
 };
 
 export const SPORTS = Object.freeze(

@@ -117,10 +117,11 @@ function applyFix(recording, { at, lat, lng, accuracyM, altitudeM, speedMps }) {
 /** A null value says that the sensor has gone. */
 function applyReading(recording, event) {
     const timeSec = secondAt(recording, event.at);
+    const { hasPower } = SPORTS[currentSport(recording)];
     for (const channel in event.values) {
         const series = recording.readings[channel];
         if (series.length === 0 || lastOf(series).timeSec <= timeSec)
-            series.push({ timeSec, value: event.values[channel] });
+            series.push({ timeSec, value: hasPower || channel === "hr" ? event.values[channel] : null });
     }
 }
 

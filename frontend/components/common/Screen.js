@@ -16,6 +16,7 @@ export default function Screen({
     header,
     scroll = true,
     padded = false,
+    offlineBanner = true,
     footer,
     scrollRef,
     contentStyle,
@@ -30,7 +31,7 @@ export default function Screen({
     return (
         <View style={[styles.screen, { paddingTop: insets.top }]}>
             {header === undefined ? <ScreenHeader {...headerProps} /> : header}
-            <OfflineBanner />
+            {offlineBanner && <OfflineBanner />}
             {scroll ? (
                 <KeyboardAwareScrollView
                     ref={scrollRef}

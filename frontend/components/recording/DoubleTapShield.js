@@ -10,5 +10,9 @@ export default function DoubleTapShield() {
         const timer = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
         return () => clearTimeout(timer);
     }, []);
-    return isUp && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+    return isUp && <View collapsable={false} style={styles.shield} />;
 }
+
+const styles = StyleSheet.create({
+    shield: { position: "absolute", inset: 0, userSelect: "none" },
+});

@@ -26,7 +26,7 @@ export default function RecordedSummary({ draft }) {
                 </View>
             )}
             <View style={styles.figures}>
-                <StatGrid stats={stats.filter(({ term }) => term !== "load").slice(0, 6)} columns={3} />
+                <StatGrid stats={stats.filter(({ term }) => term !== "load").slice(0, 6)} columns={3} align="center" />
                 {isMultisport && <SegmentTable legs={figures.legs} />}
             </View>
         </View>
@@ -36,5 +36,5 @@ export default function RecordedSummary({ draft }) {
 const styles = StyleSheet.create({
     card: { borderRadius: radius.lg, overflow: "hidden", backgroundColor: colors.card },
     picture: { height: 140 },
-    figures: { padding: space.lg, gap: space.md },
+    figures: { paddingVertical: space.lg, paddingHorizontal: space.md, gap: space.md },
 });

@@ -104,6 +104,16 @@ test("a log that was cut off and then written again gives each event once", () =
     assert.deepEqual(replayLog(log.slice(0, -9) + undoOnwards), { recording: rig.recording, nextNumber: 6 });
 });
 
+test("a power meter counts on a triathlon's bike leg, and not in the water or in transition", () => {
+    const rig = triathlon();
+    for (const index of [0, 1, 2, 3]) {
+        rig.press("stage", index, { index });
+        rig.press("reading", index, { values: { hr: 150, powerW: 200 } });
+    }
+    const { samples } = rig.finish(4);
+    assert.deepEqual([[...samples.powerW], new Set(samples.hr)], [[NaN, NaN, 200, NaN, NaN], new Set([150])]);
+});
+
 test("a log is ASCII whatever is typed, so that a cut cannot split a character", () => {
     const rig = triathlon();
     rig.press("describe", 10, { description: { title: "Zürich 🏊\n\\u" } });

@@ -81,6 +81,11 @@ export default function ExercisesEditor({ value: exercises = [], onChange, onSet
                     </View>
                 </View>
             ))}
+            {exercises.length === 0 && onSetDone && (
+                <AppText color="secondary" align="center">
+                    Add an exercise, and tick each set as you finish it. Last time’s sets are filled in.
+                </AppText>
+            )}
             <Button
                 label="Add exercise"
                 icon={Plus}

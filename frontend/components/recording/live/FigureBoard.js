@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { SPORTS } from "../../../../shared/sports.js";
 import { DASH, formatDuration } from "../../../../shared/units/format.js";
 import useSensorReadings from "../../../hooks/recording/useSensorReadings.js";
 import useUnits from "../../../hooks/session/useUnits.js";
@@ -17,7 +18,10 @@ const inRows = (list) => (list.length > 3 ? [list.slice(0, 2), list.slice(2)] : 
 /** The figures of a running recording, large enough to read at arm's length. `compact` leaves room for a list or a route. */
 export default function FigureBoard({ recording, figures, compact }) {
     const units = useUnits();
-    const readings = Object.values(useSensorReadings())
+    const { heartRate, power } = useSensorReadings();
+    // Off the bike, a paired meter has usually stayed at home.
+    const showsPower = figures.sport === "cycling" || (SPORTS[figures.sport].hasPower && power.live);
+    const readings = (showsPower ? [heartRate, power] : [heartRate])
         .filter(({ device }) => device)
         .flatMap(({ values }) =>
             Object.entries(values).map(([channel, value]) => ({ ...CHANNEL_LOOKS[channel], value })),

@@ -72,7 +72,7 @@ export default function LiveRecording({ recording }) {
     );
 
     return (
-        <Screen header={header} footer={footer} contentStyle={styles.content}>
+        <Screen header={header} footer={footer} offlineBanner={false} contentStyle={styles.content}>
             <View style={[styles.body, locked && styles.untouchable]}>
                 <LiveNotices />
                 {guidance && <RouteGuidance guidance={guidance} />}
