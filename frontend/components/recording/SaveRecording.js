@@ -1,8 +1,10 @@
 import { useMemo, useState } from "react";
 import { useDebouncedCallback } from "use-debounce";
 
+import { needsTypedDistance } from "../../../shared/activities/workoutForm.js";
 import { detailsDistanceM } from "../../../shared/recording/details.js";
 import { detailsSchema } from "../../../shared/recording/detailsSchema.js";
+import { hasRunOut } from "../../../shared/recording/recording.js";
 import toDraft from "../../../shared/recording/toDraft.js";
 import useAction from "../../hooks/useAction.js";
 import { discardRecording, logEvent } from "../../logic/recording/recorder.js";
@@ -15,6 +17,7 @@ import ActionPill from "../common/ActionPill.js";
 import Button from "../common/Button.js";
 import DetailsEditor from "./details/DetailsEditor.js";
 import RecordedSummary from "./RecordedSummary.js";
+import TypedDistance from "./TypedDistance.js";
 import UntickedSets from "./UntickedSets.js";
 
 const TYPING_PAUSE_MS = 500;
@@ -30,27 +33,32 @@ const DISCARD = {
 const logDescription = ({ title, notes, media, effort, visibility, hideMap }) =>
     logEvent("describe", { description: { title, notes, media, effort, visibility, hideMap } });
 
-const withDetails = (draft, details) => ({
+const withTyped = (draft, details, typedM) => ({
     ...draft,
     details,
-    totals: draft.indoor ? { ...draft.totals, distanceM: detailsDistanceM(details) } : draft.totals,
+    totals: draft.samples?.lat ? draft.totals : { ...draft.totals, distanceM: typedM || detailsDistanceM(details) },
 });
 
 export default function SaveRecording({ recording }) {
     const [recorded] = useState(() => toDraft(recording));
     const [details, setDetails] = useState(recorded.details);
-    const draft = useMemo(() => withDetails(recorded, details), [recorded, details]);
-    const edited = details !== recorded.details;
+    const [typedM, setTypedM] = useState(null);
+    const draft = useMemo(() => withTyped(recorded, details, typedM), [recorded, details, typedM]);
+    const edited = details !== recorded.details || typedM !== null;
     const describeSoon = useDebouncedCallback(logDescription, TYPING_PAUSE_MS);
 
     async function save(fields, allowLeave) {
         const { data, error } = detailsSchema.safeParse(details);
         if (error) return notifyError(error.issues[0].message);
-        await saveRecording({ id: recording.setup.activityId, draft: withDetails(recorded, data), fields }, () => {
-            allowLeave();
-            openPage("Feed");
-            notifyDone("Activity saved");
-        });
+        if (Number.isNaN(typedM)) return notifyError("Correct the distance, or leave it empty.");
+        await saveRecording(
+            { id: recording.setup.activityId, draft: withTyped(recorded, data, typedM), fields },
+            () => {
+                allowLeave();
+                openPage("Feed");
+                notifyDone("Activity saved");
+            },
+        );
     }
 
     async function resume() {
@@ -69,7 +77,7 @@ export default function SaveRecording({ recording }) {
         <ActivityForm
             title="Save activity"
             back="close"
-            actions={<ActionPill label="Resume" onPress={resume} />}
+            actions={!hasRunOut(recording, recording.lastEventAt) && <ActionPill label="Resume" onPress={resume} />}
             draft={draft}
             saved={recording.description}
             dirty={edited}
@@ -78,6 +86,9 @@ export default function SaveRecording({ recording }) {
             after={<Button label="Discard recording" variant="destructive" onPress={() => discard.run()} />}
         >
             <RecordedSummary draft={draft} />
+            {needsTypedDistance(draft, draft.samples?.lat) && (
+                <TypedDistance draft={draft} value={typedM} onChange={setTypedM} />
+            )}
             {!edited && (
                 <UntickedSets
                     exercises={recording.details?.exercises}
