@@ -171,6 +171,12 @@ const PRESSES = {
 };
 
 export function applyEvent(recording, event) {
+    if (event.type === "clockSetBack") {
+        recording.startAt += event.at - recording.lastEventAt;
+        recording.lastEventAt = event.at;
+        recording.restUntilAt = null;
+        return;
+    }
     if (event.at > recording.lastEventAt) recording.lastEventAt = event.at;
     if (hasRunOut(recording, event.at) && event.type !== "describe" && event.type !== "step") {
         recording.lastPressSec = LONGEST_ACTIVITY_SEC;

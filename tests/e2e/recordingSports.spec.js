@@ -108,9 +108,12 @@ test("a strength session has sets, a rest timer and last time's values", async (
     await press(squat, "Add set");
     await squat.getByRole("checkbox", { name: "Set 1 done" }).click();
     await expect(page.getByRole("timer", { name: "Rest" })).toContainText(/1:\d\d/);
+    expect((await phoneOutputs(page)).awake).toBe(true);
     await shoot(page, "live-strength");
     await play(page, 90);
     await expect(page.getByRole("timer", { name: "Rest" })).toBeHidden();
+    await type(squat, "Set 2 weight", "82,5");
+    expect(await phoneOutputs(page)).toMatchObject({ awake: false, buzzes: 1 });
     await press(page, "Finish");
     await shoot(page, "save-strength");
     await press(page, "Include");

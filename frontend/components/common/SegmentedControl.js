@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
         backgroundColor: colors.card,
     },
     segment: { flexGrow: 1, flexShrink: 1, minHeight: sizes.target, padding: space.xs },
-    thumb: { flexGrow: 1, justifyContent: "center", paddingHorizontal: space.sm, borderRadius: radius.pill },
+    thumb: { flexGrow: 1, justifyContent: "center", paddingHorizontal: space.xxs, borderRadius: radius.pill },
     chosen: { backgroundColor: colors.primary },
 });

@@ -8,6 +8,8 @@ import { getServices } from "../../state/services.js";
 import createLogWriter from "./createLogWriter.js";
 import { forgetOwner, logAppender, readLog, readOwner, removeLog } from "./logFiles.js";
 
+const CLOCK_SLACK_MS = 10_000;
+
 let open = null;
 let turns = Promise.resolve();
 
@@ -37,6 +39,11 @@ function add(events) {
     return written;
 }
 
+// Otherwise all that follows would seem older than what is logged, and be dropped until the clock had caught up.
+function noticeClockSetBack() {
+    if (now() < open.recording.lastEventAt - CLOCK_SLACK_MS) add([{ type: "clockSetBack", at: now() }]);
+}
+
 function addDueSteps() {
     const dueSec = () => dueStepSec(open.recording, now());
     for (let startSec = dueSec(); startSec !== null; startSec = dueSec()) {
@@ -60,7 +67,9 @@ export function tickRecording() {
 
 /** Logs a press, a reading or an edit as of now. The types are those of shared/recording/recording.js. */
 export function logEvent(type, fields = {}) {
-    if (open) record([{ type, at: now(), ...fields }]);
+    if (!open) return;
+    noticeClockSetBack();
+    record([{ type, at: now(), ...fields }]);
 }
 
 async function release() {
@@ -128,6 +137,7 @@ export async function recordFixes(fixes) {
         });
     }
     if (!open || open.recording.finished) return false;
+    noticeClockSetBack();
     // Indoors, fixes only keep the app awake, and no position is kept.
     if (open.recording.setup.indoor) tickRecording();
     else await record(fixEvents(open.recording, fixes, now()));

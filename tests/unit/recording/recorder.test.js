@@ -100,6 +100,22 @@ test("a failed write is tried again with a later fix, even if no timer runs", as
     assert.deepEqual(shown(), ["recording", 110, 330]);
 });
 
+for (const [stamps, lagMs] of [
+    ["follow it", 3_600_000],
+    ["keep satellite time", 0],
+]) {
+    test(`nothing is lost when the phone's clock is set back an hour and fixes ${stamps}`, async () => {
+        await run(0, 600);
+        for (const fix of steadyFixes(601, 700, 3)) {
+            second = (fix.at - instantOf(3600)) / 1000;
+            await app.recordFixes([{ ...fix, at: fix.at - lagMs }]);
+        }
+        await reopenAt(second);
+        // Only the second in which the clock jumped is unknown.
+        assert.deepEqual(shown(), ["recording", 699, 2100]);
+    });
+}
+
 test("starting again never replaces an unsaved recording", async () => {
     await run(0, 60);
     await relaunch();
