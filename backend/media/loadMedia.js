@@ -1,6 +1,5 @@
 import { CHUNK_BYTES, chunkCount, mediaPath } from "../../shared/media/attachments.js";
 import { connection } from "../connection.js";
-import { connectivity, isOnline } from "../data/connectivity.js";
 import { throwPlainError } from "../data/plainError.js";
 import { readCopy, storeCopy } from "../data/storedCopies.js";
 import localMedia from "./localMedia.js";
@@ -11,7 +10,6 @@ export async function loadMediaRecord(attachment) {
     const { uid } = connection;
     const atHand = (await readCopy(mediaPath(attachment))) ?? (await localMedia().readRecord(attachment.mediaId));
     if (atHand || !attachment.activityId) return atHand;
-    if (!isOnline(connectivity.getState())) throwPlainError({ code: "unavailable" });
     const record = await readMediaRecord(attachment);
     if (record && connection.uid === uid) storeCopy(mediaPath(attachment), record);
     return record;

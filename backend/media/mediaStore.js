@@ -4,23 +4,25 @@ import { doc, getDoc, setDoc } from "firebase/firestore/lite";
 import { activityPath } from "../../shared/activities/paths.js";
 import { chunkPath, mediaPath } from "../../shared/media/attachments.js";
 import { connection } from "../connection.js";
+import { connectivity, isOnline } from "../data/connectivity.js";
 import { throwPlainError } from "../data/plainError.js";
 
 // A request on a connection that died midway may never fail by itself.
 const GIVE_UP_MS = 180_000;
 
-function inTime(request) {
+async function ask(request) {
+    if (!isOnline(connectivity.getState())) throwPlainError({ code: "unavailable" });
     let timer;
     const deadline = new Promise(
         (_, reject) => (timer = setTimeout(reject, GIVE_UP_MS, { code: "deadline-exceeded" })),
     );
-    return Promise.race([request, deadline])
+    return Promise.race([request(), deadline])
         .catch(throwPlainError)
         .finally(() => clearTimeout(timer));
 }
 
-const read = async (path) => (await inTime(getDoc(doc(connection.mediaDb, path)))).data() ?? null;
-const write = (path, data) => inTime(setDoc(doc(connection.mediaDb, path), data));
+const read = async (path) => (await ask(() => getDoc(doc(connection.mediaDb, path)))).data() ?? null;
+const write = (path, data) => ask(() => setDoc(doc(connection.mediaDb, path), data));
 
 /** `{ kind, bytes, durationSec, poster }`. It is written after the last chunk, so null means "not whole yet". */
 export const readMediaRecord = (attachment) => read(mediaPath(attachment));

@@ -6,12 +6,12 @@ import { demoDraft } from "../../dev/seed/demoDrafts.js";
 import { asJpeg, drawLandscape } from "../../dev/seed/pictures/landscape.js";
 import readDocument from "../../functions/src/common/readDocument.js";
 import { zonesPath } from "../../shared/privacy/zones.js";
-import { expect, openAs, setAirplaneMode, shoot, test } from "../support/browser.js";
+import { expect, openAs, openTab, setAirplaneMode, shoot, test } from "../support/browser.js";
 import { corners, runAlong, zoneAt } from "../support/ground.js";
 import chooseFiles from "../support/chooseFiles.js";
-import { pick, press } from "../support/recording.js";
+import { pick, play, press, saveRecording, startRecording } from "../support/recording.js";
 import { dumpDatabase, liveContext, newAthlete } from "../support/server.js";
-import { addRun, follow } from "../support/social.js";
+import { follow } from "../support/social.js";
 import { locationsIn, taggedPhoto, taggedVideo } from "../support/taggedMedia.js";
 
 const { db } = liveContext;
@@ -95,10 +95,16 @@ test("photos and videos saved offline upload without their location, and a secon
     await expect.poll(() => storedMedia(activityId), { timeout: 60_000 }).toHaveLength(3);
 });
 
-test("a video too long, one too many and a broken file are refused with the reason", async ({ page, athlete }) => {
-    const { id } = await addRun(liveContext, athlete);
+test("on Save, a video too long, one too many and a broken file are refused with the reason", async ({
+    page,
+    athlete,
+}) => {
     const short = await taggedVideo();
-    await openAs(page, athlete, `/activities/${id}/edit`);
+    await openAs(page, athlete);
+    await openTab(page, "Record");
+    await startRecording(page, { speedMps: 3 });
+    await play(page, 120);
+    await press(page, "Finish");
     await button(page, ADD).waitFor();
     await chooseFiles(page, ADD, {
         "long.mp4": await taggedVideo({ framesPerSweep: 75 * 30 }),
@@ -119,8 +125,15 @@ test("a video too long, one too many and a broken file are refused with the reas
     await expect(posters.last()).toHaveJSProperty("naturalHeight", 96);
     await page.getByRole("alert").scrollIntoViewIfNeeded();
     await shoot(page, "media-form");
-    await press(page, "Close");
-    await expect(page.getByRole("alertdialog")).toBeVisible();
+
+    await press(page, "Resume");
+    await press(page, "Finish");
+    const card = await saveRecording(page, "With four");
+    await button(card, "Video 1").hover();
+    await page.mouse.wheel(2000, 0);
+    await press(card, "Photo 1");
+    await expect(page.getByText("4 of 4", { exact: true })).toBeVisible();
+    await expect(page.getByRole("img", { name: "Photo 1" })).toBeInViewport();
 });
 
 test("a story is a 1080 × 1920 image with the cut track, or with none when the map is hidden", async ({
@@ -163,7 +176,7 @@ test("a story is a 1080 × 1920 image with the cut track, or with none when the 
     const race = await addActivity(liveContext, {
         draft: demoDraft("triathlon", { startAt: Date.UTC(2026, 5, 7, 8) }),
         athlete,
-        fields: { title: "Lakeside Olympic triathlon" },
+        fields: { title: "My first Olympic triathlon at the lakeside, in wind and rain, with a puncture on the way" },
     });
     await page.goto(`/activities/${race.id}/story`);
     await expect(preview).toContainText(/Swim.*T1.*Bike.*T2.*Run/);

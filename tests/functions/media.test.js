@@ -10,6 +10,7 @@ import { removeAbandonedMedia } from "../../backend/media/uploads.js";
 import { giveUpEntry, outbox } from "../../backend/outbox/outbox.js";
 import addMedia from "../../dev/seed/addMedia.js";
 import exportMedia from "../../frontend/logic/media/exportMedia.js";
+import eraseAccount from "../../functions/src/account/eraseAccount.js";
 import removeLeftovers from "../../functions/src/activities/removeLeftovers.js";
 import readDocument from "../../functions/src/common/readDocument.js";
 import createZipWriter from "../../shared/files/archive/createZipWriter.js";
@@ -151,4 +152,13 @@ test("a download resumes, is read once, pushes out the oldest beyond 200 MB, and
     assert.deepEqual(filesNamed("cache/media/"), [older[1], await load()]);
     await localMedia().removeDownloads();
     assert.deepEqual(filesNamed("cache/media/"), []);
+});
+
+test("deleting the account removes a video that was only half sent", async () => {
+    const line = cutAfter(1);
+    const activityId = await save([await phone.attach("video", threeChunks)]);
+    await eventually(() => assert.ok(line.failures > 0));
+    assert.equal((await storedMedia(activityId)).length, 1);
+    await eraseAccount(context, athlete.id, []);
+    assert.deepEqual(await storedMedia(activityId), []);
 });
