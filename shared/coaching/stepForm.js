@@ -31,8 +31,7 @@ export function targetField(targetType, { sport, units }, required) {
     return numberField({ unit: TARGET_UNITS[targetType], whole: true, min, max, required });
 }
 
-export function measuresFor(step, setting) {
-    const { sport } = setting;
+export function measuresFor(step, { sport }) {
     const hasDistance = SPORTS[sport].tempo !== null || sport === "fitnessRacing" || Boolean(step.distanceM);
     return ["time", hasDistance && "short", hasDistance && sport !== "swimming" && "long", "open"].filter(Boolean);
 }

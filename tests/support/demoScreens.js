@@ -14,6 +14,9 @@ export default function visitsOf({ name, path }, { demo, documents }, viewer) {
         const bySport = new Map(activitiesOf(viewer).map((activity) => [activity.sport, activity]));
         return [...bySport.values(), activitiesOf(demo.friends[0])[0]].map(({ id }) => ({ activityId: id }));
     }
+    if (name === "MediaViewer") {
+        return rowsIn("activities").flatMap(({ id, media }) => media.map((mediaId) => ({ activityId: id, mediaId })));
+    }
     const samples = {
         activityId: activitiesOf(viewer).find(({ isMultisport }) => isMultisport)?.id,
         uid: viewer.id === demo.coach.id ? demo.athlete.id : viewer.id,

@@ -1,4 +1,5 @@
-import keepPlansOnPhone from "../../../backend/coaching/keepPlansOnPhone.js";
+import keepOnPhone from "../../../backend/offline/keepOnPhone.js";
+import { latestPlans, ownTemplates } from "../../../shared/queries/coaching.js";
 import recheckOnLinkChange from "../../logic/coaching/recheckOnLinkChange.js";
 import AthletesPage from "../../screens/coaching/AthletesPage.js";
 import CoachAccessScreen from "../../screens/coaching/CoachAccessScreen.js";
@@ -34,5 +35,5 @@ export default {
             visible: ({ isCoach }) => isCoach,
         },
     ],
-    whileSignedIn: [keepPlansOnPhone, recheckOnLinkChange],
+    whileSignedIn: [keepOnPhone(latestPlans, ownTemplates), recheckOnLinkChange],
 };

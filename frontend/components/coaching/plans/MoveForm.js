@@ -16,7 +16,7 @@ export default function MoveForm({ subject: plan, onDirty, onClose }) {
     return (
         <>
             <PlanDayField control={control} />
-            <Button label="Move workout" disabled={!isDirty} {...saveButton} />
+            <Button label="Move workout" {...saveButton} disabled={!isDirty || saveButton.disabled} />
         </>
     );
 }
