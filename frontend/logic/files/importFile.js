@@ -3,7 +3,7 @@ import newId from "../../../backend/data/newId.js";
 import importActivity, { isImported } from "../../../backend/files/importActivity.js";
 import importRoute from "../../../backend/files/importRoute.js";
 import FileError from "../../../shared/files/FileError.js";
-import { withListing } from "../../../shared/files/archive/stravaListing.js";
+import withListing from "../../../shared/files/archive/withListing.js";
 import combineReadings from "../../../shared/files/combineReadings.js";
 import readWorkoutFile from "../../../shared/files/readWorkoutFile.js";
 import { DAY_MS } from "../../../shared/time/days.js";
@@ -24,7 +24,8 @@ function count(job, kind, isNew) {
 
 /** GPX need not name a sport and TCX knows only two, so the file's own name may have to tell. */
 function described(draft, name, listed) {
-    if (listed) return withListing(draft, listed);
+    const row = listed?.(draft);
+    if (row) return withListing(draft, row);
     return draft.sport === "other" && /\.(gpx|tcx)/i.test(name) ? withListing(draft, { type: name }) : draft;
 }
 

@@ -41,7 +41,7 @@ function fileOf(source, entry, { byName, byStart }) {
         checkSize(entry.size, /\.fit$/i.test(name) ? MAX_FIT_BYTES : MAX_XML_BYTES);
         return entryBytes(source, entry);
     }
-    return { name, read, inArchive: true, listed: byName.get(name) ?? (byStart.size > 0 ? { byStart } : null) };
+    return { name, read, inArchive: true, listed: ({ startAt }) => byName.get(name) ?? byStart.get(startAt) };
 }
 
 /** An archive that cannot be opened is visited like a file that cannot be read. */
@@ -95,7 +95,7 @@ async function walkInner(walk, outer, entry, archive, span) {
  * Calls `walk.visit({ name, progress, read, inArchive, listed })` for each picked file and each workout file in a
  * picked archive, from the `progress` given as `walk.resumeAfter` until `walk.isStopped()`. Nothing is unpacked before
  * `read()`, so only one file is in memory at a time. `walk.breathe()` is awaited during long stretches of unpacking.
- * An activity that an archive lists without a file is visited as `{ name, progress, draft }`.
+ * `listed(draft)` is its row in the archive's list; a row without a file is visited as `{ name, progress, draft }`.
  */
 export default function walkFiles(picked, walk) {
     return inTurn(walk, picked, [0, 1], async (file, span) => {

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { gzipSync, strToU8, zipSync } from "fflate";
 import createZipWriter from "../../../shared/files/archive/createZipWriter.js";
-import { withListing } from "../../../shared/files/archive/stravaListing.js";
+import withListing from "../../../shared/files/archive/withListing.js";
 import seededRandom from "../../../dev/seed/drafts/random.js";
 import { START_AT, runFit } from "../../support/fitFiles.js";
 import readPicked from "../../support/readPicked.js";
@@ -11,6 +11,7 @@ import { runGpx } from "../../support/xmlFiles.js";
 const RUN = runFit({ seconds: 20 });
 const outcomes = async (files, options) =>
     (await readPicked(files, options)).map(({ name, error }) => (error ? `${name}: ${error.message}` : name));
+const asListed = ({ contents: { activities }, listed }) => withListing(activities[0], listed(activities[0]));
 const nested = (levels) => zipSync(levels > 1 ? { "inner.zip": nested(levels - 1) } : { "run.fit": RUN });
 
 test("a Strava archive gives its titles, descriptions and sports, in any language", async () => {
@@ -22,8 +23,8 @@ test("a Strava archive gives its titles, descriptions and sports, in any languag
         "media/photo.jpg": strToU8("photo"),
         "activities.csv": strToU8(csv),
     });
-    const [{ contents, listed }, ...others] = await readPicked({ "export.zip": archive });
-    const { title, sport, assisted, choices } = withListing(contents.activities[0], listed);
+    const [file, ...others] = await readPicked({ "export.zip": archive });
+    const { title, sport, assisted, choices } = asListed(file);
     assert.deepEqual(
         [others, title, sport, assisted, choices.notes],
         [[], 'Zur Arbeit, "flott"', "cycling", true, "a\nb"],
@@ -53,8 +54,8 @@ test("a Garmin archive's list names the files of its inner archive, and a damage
         "Fitness/me_0_summarizedActivities.json": strToU8(JSON.stringify([{ summarizedActivitiesExport: [row] }])),
         "Fitness/me_1_summarizedActivities.json": strToU8("[{"),
     });
-    const [{ contents, listed }, damaged] = await readPicked({ "garmin.zip": archive });
-    const { title, indoor } = withListing(contents.activities[0], listed);
+    const [file, damaged] = await readPicked({ "garmin.zip": archive });
+    const { title, indoor } = asListed(file);
     assert.deepEqual([title, indoor, damaged.name], ["City 10K", true, "me_1_summarizedActivities.json"]);
 });
 
