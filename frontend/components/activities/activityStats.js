@@ -34,7 +34,7 @@ export function statsOf(figures, units) {
     const load =
         loadSource === "hr"
             ? counted("Load", "load", figures.load, "TRIMP")
-            : counted("Estimated load", "load", figures.load);
+            : counted("Est. load", "load", figures.load);
     return [
         distanceM > 0 && { label: "Distance", term: "distance", ...distanceParts(distanceM, units, sport) },
         distanceM > 0 || isMultisport ? mainTime : { ...mainTime, label: "Time" },

@@ -7,7 +7,7 @@ import AmountInput from "./details/AmountInput.js";
 /** The distance of a `draft` that had nothing to measure it, as on a treadmill. */
 export default function TypedDistance({ draft: { sport, indoor, totals }, value, onChange }) {
     const field = distanceField(useUnits(), { sport, max: SPORTS[sport].maxSpeedMps * totals.elapsedSec });
-    const hint = indoor ? "As the machine shows it, if it does." : "No GPS position was recorded.";
+    const hint = indoor ? "Optional. Copy it from the treadmill or trainer." : "No GPS position was recorded.";
     return (
         <FieldFrame label="Distance" hint={hint}>
             <AmountInput
