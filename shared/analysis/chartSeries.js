@@ -4,6 +4,8 @@ import { meanOf } from "./timeline.js";
 const MOST_POINTS = 160;
 // Over shorter stretches, speed is mostly the jitter of the positions.
 const SHORTEST_BUCKET_SEC = 5;
+// Indoors a watch repeats one altitude, which is no profile.
+const LEAST_RELIEF_M = 1;
 
 /** Even stretches of moving time, as sample indexes. Where distance comes in steps, as in a pool, they end on a step. */
 function bucketsOf({ movingSec, distanceM }, isStepped) {
@@ -38,6 +40,7 @@ export default function chartSeries(timeline, { isStepped = false } = {}) {
             while (index < to && Number.isNaN(degrees[index])) index++;
             return degrees[index];
         });
+    const altitudeM = means("altitudeM", 1) ?? [];
     return {
         movingSec: column(movingSec, 0, ({ middle }) => movingSec[middle] - movingSec[0]),
         distanceM: column(distanceM, 0, ({ middle }) => distanceM[middle] - distanceM[0]),
@@ -48,7 +51,7 @@ export default function chartSeries(timeline, { isStepped = false } = {}) {
             3,
             ({ from, to }) => (distanceM[to] - distanceM[from]) / (movingSec[to] - movingSec[from]),
         ),
-        altitudeM: means("altitudeM", 1),
+        altitudeM: Math.max(...altitudeM) - Math.min(...altitudeM) >= LEAST_RELIEF_M ? altitudeM : null,
         hr: means("hr", 0),
         powerW: means("powerW", 0),
         cadence: means("cadence", 0),

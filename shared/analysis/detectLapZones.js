@@ -48,7 +48,7 @@ export default function detectLapZones(laps, sport) {
     const first = isHard.indexOf(true);
     const last = isHard.lastIndexOf(true);
     const alternates = repeats >= 3 && last - first === 2 * (repeats - 1);
-    if (repeats < 2 || (areAutomatic(laps) && !alternates)) return steady;
+    if (repeats < 2 || (!restsAtWall && areAutomatic(laps) && !alternates)) return steady;
     return isHard.map((hard, index) => {
         if (hard) return "interval";
         if (index < first) return "warmup";

@@ -77,10 +77,10 @@ export function analyseLaps(draft, timed) {
     const given = draft.laps ?? [];
     // In a pool, a lap without a distance among laps that have one is a rest, whatever the samples smear into it.
     const hasRests = draft.sport === "swimming" && given.some((lap) => lap.distanceM > 0);
-    const figuresOf = (lap) => ({
-        ...lapFigures(lap, timed, draft.totals.elapsedSec),
-        ...(hasRests && !lap.distanceM && { distanceM: null }),
-    });
+    function figuresOf(lap) {
+        const figures = lapFigures(lap, timed, draft.totals.elapsedSec);
+        return hasRests && !lap.distanceM ? { ...figures, distanceM: null, movingSec: figures.durationSec } : figures;
+    }
     const laps = withinLimit(given.map(figuresOf));
     const zones = zonesOf(laps, draft);
     return laps.map((lap, index) => ({

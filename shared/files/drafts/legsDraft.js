@@ -1,4 +1,4 @@
-import { indexAtLeast, sliceSamples } from "../../samples/columns.js";
+import { sliceSamples } from "../../samples/columns.js";
 import fileDraft from "./fileDraft.js";
 import { legEnd } from "./groupLegs.js";
 import { multisportOf, tileLegs, tiledReadings, tiledSecond } from "./tileLegs.js";

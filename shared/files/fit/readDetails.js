@@ -1,16 +1,14 @@
 import { DETAIL_LIMITS, GRADE_SCALES, gradeRank } from "../../recording/details.js";
 import { roundTo } from "../../units/conversions.js";
 import { fieldNumbered, fitColumn } from "./fitColumns.js";
-import { secondsOf } from "./fitUnits.js";
 import { SPLIT } from "./messageNumbers.js";
+import { poolOf } from "./readPool.js";
 
 const CLIMB_FIELDS = { scale: 69, grade: 70, status: 71 };
 const SENT_STATUSES = [1, 3];
 // FIT starts YDS at 5.1, and from 5.10 has a grade without a letter before each "a".
 const ydsGrade = (rank) => (rank < 9 ? `5.${rank + 1}` : `5.${Math.floor((rank + 41) / 5)}${"aabcd"[(rank + 1) % 5]}`);
 const SCALE_BY_NUMBER = { 0: "yds", 1: "uiaa", 2: "french", 8: "v", 9: "font" };
-
-const isSwum = (length) => length.length_type === "active";
 
 function exerciseName(set, titles) {
     const [category] = set.category ?? [];
@@ -52,27 +50,6 @@ function climbsOf(index) {
         climbs.push({ scale, grade, attempts, sent: SENT_STATUSES.includes(statuses?.[row]) });
     });
     return climbs.length > 0 ? { climbs: climbs.slice(0, DETAIL_LIMITS.climbs) } : null;
-}
-
-function poolOf({ session: [session], length: allLengths }) {
-    const lengthM = session?.pool_length;
-    const lengths = Math.round(session?.total_distance / lengthM) || allLengths.filter(isSwum).length;
-    const isPool =
-        lengthM > 0 && lengthM <= DETAIL_LIMITS.poolLengthM && lengths > 0 && lengths <= DETAIL_LIMITS.lengths;
-    return isPool ? { pool: { lengthM, unit: session.pool_length_unit === "statute" ? "yd" : "m", lengths } } : null;
-}
-
-/** Many watches record no distance in a pool, only each length. These readings put it back; null without lengths. */
-export function lengthReadings({ session: sessions, length: allLengths }) {
-    const lengthM = sessions.find((session) => session.pool_length > 0)?.pool_length;
-    const lengths = allLengths.filter(isSwum);
-    if (!lengthM || lengths.length === 0) return null;
-    const ends = lengths.map((each) => Math.floor(secondsOf(each.start_time) + each.total_elapsed_time));
-    const starts = lengths.map((each, done) => Math.max(secondsOf(each.start_time), ends[done - 1] || 0));
-    return {
-        timeSec: Float64Array.from(starts.flatMap((start, done) => [start, ends[done]])),
-        distanceM: Float64Array.from(starts.flatMap((_, done) => [done * lengthM, (done + 1) * lengthM])),
-    };
 }
 
 /** The sets, climbs or pool of a single-sport file, as an activity's `details`. */

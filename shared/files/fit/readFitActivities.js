@@ -5,9 +5,10 @@ import legsDraft from "../drafts/legsDraft.js";
 import orderReadings from "../drafts/orderReadings.js";
 import closeUpDays from "./closeUpDays.js";
 import { secondsOf, statedOffsetMin } from "./fitUnits.js";
-import readDetails, { lengthReadings } from "./readDetails.js";
+import readDetails from "./readDetails.js";
 import readHeartbeats from "./readHeartbeats.js";
 import readLegs from "./readLegs.js";
+import { lengthReadings, restsAtWall } from "./readPool.js";
 import readRecords from "./readRecords.js";
 import { withTercetNote } from "./tercetNote.js";
 
@@ -41,22 +42,22 @@ function timerStops(events, lastRecordTime) {
 
 function readingsOf(index, summary) {
     const records = readRecords(index, summary.field_description);
-    // The first pool watches give their records a distance but no time.
-    const hasDistance = records.distanceM?.some((metres, row) => metres > 0 && records.timeSec[row] > 0);
-    const extras = [readHeartbeats(index), hasDistance ? null : lengthReadings(summary)];
+    const extras = [readHeartbeats(index), lengthReadings(summary, records)];
     return orderReadings(...extras.filter(Boolean), records);
 }
 
 export default function readFitActivities(index, decoded) {
     const { summary, readings } = closeUpDays(decoded, readingsOf(index, decoded));
-    const groups = groupLegs(readLegs(summary, readings.timeSec, index.isWhole));
+    const rests = restsAtWall(summary);
+    const withoutRests = (leg) => (rests ? { ...leg, totals: { ...leg.totals, movingSec: rests.swumSec } } : leg);
+    const groups = groupLegs(readLegs(summary, readings.timeSec, index.isWhole).map(withoutRests));
     const { manufacturer = "unknown", product = 0 } = summary.file_id[0] ?? {};
     const title = summary.workout_step.length > 0 && summary.workout[0]?.wkt_name;
     const file = {
         origin: `fit-${manufacturer}-${product}`,
         readings,
         laps: lapsOf(summary),
-        stops: timerStops(summary.event, readings.timeSec.at(-1)),
+        stops: [...timerStops(summary.event, readings.timeSec.at(-1)), ...(rests?.stops ?? [])],
         utcOffsetMin: statedOffsetMin([...summary.activity, ...summary.timestamp_correlation]),
         ...(title && { title }),
     };

@@ -179,6 +179,19 @@ test("timer events become pauses, also where the session's elapsed time leaves t
     }
 });
 
+test("rests at the wall are no part of a pool swim's pace, and keep their time among the laps", async () => {
+    const length = (from, seconds, type) =>
+        message(101, { 2: u32(T0 + from), 3: u32(seconds * 1000), 4: u32(seconds * 1000), 12: choice(type) });
+    const swum = (from) => [length(from, 30, 1), lap(from, 30, { 9: u32(2500) })];
+    const pool = session("swim", 0, 100, { distanceM: 50, fields: { 44: u16(2500) } });
+    const { activities } = await inspectFile(fitFile([swum(0), length(30, 40, 0), lap(30, 40), swum(70), pool]));
+    const [{ elapsedSec, movingSec, laps }] = activities;
+    assert.deepEqual(
+        [elapsedSec, movingSec, ...laps.map((each) => `${each.zone} ${each.movingSec}`)],
+        [100, 60, "interval 30", "recovery 40", "interval 30"],
+    );
+});
+
 test("a session that stops short of its records and has no distance leaves the moving time to them", () => {
     assert.deepEqual(draftOf([records(0, 500), session("run", 0, 200)]).totals, { elapsedSec: 500 });
 });
