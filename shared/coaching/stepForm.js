@@ -43,7 +43,7 @@ export function targetTypesFor(step, { sport }) {
         heartRateZone: true,
         heartRate: true,
         powerPctFtp: sport === "cycling",
-        power: !["swimming", "strength", "climbing", "walking"].includes(sport),
+        power: SPORTS[sport].hasPower,
     };
     return Object.keys(offered).filter((type) => offered[type] || type === step.targetType);
 }

@@ -5,7 +5,7 @@ import { endLink } from "../../functions/src/coaching/links.js";
 import writeFitWorkout from "../../shared/files/fit/writeFitWorkout.js";
 import readWorkoutFile from "../../shared/files/readWorkoutFile.js";
 import { addDays, DAY_MS, dayAtOffset } from "../../shared/time/days.js";
-import { expect, openAs, shoot, test } from "../support/browser.js";
+import { expect, openAs, setAirplaneMode, shoot, test } from "../support/browser.js";
 import { addPlan, linkCoach, TWO_REPEATS, twoRepeatsRun } from "../support/coaching.js";
 import { figure, phoneOutputs, pick, play, press, setOutdoors, startRecording } from "../support/recording.js";
 import { liveContext, newAthlete } from "../support/server.js";
@@ -131,7 +131,7 @@ test("Record leads through a workout, outlives a kill, and both people see plann
     await expect(step.getByRole("heading")).toHaveText("Recovery 1 of 2");
     await press(page, "Next");
     await setOutdoors(page, { speedMps: 3.5 });
-    await play(page, 680);
+    await play(page, 760);
     await expect(page.getByText("Workout complete", { exact: true })).toBeVisible();
     await press(page, "Finish");
     await press(page, "Save activity");
@@ -179,7 +179,10 @@ test("a coach's open screens and stored copies go with the link, also if it ende
     await expect.poll(isOnPhone).toBe(false);
 });
 
-test("a FIT workout imports once as a template, and shares as the same workout", async ({ page, athlete }) => {
+test("a FIT workout imports once as a template, shares as the same, and is edited and planned offline", async ({
+    page,
+    athlete,
+}) => {
     const buffer = Buffer.from(writeFitWorkout(thresholdRide(), Date.now()));
     await openAs(page, athlete, "/templates");
     await page.getByRole("button", { name: "Import FIT workouts" }).click();
@@ -194,4 +197,29 @@ test("a FIT workout imports once as a template, and shares as the same workout",
     await press(page, "Template options");
     const [file] = await Promise.all([page.waitForEvent("download"), press(page, "Share as a FIT file")]);
     expect(readWorkoutFile(await readFile(await file.path())).workouts).toEqual(readWorkoutFile(buffer).workouts);
+
+    await setAirplaneMode(page, true);
+    await press(page, "Template options");
+    await press(page, "Edit");
+    await press(page, "Cool-down options");
+    await press(page, "Duplicate");
+    await press(page, "Repeat options");
+    await press(page, "Move up");
+    await page.getByRole("button", { name: "Warm-up 50" }).click();
+    await pick(page, "HR zone");
+    await page.getByRole("checkbox", { name: "Z3" }).click();
+    await shoot(page, "builder-zones");
+    await press(page, "Save step");
+    await press(page, "Save template");
+    await expect(page.getByText("Zone 2–3 · 134–162 bpm")).toBeVisible();
+    await press(page, "Schedule");
+    await pick(page, "Tomorrow");
+    await press(page, "Add to calendar");
+    await expect(page.getByText("1 workout planned")).toBeVisible();
+
+    await connectWatch(liveContext, athlete.id);
+    await setAirplaneMode(page, false);
+    const kindsOnWatch = async () =>
+        (await watchOf(athlete.id).workouts()).map(({ workout }) => workout.steps.map(({ kind }) => kind).join(" "));
+    await expect.poll(kindsOnWatch).toEqual(["repeat warmup cooldown cooldown"]);
 });

@@ -1,7 +1,8 @@
 import useDocument from "../data/useDocument.js";
 
-/** A document that shows its `row` from a list until it has answered for itself, which offline it may never do. */
+/** A document, or its `row` from a list that is kept on the phone: offline, its own copy may be missing or older. */
 export default function useListedDocument(path, row) {
     const result = useDocument(path);
-    return row && ["loading", "offline"].includes(result.status) ? { ...result, status: "ready", data: row } : result;
+    const isBehind = ["loading", "offline"].includes(result.status) || result.data?.editedAt < row?.editedAt;
+    return row && isBehind ? { ...result, status: "ready", data: row } : result;
 }

@@ -9,6 +9,7 @@ import {
 } from "../../../../shared/coaching/stepForm.js";
 import useUnits from "../../../hooks/session/useUnits.js";
 import useEntryForm from "../../../hooks/useEntryForm.js";
+import { lapZoneColors } from "../../../theme/index.js";
 import Button from "../../common/Button.js";
 import ChipRow from "../../common/ChipRow.js";
 import SegmentedControl from "../../common/SegmentedControl.js";
@@ -17,7 +18,7 @@ import FieldRow from "../../forms/FieldRow.js";
 import TextField from "../../forms/TextField.js";
 import ZoneSpanField from "./ZoneSpanField.js";
 
-const KIND_OPTIONS = Object.entries(LAP_ZONES).map(([value, label]) => ({ value, label }));
+const KIND_OPTIONS = Object.entries(LAP_ZONES).map(([value, label]) => ({ value, label, color: lapZoneColors[value] }));
 const UNIT_NAMES = { m: "Metres", yd: "Yards", km: "Km", mi: "Miles" };
 const TARGET_NAMES = {
     none: "None",
@@ -57,7 +58,8 @@ export default function StepForm({ subject: { step, save }, sport, onDirty, onCl
 
     return (
         <>
-            <SegmentedControl
+            <ChipRow
+                wrap
                 label="Kind"
                 options={KIND_OPTIONS}
                 value={values.kind}
