@@ -18,15 +18,18 @@ const redirectOf = async (url, options) =>
     (await fetch(url, { ...options, redirect: "manual" })).headers.get("location");
 
 /** The address of the callback after the athlete's choice on the consent page. */
-async function consent(uid, { account = uid, choice = "allow" } = {}) {
+async function consent(uid, { account = uid, ...form } = {}) {
     const { url } = await act(uid, "begin");
-    return redirectOf(`${url}&login_hint=${account}`, { method: "POST", body: new URLSearchParams({ choice }) });
+    return redirectOf(`${url}&login_hint=${account}`, {
+        method: "POST",
+        body: new URLSearchParams({ choice: "allow", ...form }),
+    });
 }
 const answerAt = async (callback) => Object.fromEntries(new URL(await redirectOf(callback)).searchParams);
 
 test("a consent connects once, and starts the first sync", async () => {
     const uid = await newUid();
-    const callback = await consent(uid);
+    const callback = await consent(uid, { withPast: true });
     assert.match(await redirectOf(callback), /^tercet:\/\/watch-connected\?/);
     assert.equal(await stored(linkPath(uid)), null);
 
@@ -34,6 +37,7 @@ test("a consent connects once, and starts the first sync", async () => {
     await act(uid, "finish", answer);
     assert.equal((await stored(watchConnectionPath(uid))).status, "connected");
     assert.equal((await stored(syncRequestPath(uid))).count, 1);
+    assert.deepEqual(await act(uid, "sync"), { failure: null, activities: 6, healthDays: 14 });
     await assert.rejects(act(uid, "finish", answer), { code: "permission-denied" });
     assert.equal((await fetch(callback)).status, 400);
 });
