@@ -58,13 +58,7 @@ export default function StepForm({ subject: { step, save }, sport, onDirty, onCl
 
     return (
         <>
-            <ChipRow
-                wrap
-                label="Kind"
-                options={KIND_OPTIONS}
-                value={values.kind}
-                onChange={(kind) => change({ kind })}
-            />
+            <ChipRow label="Kind" options={KIND_OPTIONS} value={values.kind} onChange={(kind) => change({ kind })} />
             <FieldFrame label="Length" hint={measure === "open" && "Lasts until the lap button is pressed."}>
                 <SegmentedControl
                     label="Length"
