@@ -8,6 +8,16 @@ const heavierFirst = (first, second) => second.weightKg - first.weightKg || seco
 
 const secondsOf = (rows) => rows.reduce((total, row) => total + row.durationSec, 0);
 
+/** A line for each set, with equal neighbours folded into one. */
+function setLines(sets, units) {
+    const runs = [];
+    for (const words of sets.map((set) => setWords(set, units))) {
+        if (runs.at(-1)?.words === words) runs.at(-1).count += 1;
+        else runs.push({ words, count: 1 });
+    }
+    return runs.map(({ words, count }) => (count > 1 ? `${count} sets of ${words}` : words)).join("\n");
+}
+
 function exercises(rows, { units, compact }) {
     const { sets, reps, volumeKg } = strengthTotals(rows);
     const unit = weightUnit(units);
@@ -29,14 +39,12 @@ function exercises(rows, { units, compact }) {
             columns: [
                 { key: "name", label: "Exercise", flex: 3 },
                 { key: "count", label: "Sets" },
-                { key: "sets", label: compact ? "Best set" : "Lifted", flex: 2 },
+                { key: "sets", label: compact ? "Best set" : "Lifted", flex: 3 },
             ],
             rows: rows.map((row) => ({
                 name: row.name,
                 count: row.sets.length,
-                sets: shown(row.sets)
-                    .map((set) => setWords(set, units))
-                    .join("\n"),
+                sets: setLines(shown(row.sets), units),
             })),
         },
     };
