@@ -33,23 +33,25 @@ const pathsMentioning = (database, ...texts) =>
         .map(([path]) => path);
 
 async function assertGone({ id, email }) {
-    assert.deepEqual(pathsMentioning(await dumpDatabase(context.db), id, email), []);
+    assert.deepEqual(pathsMentioning(await dumpDatabase(context.db), id, JSON.stringify(email)), []);
     await assert.rejects(context.auth.getUser(id), { code: "auth/user-not-found" });
 }
 
-/** Delivers to each trigger the creation and the deletion of one of the user's former documents. */
+/** Delivers to each trigger the creation and the deletion of one of the user's former documents. Returns those that had none. */
 async function deliverLateEvents({ id }) {
     const paths = pathsMentioning(documents, id);
-    let delivered = 0;
-    for (const { document, run } of Object.values(TRIGGERS)) {
+    const untried = [];
+    for (const [name, { document, run }] of Object.entries(TRIGGERS)) {
         const pattern = document.replace(/\{(\w+)=\*\*\}/g, "(?<$1>.+)").replace(/\{(\w+)\}/g, "(?<$1>[^/]+)");
         const match = paths.map((path) => path.match(`^${pattern}$`)).find(Boolean);
-        if (!match) continue;
+        if (!match) {
+            untried.push(name);
+            continue;
+        }
         await run(context, { params: match.groups, before: null, after: documents[match.input] });
         await run(context, { params: match.groups, before: documents[match.input], after: null });
-        delivered += 1;
     }
-    return delivered;
+    return untried;
 }
 
 test("deletion needs a recent sign-in", async () => {
@@ -69,7 +71,8 @@ test("an interrupted erasure finishes on retry, and no late event brings the ath
     });
 
     await erase(demo.athlete);
-    assert.ok((await deliverLateEvents(demo.athlete)) >= Object.keys(TRIGGERS).length - 2);
+    // The demo athlete owns no club or challenge.
+    assert.deepEqual(await deliverLateEvents(demo.athlete), ["erasureRequested", "clubWritten", "challengeWritten"]);
     await assertGone(demo.athlete);
 });
 

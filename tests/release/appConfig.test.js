@@ -5,6 +5,9 @@ import { start } from "../../scripts/lib/processes.js";
 
 const expo = start("expo", ["config", "--type", "introspect", "--json"], { stdio: ["ignore", "pipe", "inherit"] });
 const { ios, android } = (await json(expo.stdout))._internal.modResults;
+const asked = android.manifest.manifest["uses-permission"]
+    .filter(({ $ }) => $["tools:node"] !== "remove")
+    .map(({ $ }) => $["android:name"].replace("android.permission.", ""));
 
 test("iOS can record with the screen locked, and every permission has Tercet's own text", () => {
     for (const mode of ["location", "bluetooth-central", "audio"])
@@ -18,9 +21,6 @@ test("iOS can record with the screen locked, and every permission has Tercet's o
 });
 
 test("Android asks for what recording needs, and for no camera, microphone or whole library", () => {
-    const asked = android.manifest.manifest["uses-permission"]
-        .filter(({ $ }) => $["tools:node"] !== "remove")
-        .map(({ $ }) => $["android:name"].replace("android.permission.", ""));
     const needed = [
         "ACCESS_BACKGROUND_LOCATION",
         "FOREGROUND_SERVICE_LOCATION",
@@ -34,6 +34,16 @@ test("Android asks for what recording needs, and for no camera, microphone or wh
     );
     assert.deepEqual(
         asked.filter((name) => /CAMERA|AUDIO|READ_MEDIA|ALERT_WINDOW/.test(name)),
+        [],
+    );
+});
+
+test("the health stores are only ever read", () => {
+    assert.equal(ios.entitlements["com.apple.developer.healthkit"], true);
+    const health = asked.filter((name) => name.startsWith("health."));
+    assert.ok(health.includes("health.READ_EXERCISE"));
+    assert.deepEqual(
+        health.filter((name) => !name.startsWith("health.READ_")),
         [],
     );
 });

@@ -1,9 +1,25 @@
 // What an export holds beside the FIT files. It lists what goes in, so a collection of secrets never gets in by default.
 import { activitiesOwnedBy } from "../../../shared/queries/account.js";
+import { linksAsAthlete } from "../../../shared/queries/coaching.js";
 import { allChallengeEntriesOf, ownRecords } from "../../../shared/queries/files.js";
 import * as social from "../../../shared/queries/social.js";
+import { watchConnectionPath } from "../../../shared/watch/connection.js";
 
-const OWN_COLLECTIONS = ["settings", "healthDays", "foodEntries", "gear", "races", "goals", "routines", "routes"];
+const OWN_COLLECTIONS = [
+    "settings",
+    "healthDays",
+    "foodEntries",
+    "gear",
+    "races",
+    "goals",
+    "routines",
+    "routes",
+    "workoutPlans",
+    "workoutTemplates",
+    "privateResults",
+    "insights",
+    "coachChat",
+];
 
 /** By the name of its JSON file: a document's `path(uid)`, or a `query({ uid })` with equality filters alone. */
 export default {
@@ -13,6 +29,8 @@ export default {
     ...Object.fromEntries(
         OWN_COLLECTIONS.map((collection) => [collection, { query: ({ uid }) => ownRecords({ uid, collection }) }]),
     ),
+    watch: { path: watchConnectionPath },
+    coaches: { query: linksAsAthlete },
     following: { query: social.followsFrom },
     followers: { query: social.followsTo },
     kudos: { query: social.kudosGivenBy },

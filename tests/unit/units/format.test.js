@@ -1,7 +1,9 @@
 import assert from "node:assert/strict";
 import test from "node:test";
 import * as dates from "../../../frontend/utils/formatDates.js";
-import * as format from "../../../shared/units/format.js";
+import * as formatModule from "../../../shared/units/format.js";
+
+const format = { ...formatModule };
 
 const EXAMPLES = [
     ["formatNumber", [1234567.891, 1], "1,234,567.9"],
