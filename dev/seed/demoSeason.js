@@ -11,16 +11,19 @@ const WEEKS = [
     [null, "easyRun", "climbing", "intervalRide", null, "ride", "easyRun"],
 ];
 
+/** The Sunday that ends a week, counted from today's. */
+export const sundayOf = (today, week) => addDays(weekStart(today), 7 * week + 6);
+
 export const PAST_RACES = [
     {
-        daysAgo: 109,
+        week: -16,
         kind: "triathlon",
         name: "Lakeside Triathlon",
         sport: "triathlon",
         distanceM: 51_500,
         targetSec: 9000,
     },
-    { daysAgo: 11, kind: "raceRun", name: "Riverside 10K", sport: "running", distanceM: 10_000, targetSec: 2520 },
+    { week: -2, kind: "raceRun", name: "Riverside 10K", sport: "running", distanceM: 10_000, targetSec: 2520 },
 ];
 
 // Sessions that take the place of the week's own, by days before today.
@@ -34,7 +37,7 @@ const ONE_OFFS = {
 };
 
 function sessionOn(daysAgo, day, today) {
-    const race = PAST_RACES.find((past) => past.daysAgo === daysAgo);
+    const race = PAST_RACES.find(({ week }) => sundayOf(today, week) === day);
     if (race) return { kind: race.kind, title: race.name, distanceM: race.distanceM };
     const weeksAgo = daysBetween(weekStart(day), weekStart(today)) / 7;
     const planned = WEEKS.at(-((weeksAgo + 2) % WEEKS.length))[daysBetween(weekStart(day), day)];

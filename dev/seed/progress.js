@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { defaultGear } from "../../shared/gear/gearUse.js";
-import { routineFromStarter } from "../../shared/routines/routines.js";
-import { addDays, instantAt } from "../../shared/time/days.js";
+import { routineFromStarter, STARTER_ROUTINES } from "../../shared/routines/routines.js";
+import { instantAt } from "../../shared/time/days.js";
 import addActivity from "./addActivity.js";
 import { demoDraft } from "./demoDrafts.js";
-import { demoSeason, PAST_RACES } from "./demoSeason.js";
+import { demoSeason, PAST_RACES, sundayOf } from "./demoSeason.js";
 import seededRandom from "./drafts/random.js";
 
 const NEW_SHOES_DAYS_AGO = 150;
@@ -38,9 +38,9 @@ const TITLES = {
 
 const RACES = [
     ...PAST_RACES,
-    { daysAgo: 0, name: "Club Night 5K", sport: "running", distanceM: 5000, targetSec: 1190 },
-    { daysAgo: -38, name: "City Half Marathon", sport: "running", distanceM: 21_097.5, targetSec: 5340 },
-    { daysAgo: -143, name: "Alpine Triathlon", sport: "triathlon", distanceM: 113_000, targetSec: 19_200 },
+    { name: "Club Night 5K", sport: "running", distanceM: 5000, targetSec: 1190 },
+    { week: 5, name: "City Half Marathon", sport: "running", distanceM: 21_097.5, targetSec: 5340 },
+    { week: 20, name: "Alpine Triathlon", sport: "triathlon", distanceM: 113_000, targetSec: 19_200 },
 ];
 
 const GOALS = [
@@ -67,19 +67,21 @@ function addSession(context, athlete, session) {
 }
 
 function addPlans({ db, clock }, { athlete, today }) {
+    const routines = Object.keys(STARTER_ROUTINES).map((starter, position) => ({
+        ...routineFromStarter(starter, randomUUID),
+        position,
+    }));
+    const allTicked = Object.fromEntries(routines.flatMap(({ items }) => items.map(({ id }) => [id, true])));
     const collections = {
         gear: GEAR,
         goals: GOALS,
-        races: RACES.map(({ daysAgo, kind, ...race }) => ({
+        races: RACES.map(({ week, kind, ...race }) => ({
             ...race,
-            date: addDays(today, -daysAgo),
+            date: week ? sundayOf(today, week) : today,
             activityId: null,
-            ticks: {},
+            ticks: week < 0 ? allTicked : {},
         })),
-        routines: ["raceMorning", "recovery"].map((starter, position) => ({
-            ...routineFromStarter(starter, randomUUID),
-            position,
-        })),
+        routines,
     };
     const batch = db.batch();
     for (const [collection, rows] of Object.entries(collections)) {

@@ -38,6 +38,12 @@ const tempoRun = ({ random }) => ({
     ],
 });
 
+function longRide({ random, distanceM = random.whole(62_000, 96_000) }) {
+    const attack = { distanceM: 800, effort: random.between(1.1, 1.3) };
+    const half = { distanceM: (distanceM - attack.distanceM) / 2, effort: 0.61 };
+    return { sport: "cycling", blocks: [half, attack, half] };
+}
+
 const intervalRide = ({ random }) => {
     const [count, durationSec, effort] = random.pick([
         [5, 300, 0.97],
@@ -114,7 +120,7 @@ export default {
     intervalRun,
     tempoRun,
     ride: steady("cycling", 0.62, [28_000, 45_000]),
-    longRide: steady("cycling", 0.61, [62_000, 96_000]),
+    longRide,
     intervalRide,
     poolSwim,
     openWaterSwim: steady("swimming", 0.7, [1500, 2200]),

@@ -25,6 +25,8 @@ function describeUse({ count, movingSec }) {
 export default function GearRow({ item, onPress }) {
     const units = useUnits();
     const { name, type, totalDistanceM, limitM, defaultFor, wear, retired, pending } = item;
+    // Climbing shoes gather hours, and would say 0 km for ever.
+    const isMeasuredByDistance = totalDistanceM > 0 || item.use.count === 0;
 
     return (
         <Tappable bounce={false} onPress={onPress}>
@@ -34,9 +36,11 @@ export default function GearRow({ item, onPress }) {
                 title={name}
                 subtitle={describeUse(item.use)}
             >
-                <AppText variant="figureSmall" color={retired ? "secondary" : "accent"}>
-                    {formatDistance(totalDistanceM, units, null, 1)}
-                </AppText>
+                {isMeasuredByDistance && (
+                    <AppText variant="figureSmall" color={retired ? "secondary" : "accent"}>
+                        {formatDistance(totalDistanceM, units, null, 1)}
+                    </AppText>
+                )}
             </ListRow>
             {(defaultFor.length > 0 || pending) && (
                 <View style={[styles.below, styles.tags]}>

@@ -11,14 +11,14 @@ import { MEASURE_LOOKS, formatMeasure, measureParts } from "./measureLooks.js";
 
 // Drawn in the unit that is shown, so that the axis has round figures.
 const axisUnitOf = (measure, units) =>
-    ({ weightKg: weightUnit(units), sleepMin: { size: 60 } })[measure] ?? { size: 1 };
+    ({ weightKg: weightUnit(units), sleepMin: { size: 60, suffix: " h" } })[measure] ?? { size: 1 };
 
 function changeOf(measure, change, units) {
     if (change === null) return null;
-    if (roundTo(change, Math.min(1, MEASURES[measure].digits)) === 0) return { text: "Steady" };
+    if (roundTo(change, Math.min(1, MEASURES[measure].digits)) === 0) return { text: "Steady trend" };
     const { worse } = MEASURE_LOOKS[measure];
     const tone = worse && (change > 0 === (worse === "high") ? "bad" : "good");
-    return { text: `${change > 0 ? "+" : ""}${formatMeasure(measure, change, units)}`, tone };
+    return { text: `Trend ${change > 0 ? "+" : ""}${formatMeasure(measure, change, units)}`, tone };
 }
 
 function TrendCard({ measure, days, today, spanDays }) {
@@ -60,7 +60,7 @@ function TrendCard({ measure, days, today, spanDays }) {
                     { key: "smooth", label: "Smoothed", color },
                 ]}
                 formatX={spanDays === null ? (day) => formatDay(day, today) : formatShortDay}
-                formatY={(value) => String(roundTo(value, 1))}
+                formatY={(value) => `${roundTo(value, 1)}${axisUnit.suffix ?? ""}`}
                 formatValue={(value) => formatMeasure(measure, value * axisUnit.size, units)}
             />
         </ChartCard>

@@ -67,7 +67,14 @@ export default function RaceRoutines({ race }) {
     const routines = useRoutines();
     const fitting = routinesFor(race, routines.data);
     if (fitting.length > 0) {
-        return fitting.map((routine) => <Checklist key={routine.id} routine={routine} race={race} />);
+        return (
+            <>
+                {fitting.map((routine) => (
+                    <Checklist key={routine.id} routine={routine} race={race} />
+                ))}
+                <NewRoutineButton variant="secondary" style={styles.add} />
+            </>
+        );
     }
     return (
         <WaitingSection title="Routines" result={routines} icon={ListChecks} advice={ADVICE}>
@@ -77,6 +84,7 @@ export default function RaceRoutines({ race }) {
 }
 
 const styles = StyleSheet.create({
+    add: { marginHorizontal: space.gutter },
     bar: { marginHorizontal: space.gutter, marginBottom: space.sm },
     item: {
         minHeight: sizes.control,
