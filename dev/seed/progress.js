@@ -58,7 +58,7 @@ function addSession(context, athlete, session) {
     const { kind, day, daysAgo, ...options } = session;
     const random = seededRandom(daysAgo);
     const startAt = instantAt(day, random.pick([7, 8, 17]) * 60 + random.whole(0, 55), athlete.timeZone);
-    const recorded = demoDraft(kind, { ...options, startAt, seed: daysAgo });
+    const recorded = demoDraft(kind, { title: TITLES[kind], ...options, startAt, seed: daysAgo });
     // Swims are typed in afterwards, so their load is estimated from the effort.
     const isTyped = kind === "poolSwim";
     const draft = isTyped ? { ...recorded, source: "manual", samples: null } : recorded;

@@ -35,6 +35,8 @@ test("readings typed offline outlast a restart and a watch's import, and set the
     await page.reload();
     await expect(card(page, "Weight")).toContainText("160.5 lb");
     await expect(card(page, "Body energy")).toContainText(/91.*Estimated/s);
+    await expect(page.getByText("Waiting to sync")).toBeVisible();
+    expect(await readDocument(liveContext.db, `users/${athlete.id}/healthDays/${today}`)).toBeNull();
     await storeHealthReadings(liveContext, { uid: athlete.id, readings: [{ date: today, sleepMin: 400, hrvMs: 61 }] });
     await setAirplaneMode(page, false);
     await expect(card(page, "HRV")).toContainText(/61 ms.*Watch/s);
