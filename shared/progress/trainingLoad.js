@@ -1,7 +1,7 @@
 // `loads` is { [day]: load }; a day that it lacks is a rest day.
 import { addDays, dayRange, daysBetween } from "../time/days.js";
 
-export const ACUTE_DAYS = 7;
+const ACUTE_DAYS = 7;
 export const CHRONIC_DAYS = 42;
 
 // With less history the chronic average is mostly empty days, and any training would look like a spike.
