@@ -3,6 +3,7 @@ import { rowOf } from "../../shared/data/querySpec.js";
 import { connection } from "../connection.js";
 import backOffMs from "./backOffMs.js";
 import buildQuery from "./buildQuery.js";
+import { connectivity, isOnline } from "./connectivity.js";
 import { plainError } from "./plainError.js";
 
 /** Unchanged rows keep their identity, so memoised list items do not render again. */
@@ -29,10 +30,16 @@ export default function watchSource(source, onData, onError) {
     let failures = 0;
     let stop;
     let retryTimer;
+    let answered;
+
+    // An answer from memory says nothing of the network: it also comes when another listener holds the same documents.
+    function reportIfOffline() {
+        if (!answered && !isOnline(connectivity.getState())) onError?.(plainError({ code: "unavailable" }));
+    }
 
     function subscribe() {
         const read = isDocument ? readOne : rowReader(source);
-        let answered = false;
+        answered = false;
         stop = onSnapshot(
             target,
             { includeMetadataChanges: true },
@@ -40,11 +47,12 @@ export default function watchSource(source, onData, onError) {
                 if (answered && !isDocument && snapshot.docChanges().length === 0) return;
                 const data = read(snapshot);
                 answered ||= !snapshot.metadata.fromCache;
-                if (!answered) return onError?.(plainError({ code: "unavailable" }));
+                if (!answered) return reportIfOffline();
                 failures = 0;
                 onData(data);
             },
             (error) => {
+                answered = true;
                 if (error.code !== "permission-denied") retryTimer = setTimeout(subscribe, backOffMs(failures++));
                 onError?.(plainError(error));
             },
@@ -52,7 +60,9 @@ export default function watchSource(source, onData, onError) {
     }
 
     subscribe();
+    const stopWaiting = connectivity.subscribe(reportIfOffline);
     return () => {
+        stopWaiting();
         clearTimeout(retryTimer);
         stop();
     };
