@@ -68,3 +68,13 @@ test("acceptance 8: sorted by reactions, the activity with 5 kudos comes before 
     await page.getByRole("radio", { name: "7 days" }).click();
     await expect(cards).toHaveText([/Recent run/]);
 });
+
+test("a malformed activity takes only its own card out of the Feed", async ({ page, athlete, consoleErrors }) => {
+    consoleErrors.allow(/TypeError/);
+    const friend = await newFriendOf(athlete);
+    const { id, ...run } = await addRun(server, friend, { title: "Sound run", startAt: daysAgo(2) });
+    await server.db.doc(`activities/${id}-malformed`).set({ ...run, startAt: daysAgo(1), legs: [null] });
+    await openAs(page, athlete);
+    await expect(page.getByText("An activity can't be shown.")).toBeVisible();
+    await expect(page.getByRole("article")).toHaveText([/Sound run/]);
+});

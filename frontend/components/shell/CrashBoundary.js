@@ -2,7 +2,10 @@ import { Component } from "react";
 import Button from "../common/Button.js";
 import ErrorState from "../common/ErrorState.js";
 
-/** Keeps a screen's crash to that screen. Recording and the outbox live outside React, so both carry on. */
+/**
+ * Keeps a crash to its screen, or with a `fallback` to a part of one. Recording and the outbox live outside React, so
+ * both carry on.
+ */
 export default class CrashBoundary extends Component {
     state = { crashed: false };
 
@@ -11,8 +14,9 @@ export default class CrashBoundary extends Component {
     }
 
     render() {
-        const { children, onBack } = this.props;
+        const { children, fallback, onBack } = this.props;
         if (!this.state.crashed) return children;
+        if (fallback) return fallback;
         return (
             <ErrorState
                 title="This screen ran into a problem"

@@ -2,13 +2,22 @@ import { memo } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { space } from "../../theme/index.js";
 import ActivityCard from "../activities/ActivityCard.js";
+import Banner from "../common/Banner.js";
 import Loaded from "../common/Loaded.js";
 import Skeleton from "../common/Skeleton.js";
 import Spinner from "../common/Spinner.js";
+import CrashBoundary from "../shell/CrashBoundary.js";
 import ReactionBar from "./ReactionBar.js";
 
+const UNREADABLE = <Banner inset message="An activity can't be shown." />;
+
+// Rules cannot check the inside of a list, so another athlete's activity may be malformed.
 const Item = memo(function Item({ activity }) {
-    return <ActivityCard activity={activity} footer={<ReactionBar activity={activity} />} />;
+    return (
+        <CrashBoundary fallback={UNREADABLE}>
+            <ActivityCard activity={activity} footer={<ReactionBar activity={activity} />} />
+        </CrashBoundary>
+    );
 });
 
 const renderItem = ({ item }) => <Item activity={item} />;
