@@ -29,7 +29,10 @@ test("acceptance 5: a second account sees no track point inside a privacy zone",
     athlete,
 }) => {
     const { follower, id } = await followedRun(athlete);
-    await openAs(page, athlete, "/settings/privacy-zones");
+    await openAs(page, athlete, `/activities/${id}`);
+    const warning = page.getByText("Others can see where you start and finish.");
+    await expect(warning).toBeVisible();
+    await page.goto("/settings/privacy-zones");
     await expect(page.getByText("No privacy zones yet")).toBeVisible();
     await shoot(page, "zones-empty");
     await press(page, "Add a zone");
@@ -58,6 +61,8 @@ test("acceptance 5: a second account sees no track point inside a privacy zone",
 
     await page.goto(`/activities/${id}`);
     await expect(mapOn(page).getByTestId("map-line")).toHaveCount(1);
+    await expect(mapOn(page).getByTestId("map-circle")).toHaveCount(1);
+    await expect(warning).toBeHidden();
     await shoot(page, "own-map");
     await pick(page, "As others see it");
     await expect(mapOn(page).getByTestId("map-line")).toHaveCount(2);

@@ -1,3 +1,4 @@
+import { linkPath } from "../../../shared/coaching/links.js";
 import { isBlockedWith } from "../../../shared/social/circle.js";
 import readDocument from "../common/readDocument.js";
 import { readCircle } from "./ties/circles.js";
@@ -9,5 +10,5 @@ export default async function maySeeActivity(db, uid, { ownerId, listed, visibil
     const circle = await readCircle(db, uid);
     if (isBlockedWith(circle, ownerId)) return false;
     if (visibility === "public" || circle.following.includes(ownerId)) return true;
-    return (await readDocument(db, `coachLinks/${uid}_${ownerId}`))?.status === "active";
+    return (await readDocument(db, linkPath(uid, ownerId)))?.status === "active";
 }

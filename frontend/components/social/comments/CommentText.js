@@ -4,6 +4,9 @@ import useOpenProfile from "../../../hooks/social/useOpenProfile.js";
 import { fontFaces } from "../../../theme/index.js";
 import AppText from "../../common/AppText.js";
 
+// Drawn as one, or a single comment could push the rest many screens down.
+const BLANK_LINES = /\n\s*\n/g;
+
 /** Only a handle that the server has matched to an athlete is a link. */
 export default function CommentText({ comment }) {
     const { text, mentions = [], mentionHandles = [] } = comment;
@@ -19,7 +22,7 @@ export default function CommentText({ comment }) {
         );
     }
 
-    return <AppText>{splitMentions(text).map(renderPiece)}</AppText>;
+    return <AppText>{splitMentions(text.replace(BLANK_LINES, "\n\n")).map(renderPiece)}</AppText>;
 }
 
 const styles = StyleSheet.create({

@@ -55,5 +55,11 @@ export default function GroupScreen({ view, groupId, title, isOpen = () => true,
 }
 
 const styles = StyleSheet.create({
-    introduction: { alignItems: "center", gap: space.sm, paddingHorizontal: space.xl, paddingBottom: space.lg },
+    introduction: {
+        alignItems: "center",
+        gap: space.sm,
+        paddingHorizontal: space.xl,
+        paddingTop: space.xs,
+        paddingBottom: space.lg,
+    },
 });
