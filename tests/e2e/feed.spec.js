@@ -69,12 +69,25 @@ test("acceptance 8: sorted by reactions, the activity with 5 kudos comes before 
     await expect(cards).toHaveText([/Recent run/]);
 });
 
-test("a malformed activity takes only its own card out of the Feed", async ({ page, athlete, consoleErrors }) => {
+test("the Feed scrolls past a malformed activity to the end of its second page", async ({
+    page,
+    athlete,
+    consoleErrors,
+}) => {
     consoleErrors.allow(/TypeError/);
     const friend = await newFriendOf(athlete);
-    const { id, ...run } = await addRun(server, friend, { title: "Sound run", startAt: daysAgo(2) });
-    await server.db.doc(`activities/${id}-malformed`).set({ ...run, startAt: daysAgo(1), legs: [null] });
+    const { id, ...run } = await addRun(server, friend, { title: "Oldest run", startAt: daysAgo(30) });
+    const addCopy = (days, fields) =>
+        server.db
+            .doc(`activities/${id}-${days}`)
+            .set({ ...run, title: "Later run", startAt: daysAgo(days), ...fields });
+    await Promise.all(Array.from({ length: 21 }, (_, index) => addCopy(index + 2)));
+    await addCopy(1, { hasTrack: true, legs: [null] });
     await openAs(page, athlete);
     await expect(page.getByText("An activity can't be shown.")).toBeVisible();
-    await expect(page.getByRole("article")).toHaveText([/Sound run/]);
+
+    await expect(async () => {
+        await page.getByRole("feed").evaluate((list) => (list.scrollTop += 600));
+        await expect(page.getByRole("article", { name: "Oldest run" })).toBeInViewport({ timeout: 200 });
+    }).toPass({ intervals: [100], timeout: 30_000 });
 });

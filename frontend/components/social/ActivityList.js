@@ -1,14 +1,15 @@
-import { memo } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { memo, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
-import { space } from "../../theme/index.js";
 import ActivityCard from "../activities/ActivityCard.js";
 import Banner from "../common/Banner.js";
 import Loaded from "../common/Loaded.js";
 import Skeleton from "../common/Skeleton.js";
-import Spinner from "../common/Spinner.js";
 import CrashBoundary from "../shell/CrashBoundary.js";
 import ReactionBar from "./ReactionBar.js";
 
+// No spinner: it would turn for as long as there is more, and a list puts off drawing rows while an animation runs.
+const COMING = <Skeleton rows={1} blockHeight={190} />;
 const UNREADABLE = <Banner inset message="An activity can't be shown." />;
 
 // Rules cannot check the inside of a list, so another athlete's activity may be malformed.
@@ -22,18 +23,27 @@ const Item = memo(function Item({ activity }) {
 
 const renderItem = ({ item }) => <Item activity={item} />;
 
+/** Under another screen the cards stand still, or an import would spend most of its time drawing them. */
+function useRowsLastSeen(rows) {
+    const isFocused = useIsFocused();
+    const [seen, setSeen] = useState(rows);
+    if (seen !== rows && (isFocused || seen.length === 0)) setSeen(rows);
+    return seen;
+}
+
 /** Cards with kudos and comments for a `paged` result of activities. Other props go to the FlatList. */
 export default function ActivityList({ paged, empty, contentStyle, ...listProps }) {
+    const activities = useRowsLastSeen(paged.data);
     return (
         <FlatList
-            data={paged.data}
+            data={activities}
             renderItem={renderItem}
             initialNumToRender={2}
             windowSize={7}
             onEndReached={paged.loadMore}
             onEndReachedThreshold={2}
             ListEmptyComponent={<Loaded result={paged} skeleton={<Skeleton blockHeight={190} />} empty={empty} />}
-            ListFooterComponent={paged.hasMore || paged.loadingMore ? <Spinner style={styles.more} /> : null}
+            ListFooterComponent={paged.hasMore || paged.loadingMore ? COMING : null}
             contentContainerStyle={[styles.content, contentStyle]}
             {...listProps}
         />
@@ -42,5 +52,4 @@ export default function ActivityList({ paged, empty, contentStyle, ...listProps 
 
 const styles = StyleSheet.create({
     content: { flexGrow: 1 },
-    more: { padding: space.xl },
 });

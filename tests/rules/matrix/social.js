@@ -46,7 +46,10 @@ export default [
         get: ["owner", "follower"],
         list: ["owner"],
     },
-    { path: "reports/owner_stranger", data: { reporterId: "owner", athleteId: "stranger", reason: "spam" } },
+    {
+        path: "reports/owner_stranger",
+        data: { reporterId: "owner", athleteId: "stranger", involves: ["owner", "stranger"], reason: "spam" },
+    },
     {
         path: "users/owner/inbox/item",
         data: { kind: "kudos", actorId: "follower", text: "gave you kudos", status: "unread", createdAt: 1 },
