@@ -17,5 +17,5 @@ export default function TermLabel({ label, term, style, ...textProps }) {
 
 const styles = StyleSheet.create({
     row: { flexDirection: "row", alignItems: "center", gap: 5, maxWidth: "100%" },
-    label: { flexShrink: 1 },
+    label: { flexShrink: 1, maxWidth: "100%" },
 });
