@@ -10,6 +10,13 @@ const [onlyStage, ...args] = process.argv.slice(2);
 let emulators;
 const emulatorEnv = async () => (await (emulators ??= startTestEmulators())).env;
 
+let seeded;
+async function seededEnv() {
+    const env = await emulatorEnv();
+    await (seeded ??= run(process.execPath, ["tests/support/seedDemoDatabase.js"], { env }));
+    return env;
+}
+
 function runNodeTests(folder, env) {
     const flags = args.filter((arg) => arg.startsWith("--"));
     const named = args.filter((arg) => !arg.startsWith("--"));
@@ -31,15 +38,11 @@ const STAGES = {
     unit: () => runNodeTests("tests/unit"),
     release: () => runNodeTests("tests/release"),
     rules: async () => runNodeTests("tests/rules", await emulatorEnv()),
-    functions: async () => runNodeTests("tests/functions", await emulatorEnv()),
-    async native() {
-        const env = await emulatorEnv();
-        await run(process.execPath, ["tests/support/demoDatabase.js"], { env });
-        await run("jest", ["--forceExit", ...args], { env });
-    },
+    functions: async () => runNodeTests("tests/functions", await seededEnv()),
+    native: async () => run("jest", ["--forceExit", ...args], { env: await seededEnv() }),
     async e2e() {
         findChromium();
-        const [env, app] = await Promise.all([emulatorEnv(), serveWebBuild({ development: true })]);
+        const [env, app] = await Promise.all([seededEnv(), serveWebBuild({ development: true })]);
         await run("playwright", ["test", ...args], { env: { ...env, ...app } });
     },
 };

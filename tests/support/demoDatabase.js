@@ -1,14 +1,4 @@
-// The demo data as `{ demo, documents }`. It is seeded once for each set of emulators, and kept in a file.
-import { existsSync, readFileSync, writeFileSync } from "node:fs";
-import seedDemo from "../../dev/seed/seedDemo.js";
-import { dumpDatabase, isolatedContext } from "./server.js";
+// The demo data as `{ demo, documents }`, as it stood in the live project before any test had run.
+import { readFileSync } from "node:fs";
 
-const file = `${process.env.TERCET_RUN_FOLDER}/demo.json`;
-
-if (!existsSync(file)) {
-    const context = isolatedContext();
-    const demo = await seedDemo(context);
-    writeFileSync(file, JSON.stringify({ demo, documents: await dumpDatabase(context.db) }));
-}
-
-export default JSON.parse(readFileSync(file, "utf8"));
+export default JSON.parse(readFileSync(`${process.env.TERCET_RUN_FOLDER}/demo.json`, "utf8"));
