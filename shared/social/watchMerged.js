@@ -2,7 +2,7 @@ import { cursorOf } from "../data/querySpec.js";
 
 export const PAGE_SIZE = 20;
 // Shared among the queries for their first rows.
-const OPENING_READS = 90;
+const OPENING_READS = 72;
 // How many rows more than it lacks a page may read, to save round trips.
 const SPARE_READS = 10;
 
