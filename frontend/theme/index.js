@@ -37,7 +37,7 @@ export const text = {
     body: typeStyle(14, 20, "medium"),
     paragraph: typeStyle(15, 22, "regular"),
     label: typeStyle(13, 18, "semiBold"),
-    cell: typeStyle(13, 18, "medium", EVEN_DIGITS),
+    cell: typeStyle(13, 18, "medium", { ...EVEN_DIGITS, letterSpacing: 0.3 }),
     caption: typeStyle(12, 17, "regular"),
     overline: typeStyle(11, 15, "bold", { letterSpacing: 0.5, textTransform: "uppercase" }),
     tiny: typeStyle(11, 14, "semiBold"),

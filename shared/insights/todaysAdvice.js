@@ -93,9 +93,9 @@ const hardestOf = (workouts) =>
     ["hard", "moderate", "easy"].flatMap((intensity) => workouts.filter((one) => one.intensity === intensity))[0];
 
 /**
- * `{ level: "rest" | "easy" | "hard", range: [least, most] load, reason, doneLoad, workouts }`, where `workouts` are
- * those that a coach assigned for today. It needs no food, goals, weeks or routines in the history. A rest card that
- * is on show keeps the day from being hard.
+ * `{ level: "rest" | "easy" | "hard", range: [least, most] load, reason, doneLoad, workouts, isRaceDay }`, where
+ * `workouts` are those that a coach assigned for today. It needs no food, goals, weeks or routines in the history.
+ * A rest card that is on show keeps the day from being hard.
  */
 export default function todaysAdvice(history, showsRestCard) {
     const { athlete, healthDays, loads, predictions, today } = history;
@@ -103,9 +103,9 @@ export default function todaysAdvice(history, showsRestCard) {
     const typicalLoad = sessions.length >= SESSION.fewest ? median(sessions) : null;
     const readiness = readinessOn({ days: healthDays, loads, day: today });
     const workouts = history.workouts.filter(({ date, isAssigned }) => date === today && isAssigned);
+    const [race] = racesAhead(history, 0, 0);
 
     function verdict() {
-        const [race] = racesAhead(history, 0, 0);
         const warning = caution(history, readiness, showsRestCard);
         if (race) {
             const seconds = race.targetSec ?? racePredictionSec(race, predictions);
@@ -125,5 +125,12 @@ export default function todaysAdvice(history, showsRestCard) {
     }
 
     const { level, reason, range } = verdict();
-    return { level, reason, range: range ?? rangeOf(level, typicalLoad), doneLoad: loads[today] ?? 0, workouts };
+    return {
+        level,
+        reason,
+        range: range ?? rangeOf(level, typicalLoad),
+        doneLoad: loads[today] ?? 0,
+        workouts,
+        isRaceDay: Boolean(race),
+    };
 }

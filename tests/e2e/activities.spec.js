@@ -82,7 +82,7 @@ test("a triathlon's segments open as their own sports, for a stranger too", asyn
     await expect(rowsOf(page, "Segments")).toHaveText([/Swim/, /T1/, /Bike/, /T2/, /Run/]);
     await shoot(page, "activity-card");
     await rowsOf(page, "Segments").first().click();
-    await expect(rowsOf(page, "Segments").nth(2)).toHaveText(/km.*bpm.*km\/h.*W/);
+    await expect(rowsOf(page, "Segments").nth(2)).toHaveText(/bpm.*km.*km\/h.*W/);
     await shoot(page, "activity-triathlon", { tall: true });
 
     await rowsOf(page, "Segments").nth(2).click();

@@ -125,7 +125,8 @@ test("a run from two devices counts once, and exports alone or with everything",
         await expect(page.getByRole("dialog")).toBeHidden();
     }
 
-    await page.goto("/settings/export");
+    await page.goto("/settings");
+    await press(page, "Export your data");
     await expect(page.getByText("Take everything with you")).toBeVisible();
     await shoot(page, "export");
     await press(page, "Create archive");

@@ -110,5 +110,5 @@ test("a club is created, found and joined, and a new challenge counts an earlier
     await page.getByRole("textbox", { name: "Name" }).fill("Twelve and a half");
     await page.getByRole("textbox", { name: "Target" }).fill("12,5");
     await button(page, "Create challenge").click();
-    await expect(page.getByRole("region", { name: "Your progress" })).toHaveText(/40%.*5\.0 km.*7\.5 km/);
+    await expect(page.getByRole("region", { name: "Your progress" })).toHaveText(/40 %.*5\.0 km.*7\.5 km/);
 });

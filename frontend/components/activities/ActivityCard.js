@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import useAthlete from "../../hooks/session/useAthlete.js";
 import useUnits from "../../hooks/session/useUnits.js";
-import { colors, radius, space } from "../../theme/index.js";
+import { colors, radius, sizes, space, text } from "../../theme/index.js";
 import AppText from "../common/AppText.js";
 import Stat from "../common/Stat.js";
 import StatGrid from "../common/StatGrid.js";
@@ -18,6 +18,7 @@ import ActivityTags from "./ActivityTags.js";
 import SegmentTable from "./SegmentTable.js";
 
 const PICTURE_HEIGHT = 200;
+const TITLE_OVERHANG = (sizes.target - text.heading.lineHeight) / 2;
 
 function Figures({ activity }) {
     const stats = statsOf(activity, useUnits()).map(({ note, ...stat }) => stat);
@@ -50,7 +51,14 @@ export default function ActivityCard({ activity, footer }) {
             {/* A screen reader would take one large button for a single item, so it gets the title as the link. */}
             <Tappable role="none" accessible={false} tabIndex={-1} bounce={false} onPress={open} style={styles.body}>
                 <View style={styles.words}>
-                    <AppText role="link" variant="heading" color="accent" numberOfLines={2} onPress={open}>
+                    <AppText
+                        role="link"
+                        variant="heading"
+                        color="accent"
+                        numberOfLines={2}
+                        onPress={open}
+                        style={styles.title}
+                    >
                         {activity.title}
                     </AppText>
                     {Boolean(activity.notes) && <AppText numberOfLines={3}>{activity.notes}</AppText>}
@@ -77,6 +85,7 @@ const styles = StyleSheet.create({
     },
     body: { gap: space.md, paddingTop: space.sm, paddingBottom: space.md },
     words: { gap: space.xxs },
+    title: { paddingVertical: TITLE_OVERHANG, marginVertical: -TITLE_OVERHANG },
     pictureRow: { flexDirection: "row", gap: space.lg, minHeight: PICTURE_HEIGHT },
     picture: { flex: 1, borderRadius: radius.md, overflow: "hidden" },
     statColumn: { justifyContent: "space-around", gap: space.sm, maxWidth: "50%" },

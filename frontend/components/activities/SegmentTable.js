@@ -49,8 +49,8 @@ export default function SegmentTable({ legs, onOpen }) {
                     </AppText>
                 </View>
             ),
-            time: formatDuration(durationSec),
-            distance: <TwoLines first={formatDistance(distanceM, units, sport)} second={sensor(avgHr, "bpm")} />,
+            time: <TwoLines first={formatDuration(durationSec)} second={sensor(avgHr, "bpm")} />,
+            distance: formatDistance(distanceM, units, sport),
             tempo: <TwoLines first={formatTempo(sport, speedMps, units)} second={sensor(avgPowerW, "W")} />,
             onPress: onOpen && (() => onOpen(order)),
         };

@@ -62,6 +62,6 @@ export function deeperStatsOf(leg, units) {
         counted("Max heart rate", "heartRate", leg.maxHr, "bpm"),
         counted("Cadence", "cadence", leg.avgCadence, cadenceUnit(sport)),
         counted("Decoupling", "decoupling", leg.decouplingPct, "%", 1),
-        counted("Estimated VO₂ max", "vo2max", leg.vo2max),
+        counted("Estimated VO₂ max", "vo2max", leg.vo2max, "ml/kg/min"),
     ].filter(Boolean);
 }

@@ -39,13 +39,12 @@ export default function ChartCard({ figure, figureColor, unit, change, caption, 
                 </View>
             )}
             {children}
-            {chips && <ChipRow label={`${bandProps.title} options`} inset style={styles.chips} {...chips} />}
+            {chips && <ChipRow label={`${bandProps.title} options`} {...chips} />}
         </Band>
     );
 }
 
 const styles = StyleSheet.create({
     headline: { marginTop: -space.sm, gap: space.xxs },
-    chips: { marginHorizontal: -space.gutter },
     figures: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: space.md },
 });

@@ -23,7 +23,8 @@ const kitSeriesOf = ({ key, color, area = false, line = true, dashed = false, th
  * `connectGaps` is set. `series` are `{ key, label, color, area?, dots?, line?, dashed?, thin?, format? }`.
  * `formatX` and `formatY` label the axes, `formatTitle` and `formatValue` the bubble. `clockX` and `clockY` step an
  * axis of seconds by round times; `inverted` puts low values on top, for pace. `band` (`{ low, high, color? }`) shades
- * a range. `onScrub` gets the row under the finger, then null. Also: `label`, `height`, `legend`, `fromZero`, `xTicks`.
+ * a range, and the y axis covers at least `leastSpan`. `onScrub` gets the row under the finger, then null.
+ * Also: `label`, `height`, `legend`, `fromZero`, `xTicks`.
  */
 export default function LineChart({
     data,
@@ -36,6 +37,7 @@ export default function LineChart({
     xTicks,
     band,
     fromZero = false,
+    leastSpan = 0,
     connectGaps = false,
     ...frameProps
 }) {
@@ -45,8 +47,10 @@ export default function LineChart({
     const xAxis = byDay
         ? dayAxis(data[0].x, data.at(-1).x, { format: formatX })
         : numberAxis(data[0].x, data.at(-1).x, { format: formatX ?? formatNumber, isClock: clockX, ticks: xTicks });
-    const values = series.flatMap(({ key }) => data.map((row) => row[key]));
-    const spanned = values.concat(band?.low, band?.high, fromZero ? 0 : null).filter(Number.isFinite);
+    const values = series.flatMap(({ key }) => data.map((row) => row[key])).filter(Number.isFinite);
+    const mean = values.reduce((sum, value) => sum + value / values.length, 0);
+    const margins = leastSpan && values.length ? [mean - leastSpan / 2, mean + leastSpan / 2] : [];
+    const spanned = values.concat(margins, band?.low, band?.high, fromZero ? 0 : null).filter(Number.isFinite);
     const yAxis = valueAxis(spanned, { format: formatY, isClock: clockY, inverted });
 
     const isDense = data.length > DENSE_ROWS;

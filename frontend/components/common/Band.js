@@ -12,7 +12,7 @@ export default function Band({ title, subtitle, term, action, flush = false, sty
         <View
             role={title ? "region" : undefined}
             aria-label={title}
-            style={[styles.band, !flush && styles.padded, style]}
+            style={[styles.band, flush ? Boolean(title) && styles.titledRows : styles.padded, style]}
             {...viewProps}
         >
             {Boolean(title) && <Heading title={title} subtitle={subtitle} term={term} action={action} inset={flush} />}
@@ -29,5 +29,6 @@ const styles = StyleSheet.create({
         borderTopWidth: sizes.hairline,
         borderBottomWidth: sizes.hairline,
     },
+    titledRows: { paddingVertical: space.xs },
     padded: { paddingHorizontal: space.gutter, paddingVertical: space.lg, gap: space.md },
 });

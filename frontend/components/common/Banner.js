@@ -27,7 +27,11 @@ export default function Banner({ tone = "info", icon, title, message, action, in
         >
             <Icon size={sizes.icon} color={ink} />
             <View style={styles.words}>
-                {Boolean(title) && <AppText variant="strong">{title}</AppText>}
+                {Boolean(title) && (
+                    <AppText variant="strong" numberOfLines={3}>
+                        {title}
+                    </AppText>
+                )}
                 {Boolean(message) && <AppText variant={title ? "caption" : "body"}>{message}</AppText>}
             </View>
             {action && <ActionPill color={ink} {...action} />}

@@ -21,7 +21,6 @@ export default function Chip({ selected, color, ...pillProps }) {
 const styles = StyleSheet.create({
     chip: {
         minHeight: 36,
-        paddingHorizontal: 14,
         borderWidth: 1,
         borderColor: colors.grid,
         backgroundColor: colors.divider,

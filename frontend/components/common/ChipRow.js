@@ -8,8 +8,8 @@ const toggled = (values, value) =>
     values.includes(value) ? values.filter((one) => one !== value) : [...values, value];
 
 /**
- * `options` are `{ value, label, icon?, color? }`; with `multiple`, `value` is a list. The row scrolls sideways unless
- * `wrap` is set. `inset` adds the page's gutter, for a row that stands outside a band.
+ * `options` are `{ value, label, icon?, color? }`; with `multiple`, `value` is a list. Unless `wrap` is set, the row
+ * scrolls sideways, out to the screen's edge. `inset` adds the page's gutter, for a row that stands outside a band.
  */
 export default function ChipRow({
     options,
@@ -25,7 +25,7 @@ export default function ChipRow({
         <View
             role={multiple ? "group" : "radiogroup"}
             aria-label={label}
-            style={[styles.row, inset && styles.inset, wrap && [styles.wrap, style]]}
+            style={[styles.row, (inset || !wrap) && styles.inset, wrap && [styles.wrap, style]]}
         >
             {options.map((option) => (
                 <Chip
@@ -46,7 +46,7 @@ export default function ChipRow({
             horizontal
             showsHorizontalScrollIndicator={false}
             keyboardShouldPersistTaps="handled"
-            style={[styles.scroller, style]}
+            style={[styles.scroller, !inset && styles.overGutter, style]}
         >
             {chips}
         </ScrollView>
@@ -55,6 +55,7 @@ export default function ChipRow({
 
 const styles = StyleSheet.create({
     scroller: { flexGrow: 0, flexShrink: 0 },
+    overGutter: { marginHorizontal: -space.gutter },
     row: { flexDirection: "row", columnGap: space.sm },
     wrap: { flexWrap: "wrap" },
     inset: { paddingHorizontal: space.gutter },

@@ -6,10 +6,12 @@ import AppText from "./AppText.js";
 import Tappable from "./Tappable.js";
 import TermLabel from "./TermLabel.js";
 
-function cellStyle({ flex = 1, align }, index) {
-    const side = align ?? (index === 0 ? "left" : "right");
-    return { flex, alignItems: side === "left" ? "flex-start" : "flex-end" };
-}
+const sideOf = ({ align }, index) => align ?? (index === 0 ? "left" : "right");
+
+const cellStyle = (column, index) => ({
+    flex: column.flex ?? 1,
+    alignItems: sideOf(column, index) === "left" ? "flex-start" : "flex-end",
+});
 
 /**
  * `columns` are `{ key, label, flex?, align?: "left" | "right", term? }`; the first is set left and the rest right.
@@ -37,7 +39,13 @@ function BodyRow({ row, columns }) {
         const content = row[column.key] ?? "–";
         return (
             <View key={column.key} role="cell" style={cellStyle(column, index)}>
-                {isValidElement(content) ? content : <AppText variant="cell">{content}</AppText>}
+                {isValidElement(content) ? (
+                    content
+                ) : (
+                    <AppText variant="cell" align={sideOf(column, index)}>
+                        {content}
+                    </AppText>
+                )}
             </View>
         );
     });

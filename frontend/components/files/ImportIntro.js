@@ -40,12 +40,14 @@ const SOURCES = [
 export default function ImportIntro({ visibility, onVisibilityChange, children }) {
     return (
         <>
-            <EmptyState
-                compact
-                icon={FileUp}
-                title="Bring your history along"
-                message="What you already have is skipped, and a whole import can be undone."
-            />
+            <Band>
+                <EmptyState
+                    compact
+                    icon={FileUp}
+                    title="Bring your history along"
+                    message="What you already have is skipped, and a whole import can be undone."
+                />
+            </Band>
             <Band title="Who can see imported activities">
                 <SegmentedControl
                     label="Visibility"

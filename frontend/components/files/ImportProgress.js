@@ -44,7 +44,7 @@ export default function ImportProgress({ job }) {
                     <ProgressBar
                         share={job.progress}
                         label={fileName ?? job.name}
-                        value={`${Math.floor(job.progress * 100)}%`}
+                        value={`${Math.floor(job.progress * 100)} %`}
                         color={isRunning ? "primary" : "secondary"}
                     />
                     <AppText variant="caption" color="secondary">

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import Gauge from "lucide-react-native/icons/gauge";
 import { StyleSheet, View } from "react-native";
 import { ORDINARY_SCORE } from "../../../shared/health/readiness.js";
@@ -19,11 +20,19 @@ function whatIsMissing(morningsNeeded) {
 }
 
 export default function ReadinessBand({ report: { readiness, cards } }) {
+    const navigation = useNavigation();
     const { score, level, factors, morningsNeeded } = readiness;
     if (score === null) {
+        const syncWatch = { label: "Sync a watch", onPress: () => navigation.navigate("WatchSync") };
         return (
             <Band title="Readiness" term="readiness">
-                <EmptyState compact icon={Gauge} title="Not enough data yet" message={whatIsMissing(morningsNeeded)} />
+                <EmptyState
+                    compact
+                    icon={Gauge}
+                    title="Not enough data yet"
+                    message={whatIsMissing(morningsNeeded)}
+                    action={morningsNeeded === null && syncWatch}
+                />
             </Band>
         );
     }

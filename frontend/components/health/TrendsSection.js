@@ -6,9 +6,9 @@ import TrendCard from "./TrendCard.js";
 
 const TREND_MEASURES = ["weightKg", "bodyFatPct", "restingHr", "hrvMs", "sleepMin"];
 const SPANS = [
-    { value: 30, label: "Month" },
-    { value: 90, label: "3 months" },
-    { value: 364, label: "Year" },
+    { value: 30, label: "1 mo" },
+    { value: 90, label: "3 mo" },
+    { value: 364, label: "1 yr" },
     { value: null, label: "All" },
 ];
 

@@ -12,10 +12,10 @@ import SportIcon from "../common/SportIcon.js";
 import Stat from "../common/Stat.js";
 import { LEVEL_LOOKS } from "./insightLooks.js";
 
-function Advice({ advice: { level, range, reason, doneLoad, workouts } }) {
+function Advice({ advice: { level, range, reason, doneLoad, workouts, isRaceDay } }) {
     const navigation = useNavigation();
     const { id: uid } = useAthlete();
-    const { label, icon, color } = LEVEL_LOOKS[level];
+    const { label, icon, color } = LEVEL_LOOKS[isRaceDay ? "race" : level];
     return (
         <>
             <View style={styles.verdict}>

@@ -15,4 +15,5 @@ export const LEVEL_LOOKS = {
     rest: { ...KIND_LOOKS.rest, label: "Rest day" },
     easy: { label: "Easy day", icon: Feather, color: "accent" },
     hard: { ...KIND_LOOKS.push, label: "Hard day" },
+    race: { ...KIND_LOOKS.race, label: "Race day" },
 };

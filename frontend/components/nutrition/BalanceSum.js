@@ -30,7 +30,7 @@ export default function BalanceSum({ energy, style }) {
     return (
         <View style={[styles.sum, style]}>
             <View style={styles.parts}>
-                <Part label="Eaten" term="eatenKcal" value={formatNumber(energy.eaten)} />
+                <Part label="Eaten" term="eatenKcal" value={formatNumber(energy.eaten ?? 0)} />
                 <Operator sign="−" />
                 <Part label="Basal" term="basalKcal" value={formatNumber(energy.basal)} />
                 <Operator sign="−" />

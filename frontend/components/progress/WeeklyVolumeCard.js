@@ -81,7 +81,7 @@ export default function WeeklyVolumeCard() {
             <BarChart
                 label="Weekly volume"
                 data={weeks.map(barOf)}
-                series={shown.map((id) => ({ key: id, label: SPORTS[id].noun, color: sportColors[id] }))}
+                series={shown.map((id) => ({ key: id, label: SPORTS[id].label, color: sportColors[id] }))}
                 formatX={formatShortDay}
                 formatTitle={(start) => `Week of ${formatShortDay(start)}`}
                 formatValue={(value) => format(value * size)}

@@ -22,7 +22,11 @@ export default function RouteOverview({ route }) {
     const marker = touched && placeAlong(course, touched.alongM ?? touched.share * course.lengthM);
     const stats = [
         { label: "Distance", term: "routeDistance", ...distanceParts(route.distanceM, units) },
-        route.elevGainM !== null && { label: "Climb", term: "routeClimb", ...elevationParts(route.elevGainM, units) },
+        route.elevGainM !== null && {
+            label: "Elevation gain",
+            term: "routeClimb",
+            ...elevationParts(route.elevGainM, units),
+        },
         { label: "Turns", term: "routeTurns", value: String(course.turns.length) },
     ];
 

@@ -5,9 +5,9 @@ import FollowPill from "./FollowPill.js";
 import ShowMore from "./ShowMore.js";
 
 /** Draws a paged result whose `data` are user ids, each with an `Action` at the right. */
-export default function AthleteRows({ paged, empty, Action = FollowPill }) {
+export default function AthleteRows({ paged, empty, compact = true, Action = FollowPill }) {
     return (
-        <Loaded compact result={paged} empty={empty}>
+        <Loaded compact={compact} result={paged} empty={empty}>
             {(uids) => (
                 <View role="list">
                     {uids.map((uid) => (

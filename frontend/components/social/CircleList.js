@@ -15,5 +15,5 @@ export default function CircleList({ lists, empty }) {
         hasMore: uids.length > shownCount,
         loadMore: () => setShownCount(shownCount + PAGE_SIZE),
     };
-    return <AthleteRows paged={paged} empty={empty} />;
+    return <AthleteRows paged={paged} empty={empty} compact={false} />;
 }

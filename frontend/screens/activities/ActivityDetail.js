@@ -56,6 +56,7 @@ function Detail({ activity, show, navigation }) {
     const isOwner = useAthlete().id === activity.ownerId;
     const [asOthers, setAsOthers] = useState(false);
     const viewProps = { activity, asOthers, onChangeView: isOwner ? setAsOthers : undefined };
+    const plan = !asOthers && <PlannedAgainstDone activity={activity} />;
 
     function openSegment(order) {
         const params = { activityId: activity.id, order: String(order), ...(asOthers && { view: "others" }) };
@@ -70,7 +71,6 @@ function Detail({ activity, show, navigation }) {
             {asOthers && <PreviewBanner onEnd={() => setAsOthers(false)} />}
             {isOwner && !asOthers && <DuplicateNotice activity={activity} />}
             <Summary activity={activity} isOwner={isOwner && !asOthers} show={show} />
-            {!asOthers && <PlannedAgainstDone activity={activity} />}
             {activity.details && (
                 <Band title={DETAILS_TITLES[Object.keys(activity.details)[0]]}>
                     <DetailsSummary details={activity.details} />
@@ -82,9 +82,12 @@ function Detail({ activity, show, navigation }) {
                         <SegmentTable legs={activity.legs} onOpen={openSegment} />
                     </Band>
                     <ActivityMap {...viewProps} />
+                    {plan}
                 </>
             ) : (
-                <LegAnalysis order={0} {...viewProps} />
+                <LegAnalysis order={0} {...viewProps}>
+                    {plan}
+                </LegAnalysis>
             )}
             {activity.medals?.length > MEDALS_IN_SUMMARY && (
                 <Band title="Personal records" term="records">

@@ -67,7 +67,7 @@ export default function ExportDataScreen() {
         <Screen title="Export your data" footer={<ExportButton {...state} />}>
             <Band>
                 <EmptyState compact {...headlineOf(state)} />
-                {isRunning && <ProgressBar share={share} label="Exported" value={`${Math.floor(share * 100)}%`} />}
+                {isRunning && <ProgressBar share={share} label="Exported" value={`${Math.floor(share * 100)} %`} />}
                 {fault !== null && <Banner tone="danger" title="The export stopped" message={fault} />}
                 {unsent > 0 && !archive && (
                     <Banner

@@ -54,6 +54,7 @@ export default function Follows({ navigation, route }) {
                 <AthleteList
                     query={followsOfAthlete({ uid, status: incoming.status })}
                     idField="followerId"
+                    compact={false}
                     empty={incoming.empty}
                     Action={incoming.Action}
                 />

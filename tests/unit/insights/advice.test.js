@@ -57,6 +57,7 @@ test("the days before a race are light, and race day is hard", () => {
         ["easy", "rest", "hard"],
     );
     assert.match(before(0).reason, /^Spring 10K is today/);
+    assert.deepEqual([before(1).isRaceDay, before(0).isRaceDay], [false, true]);
 });
 
 test("a coach's workout is referred to and never replaced", () => {

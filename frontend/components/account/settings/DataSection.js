@@ -1,5 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
+import Archive from "lucide-react-native/icons/archive";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import FileUp from "lucide-react-native/icons/file-up";
 import { useStore } from "zustand";
 
 import { outbox } from "../../../../backend/outbox/outbox.js";
@@ -17,6 +19,8 @@ export default function DataSection() {
                 value={unsent > 0 ? `${unsent} waiting` : "Up to date"}
                 onPress={() => navigation.navigate("Outbox")}
             />
+            <LinkRow icon={FileUp} title="Import files" onPress={() => navigation.navigate("Import")} />
+            <LinkRow icon={Archive} title="Export your data" onPress={() => navigation.navigate("ExportData")} />
         </Band>
     );
 }

@@ -5,12 +5,14 @@ import { formatDuration } from "../../../../shared/units/format.js";
 import useUnits from "../../../hooks/session/useUnits.js";
 import LineChart from "../../charts/LineChart.js";
 import Band from "../../common/Band.js";
+import ChipRow from "../../common/ChipRow.js";
 import TermLabel from "../../common/TermLabel.js";
 import chartMetrics from "./chartMetrics.js";
-import EdgeChips from "./EdgeChips.js";
 
 // Low enough for the map above to stay in view on a small phone.
 const CHART_HEIGHT = 180;
+// On a narrower axis an even pace would look wild.
+const LEAST_PACE_SPAN_SEC = 30;
 
 function alongOf({ distanceM, movingSec }, unit) {
     if (!distanceM) return { values: movingSec, clockX: true, formatX: formatDuration };
@@ -45,13 +47,14 @@ function ChartsSection({ sport, series, onScrub }) {
                 data={data}
                 series={[{ key: "y", label: metric.label, color: metric.color, area: true }]}
                 inverted={metric.inverted}
+                leastSpan={metric.inverted ? LEAST_PACE_SPAN_SEC : 0}
                 formatY={metric.inverted ? formatDuration : undefined}
                 formatValue={(shown) => `${metric.format(shown)} ${metric.unit}`}
                 onScrub={scrub}
                 {...along}
             />
             {metrics.length > 1 && (
-                <EdgeChips
+                <ChipRow
                     label="Chart"
                     options={metrics.map(({ key, label, color }) => ({ value: key, label, color }))}
                     value={metric.key}

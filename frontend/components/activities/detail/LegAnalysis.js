@@ -46,9 +46,9 @@ function MissingViews({ result }) {
 
 /**
  * The map and every analysis of one leg; a section without data is left out. Only the owner gets the uncut samples
- * and the zones, and not while looking `asOthers`.
+ * and the zones, and not while looking `asOthers`. `children` follow the map and its chart.
  */
-export default function LegAnalysis({ activity, order, asOthers, onChangeView }) {
+export default function LegAnalysis({ activity, order, asOthers, onChangeView, children }) {
     const leg = activity.legs[order];
     const seesAll = useAthlete().id === activity.ownerId && !asOthers;
     const own = useOwnViews(activity.hasSamples && seesAll ? activity : null);
@@ -68,6 +68,7 @@ export default function LegAnalysis({ activity, order, asOthers, onChangeView })
                 onChangeView={onChangeView}
             />
             {activity.hasSamples && views.status !== "ready" && <MissingViews result={views} />}
+            {children}
             {deeperStats.length > 0 && (
                 <Band title="Analysis">
                     <StatGrid stats={deeperStats} />

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { speedOf } from "../../../../shared/analysis/numbers.js";
-import { distanceUnit, elevationUnit, inUnit, roundTo } from "../../../../shared/units/conversions.js";
+import { distanceUnit, elevationUnit, inUnit, paceUnit, roundTo } from "../../../../shared/units/conversions.js";
 import { formatDuration, formatNumber, formatSigned, tempoParts } from "../../../../shared/units/format.js";
 import useUnits from "../../../hooks/session/useUnits.js";
 import { radius, sportColors, tint } from "../../../theme/index.js";
@@ -20,11 +20,12 @@ export default function SplitsSection({ sport, splits }) {
     // Splits that hardly differ must not look far apart.
     const spread = Math.max(fastest - slowest, fastest / 5) || 1;
 
+    const isTimeThePace = tempo.term === "pace" && lengthM === paceUnit(units, sport).size;
     const columns = [
         { key: "mark", label: unit.label, flex: 0.9 },
-        { key: "time", label: "Time", align: "left" },
+        !isTimeThePace && { key: "time", label: "Time", align: "left" },
         { key: "tempo", label: tempo.label, align: "left" },
-        { key: "bar", label: "", align: "left", flex: 1.6 },
+        { key: "bar", label: "", align: "left", flex: 2 },
         rows.some((row) => row.elevChangeM !== null) && {
             key: "climb",
             label: `± ${elevationUnit(units).label}`,

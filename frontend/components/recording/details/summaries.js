@@ -100,13 +100,13 @@ function stations(rows, { units }) {
     };
 }
 
-function pool({ lengthM, unit, lengths }) {
+function pool({ lengthM, unit, lengths }, { compact }) {
     const length = inUnit(lengthM, UNITS[unit]);
     return {
         stats: [
-            { label: "Pool", value: roundTo(length, 2), unit },
+            { label: "Pool", value: roundTo(length, 2), unit, term: "poolLengths" },
             { label: "Lengths", value: formatNumber(lengths), term: "poolLengths" },
-            { label: "Swum", value: formatNumber(length * lengths), unit, term: "poolLengths" },
+            !compact && { label: "Swum", value: formatNumber(length * lengths), unit, term: "poolLengths" },
         ],
     };
 }

@@ -30,6 +30,6 @@ export default memo(
 );
 
 const styles = StyleSheet.create({
-    map: { flexGrow: 20, minHeight: 180 },
+    map: { flexGrow: 20, minHeight: 132 },
     waiting: { justifyContent: "center", padding: space.xxl },
 });

@@ -15,7 +15,7 @@ export default function EmptyFeed({ days, onShowAllTime }) {
             icon={Footprints}
             title="Your Feed starts here"
             message="Follow athletes or record your first activity."
-            action={{ label: "Start an activity", onPress: () => navigation.navigate("Record") }}
+            action={{ label: "Record an activity", onPress: () => navigation.navigate("Record") }}
         >
             <Button variant="plain" label="Find athletes" onPress={() => navigation.navigate("Search")} />
         </EmptyState>

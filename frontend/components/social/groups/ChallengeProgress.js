@@ -7,7 +7,7 @@ import Stat from "../../common/Stat.js";
 
 export default function ChallengeProgress({ progress, target, format }) {
     const isDone = progress >= target;
-    const percent = `${Math.floor((100 * progress) / target)}%`;
+    const percent = `${Math.floor((100 * progress) / target)} %`;
 
     return (
         <Band title="Your progress" term="challengeProgress">

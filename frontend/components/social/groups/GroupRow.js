@@ -35,7 +35,7 @@ export default function GroupRow({ view, group: given, membership }) {
         >
             {percent !== null && (
                 <AppText variant="figureSmall" color={percent >= 100 ? "success" : "accent"}>
-                    {percent >= 100 ? "Done" : `${percent}%`}
+                    {percent >= 100 ? "Done" : `${percent} %`}
                 </AppText>
             )}
         </LinkRow>
