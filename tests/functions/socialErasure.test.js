@@ -21,7 +21,10 @@ test("a deleted account is found nowhere in others' documents, and their counts 
     const own = await addRun(context, leaver, { visibility: "public" });
     const friends = await addRun(context, friend, { visibility: "public" });
     await giveKudos(context, friend, own);
-    await likeComment(context, fan, await addComment(context, friend, own, `Look, @${fan.handle}`));
+    const remark = await addComment(context, friend, own, `Look, @${fan.handle}`);
+    await likeComment(context, fan, remark);
+    const comment = { activityId: own.id, commentId: remark.path.split("/").at(-1) };
+    await call(fan, "reportAthlete", friend, { reason: "spam", note: "", comment });
     await giveKudos(context, leaver, friends);
     await giveKudos(context, fan, friends);
     await likeComment(context, fan, await addComment(context, leaver, friends, `Hello @${fan.handle}`));

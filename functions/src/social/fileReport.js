@@ -6,15 +6,15 @@ import readDocument from "../common/readDocument.js";
 import maySeeActivity from "./maySeeActivity.js";
 import requireAthletes from "./ties/requireAthletes.js";
 
-async function requireSight(db, uid, { activityId }) {
+async function readSeenActivity(db, uid, { activityId }) {
     const activity = await readDocument(db, activityPath(activityId));
-    if (activity && (await maySeeActivity(db, uid, activity))) return;
+    if (activity && (await maySeeActivity(db, uid, activity))) return activity;
     throw new HttpsError("permission-denied", "You can report only a comment that you can see.");
 }
 
 /** Stores a report on an athlete, or on one of their comments, for the operator. A repeated one replaces the first. */
 export default async function fileReport({ db, clock }, reporterId, { athleteId, comment, reason, note }) {
-    if (comment) await requireSight(db, reporterId, comment);
+    const activity = comment && (await readSeenActivity(db, reporterId, comment));
     const subject = comment ? commentPath(comment.activityId, comment.commentId) : `profiles/${athleteId}`;
     const reference = db.doc(`reports/${reporterId}_${comment?.commentId ?? athleteId}`);
 
@@ -25,7 +25,8 @@ export default async function fileReport({ db, clock }, reporterId, { athleteId,
         transaction.set(reference, {
             reporterId,
             athleteId,
-            involves: [reporterId, athleteId],
+            // A comment's path holds the uid of the activity's owner, so the report leaves with that account too.
+            involves: [reporterId, athleteId, ...(activity ? [activity.ownerId] : [])],
             subject,
             // The author may change or delete the words before anyone has looked.
             reportedText: comment ? reported.text : [reported.displayName, reported.bio].join("\n"),
