@@ -156,6 +156,15 @@ test("a brief 5xx or 429 is sat out", async () => {
     assert.deepEqual(await sync(), [null, 1]);
 });
 
+test("of the sync requests made during an outage, only the latest is retried", async () => {
+    const { uid, watch } = await connectedAthlete();
+    await context.db.doc(`watchSyncRequests/${uid}`).set({ count: 2 });
+    const deliver = (after) => TRIGGERS.watchSyncRequested.run(context, { params: { uid }, after });
+    await watch.fail({ how: "error" });
+    await deliver({ count: 1 });
+    await assert.rejects(deliver({ count: 2 }), /tried again/);
+});
+
 for (const fault of [{ how: "error" }, { how: "hang" }, { how: "hang", matching: "/files" }, { how: "loseAnswer" }]) {
     test(`${JSON.stringify(fault)} loses nothing: the trigger fails, and its retry catches up`, async () => {
         const { uid, watch, run, activities, connection } = await connectedAthlete();

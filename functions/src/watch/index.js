@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { watchConnectionPath } from "../../../shared/watch/connection.js";
+import readDocument from "../common/readDocument.js";
 import answerCallback from "./answerCallback.js";
 import answerWebhook from "./answerWebhook.js";
 import { CONSENT_ANSWER, beginConnecting, finishConnecting } from "./connect.js";
@@ -30,7 +31,11 @@ export default {
             options: LONG_WORK,
             async run(context, { params: { uid }, after }) {
                 const { failure } = after ? await syncWatch(context, uid) : {};
-                if (failure === "platform") throw new Error("The watch sync is behind, and will be tried again.");
+                if (failure !== "platform") return;
+                // Only the latest request is retried, or each webhook of an outage would add retries of its own.
+                const latest = await readDocument(context.db, syncRequestPath(uid));
+                if (latest?.count > after.count) return;
+                throw new Error("The watch sync is behind, and will be tried again.");
             },
         },
     },
