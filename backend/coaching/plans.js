@@ -17,7 +17,7 @@ export async function planWorkout(workout, athleteId, date, id = newId()) {
 }
 
 export const editPlan = ({ athleteId, id, name, editedAt }, changes) =>
-    updateDocument(planPath(athleteId, id), { ...changes, editedAt }, `Changes to ${name}`);
+    updateDocument(planPath(athleteId, id), { ...changes, editedAt }, `Changes to ${name}`, { perField: true });
 
 export async function cancelPlan({ athleteId, id, name }) {
     const path = planPath(athleteId, id);

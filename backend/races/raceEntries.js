@@ -1,16 +1,13 @@
-import { racePath } from "../../shared/progress/paths.js";
-import { connection } from "../connection.js";
-import { deleteLogEntry, saveLogEntry } from "../outbox/logEntries.js";
-import { nextEditedAt } from "../outbox/logEntryWrites.js";
-import { enqueue } from "../outbox/outbox.js";
+import { deleteLogEntry, editLogEntry, saveLogEntry } from "../outbox/logEntries.js";
 
-export const saveRace = (race) => saveLogEntry("races", { activityId: null, ticks: {}, ...race }, race.name);
+/** Changes these fields of the `race`, or without one adds a race. Returns its id. */
+export const saveRace = (race, fields) =>
+    race?.id
+        ? editLogEntry("races", race, fields, race.name)
+        : saveLogEntry("races", { activityId: null, ticks: {}, ...fields }, fields.name);
 
 export const deleteRace = ({ id, name }) => deleteLogEntry("races", id, name);
 
-/** Writes the one tick alone, so that quick taps cannot undo each other. */
-export function tickRoutineItem(race, itemId, done) {
-    const path = racePath(connection.uid, race.id);
-    const merge = { ticks: { [itemId]: done }, editedAt: nextEditedAt(race, connection.clock.now()) };
-    return enqueue({ label: `Routine for ${race.name}`, subject: path, writes: [{ path, merge }] });
-}
+/** Writes the one tick alone, so that neither quick taps nor two phones can undo each other. */
+export const tickRoutineItem = (race, itemId, done) =>
+    editLogEntry("races", race, { [`ticks.${itemId}`]: done }, `Routine for ${race.name}`);

@@ -1,6 +1,5 @@
-import { connection } from "../connection.js";
-import updateDocument from "../outbox/updateDocument.js";
+import { editLogEntry } from "../outbox/logEntries.js";
 
-export default function editRoute({ id, name, editedAt }, changes) {
-    return updateDocument(`users/${connection.uid}/routes/${id}`, { ...changes, editedAt }, `Route “${name}”`);
+export default function editRoute(route, changes) {
+    return editLogEntry("routes", route, changes, `Route “${route.name}”`);
 }

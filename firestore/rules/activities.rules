@@ -113,12 +113,12 @@ match /activities/{activityId} {
             return index == string(lap.index) && isBetween(lap.index, 0, 399)
                 && isSeconds(lap.startSec) && isSeconds(lap.durationSec) && hasAverages(lap)
                 && lap.zone in [null, 'warmup', 'interval', 'recovery', 'cooldown']
-                && isNullOrBetween(lap.stepIndex, 0, 65535);
+                && isNullOrBetween(lap.stepIndex, 0, 65535) && lap.get('editedAt', 0) is int;
         }
 
         allow read: if canSeeActivity(activityId);
         allow create, update: if isLap(incoming()) && writesPart(['index', 'startSec', 'durationSec', 'movingSec',
-            'distanceM', 'avgHr', 'avgPowerW', 'zone', 'stepIndex']);
+            'distanceM', 'avgHr', 'avgPowerW', 'zone', 'stepIndex', 'editedAt']);
     }
 
     // Samples and the full track never change, so no copy cut from them can go stale unnoticed.

@@ -48,7 +48,7 @@ match /users/{uid}/workoutPlans/{planId} {
         && planId.matches('[A-Za-z0-9-]{5,64}')
         && incoming().keys().hasOnly(['athleteId', 'coachId', 'date', 'name', 'sport', 'notes', 'steps', 'editedAt']);
     allow update: if ownsPlan(resource.data) && isPlan()
-        && changesOnly(['date', 'name', 'sport', 'notes', 'steps', 'editedAt']);
+        && changesOnly(['date', 'name', 'sport', 'notes', 'steps', 'editedAt', 'edits']);
     allow delete: if ownsPlan(resource.data);
 }
 

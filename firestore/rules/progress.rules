@@ -31,7 +31,7 @@ match /users/{uid} {
 
         allow read: if isUser(uid);
         allow create, update: if isRace(incoming())
-            && savesLogEntry(uid, raceId, ['name', 'date', 'sport', 'distanceM', 'targetSec', 'activityId', 'ticks']);
+            && savesLogEntry(uid, raceId, ['name', 'date', 'sport', 'distanceM', 'targetSec', 'activityId', 'ticks', 'edits']);
         allow delete: if writesAs(uid);
     }
 
@@ -67,7 +67,7 @@ match /users/{uid} {
 
         allow read: if isUser(uid);
         allow create, update: if isGear(incoming())
-            && savesLogEntry(uid, gearId, ['type', 'name', 'retired', 'startDistanceM', 'limitM', 'defaultFor']);
+            && savesLogEntry(uid, gearId, ['type', 'name', 'retired', 'startDistanceM', 'limitM', 'defaultFor', 'edits']);
         allow delete: if writesAs(uid);
     }
 }

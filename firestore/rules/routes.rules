@@ -15,6 +15,6 @@ match /users/{uid}/routes/{routeId} {
 
     allow read: if isUser(uid);
     allow create, update: if isRoute(incoming()) && savesLogEntry(uid, routeId, ['name', 'sport', 'source', 'importId',
-        'trackPolyline', 'previewPolyline', 'distanceM', 'elevGainM', 'elevLossM', 'profileM', 'createdAt']);
+        'trackPolyline', 'previewPolyline', 'distanceM', 'elevGainM', 'elevLossM', 'profileM', 'createdAt', 'edits']);
     allow delete: if writesAs(uid);
 }

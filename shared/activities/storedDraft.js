@@ -8,6 +8,6 @@ export default function storedDraft({ activity, own, sampleParts, laps = [] }) {
         ...{ sport, indoor, assisted, startAt, utcOffsetMin, source, externalId, title, details, effort },
         ...{ limits, pauses, totals, segments },
         samples: unpackSamples(sampleParts),
-        laps: laps.map(({ id, pending, index, ...lap }) => lap),
+        laps: laps.map(({ id, pending, index, editedAt, ...lap }) => lap),
     };
 }

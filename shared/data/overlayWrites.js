@@ -26,6 +26,12 @@ function mergeMaps(base, changes) {
     return merged;
 }
 
+/** As in Firestore, "map.key" names one key of a map. */
+function withField(row, [path, value]) {
+    const [name, key] = path.split(".");
+    return { ...row, [name]: key ? { ...row[name], [key]: value } : value };
+}
+
 const idOf = (path) => path.slice(path.lastIndexOf("/") + 1);
 
 /** Whether a write is to the document at a path, or to the collection of a query. */
@@ -35,7 +41,7 @@ function applyWrite(row, write) {
     if (write.remove || (write.update && !row)) return null;
     const marks = { id: idOf(write.path), pending: !write.sent };
     if (write.merge) return { ...mergeMaps(row, write.merge), ...marks };
-    if (write.update) return { ...row, ...write.update, ...marks };
+    if (write.update) return { ...Object.entries(write.update).reduce(withField, row), ...marks };
     if (!write.counters) return { ...write.set, ...marks };
     const counts = Object.fromEntries(write.counters.map((name) => [name, row?.[name] ?? 0]));
     return { ...row, ...write.set, ...counts, ...marks };

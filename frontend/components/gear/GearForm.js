@@ -42,7 +42,7 @@ export default function GearForm({ subject: item, quick = false, onSaved, onDirt
             z.looseObject({ name: requiredText(LONGEST_GEAR_NAME, "Give it a name."), ...distances.shape }),
         onDirty,
         async onSave(fields) {
-            const id = await saveGear({ ...item, ...fields, startDistanceM: fields.startDistanceM ?? 0 }, allGear);
+            const id = await saveGear(item, { ...fields, startDistanceM: fields.startDistanceM ?? 0 }, allGear);
             onSaved?.(id);
             onClose();
         },

@@ -18,7 +18,7 @@ export default function RaceForm({ race }) {
     const { control, values, setValue, saveButton } = useScreenForm({
         defaultValues: { name, date, sport, ...typedForm(raceFields(units, sport), race).defaultValues },
         schemaFor: (typed) => raceSchema(units, typed.sport, race),
-        save: (fields) => saveRace({ ...race, ...fields }),
+        save: (fields) => saveRace(race, fields),
     });
 
     const { distanceM: distance, targetSec: target } = raceFields(units, values.sport);

@@ -15,7 +15,7 @@ import ActionPill from "../common/ActionPill.js";
 import ActionSheet from "../common/ActionSheet.js";
 import Band from "../common/Band.js";
 import LinkRow from "../common/LinkRow.js";
-import { iconOfSport } from "../common/sportIcons.js";
+import SportIcon from "../common/SportIcon.js";
 import StatGrid from "../common/StatGrid.js";
 import WaitingSection from "../progress/WaitingSection.js";
 import { againstTarget } from "./raceWords.js";
@@ -36,7 +36,7 @@ function Finish({ race, result }) {
         <>
             <StatGrid stats={stats} style={styles.stats} />
             <LinkRow
-                icon={iconOfSport(sport)}
+                leading={<SportIcon disc sport={sport} />}
                 title={title}
                 subtitle="Open the activity"
                 onPress={() => navigation.navigate("ActivityDetail", { activityId })}
@@ -49,7 +49,7 @@ export default function RaceResult({ race }) {
     const isOver = race.date < useToday();
     const activities = useRaceDayActivities(race);
     const [choosing, setChoosing] = useState(false);
-    const link = useAction((activityId) => saveRace({ ...race, activityId }));
+    const link = useAction((activityId) => saveRace(race, { activityId }));
 
     const result = raceResult(race, activities.data);
     const choices = resultCandidates(race, activities.data).map((activity) => ({

@@ -2,12 +2,11 @@ import renameHandle from "../../../backend/account/renameHandle.js";
 import updateAthlete from "../../../backend/account/updateAthlete.js";
 import updateProfile from "../../../backend/account/updateProfile.js";
 import { withEstimates } from "../../../shared/account/estimates.js";
+import changedFields from "../../../shared/data/changedFields.js";
 
 function changesTo(before, after) {
-    const changed = Object.entries(after).filter(
-        ([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name]),
-    );
-    return changed.length > 0 ? Object.fromEntries(changed) : null;
+    const changes = changedFields(after, before);
+    return Object.keys(changes).length > 0 ? changes : null;
 }
 
 /**

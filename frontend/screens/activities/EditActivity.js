@@ -5,6 +5,7 @@ import loadRecorded from "../../../backend/activities/loadRecorded.js";
 import changeMedia from "../../../backend/media/changeMedia.js";
 import storedDraft from "../../../shared/activities/storedDraft.js";
 import { changedDraft } from "../../../shared/activities/workoutForm.js";
+import changedFields from "../../../shared/data/changedFields.js";
 import ActivityForm from "../../components/activities/ActivityForm.js";
 import MissingActivity from "../../components/activities/MissingActivity.js";
 import WorkoutFields from "../../components/activities/WorkoutFields.js";
@@ -15,12 +16,6 @@ import useGoBack from "../../hooks/useGoBack.js";
 import { notifyDone } from "../../utils/notify.js";
 
 const TITLE = "Edit activity";
-
-// Sending only these keeps what was changed elsewhere since the form opened, such as "private" on another phone.
-const changedFields = (fields, opened) =>
-    Object.fromEntries(
-        Object.entries(fields).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(opened[name])),
-    );
 
 function Editor({ activity, athlete }) {
     const goBack = useGoBack();

@@ -48,8 +48,8 @@ export default [
     },
     part("segments/0", { forged: [{ kind: "nap" }, { order: 3 }], get: VIEWERS, list: VIEWERS, delete: OWNER }),
     part("laps/0", {
-        change: { zone: "interval" },
-        forged: [{ zone: "nap" }, { avgHr: 300 }],
+        change: { zone: "interval", editedAt: 6 },
+        forged: [{ zone: "nap" }, { editedAt: "now" }, { avgHr: 300 }],
         get: VIEWERS,
         list: VIEWERS,
     }),

@@ -12,9 +12,9 @@ import { lapZoneColors } from "../../../theme/index.js";
 import ActionSheet from "../../common/ActionSheet.js";
 import AppText from "../../common/AppText.js";
 import Band from "../../common/Band.js";
+import ChipRow from "../../common/ChipRow.js";
 import Loaded from "../../common/Loaded.js";
 import StatGrid from "../../common/StatGrid.js";
-import EdgeChips from "./EdgeChips.js";
 import LapTable from "./LapTable.js";
 
 const ZONES = Object.entries(LAP_ZONES).map(([value, label]) => ({ value, label, color: lapZoneColors[value] }));
@@ -46,7 +46,7 @@ export default function LapsSection({ activity, order, canRetag }) {
     const result = useQuery(activity.lapCount > 0 ? lapsOf({ activityId: activity.id }) : null);
     const [zone, setZone] = useState(null);
     const [tagging, setTagging] = useState({ open: false, lap: { index: 0 } });
-    const retag = useAction((value) => retagLap(activity, tagging.lap.index, value));
+    const retag = useAction((value) => retagLap(activity, tagging.lap, value));
 
     const laps = lapsOfLeg(result.data, activity, order);
     // A single lap without a zone only repeats the totals.
@@ -67,7 +67,7 @@ export default function LapsSection({ activity, order, canRetag }) {
 
     return (
         <Band title="Laps" term="lapZones" subtitle={canRetag && "Tap a lap to change its zone."}>
-            <EdgeChips label="Lap zone" options={FILTERS} value={zone} onChange={setZone} />
+            <ChipRow label="Lap zone" options={FILTERS} value={zone} onChange={setZone} />
             <Loaded result={result} compact>
                 {renderLaps}
             </Loaded>
