@@ -1,7 +1,7 @@
+import { roundToStep } from "../arithmetic.js";
+
 const WEIGHT_STEP_KG = 2.5;
 const AGE_STEP_YEARS = 5;
-
-const toStep = (value, step) => Math.round(value / step) * step;
 
 /**
  * What the analysis knows of the athlete. Weight and age are coarse on purpose: others can read an activity's calories
@@ -11,8 +11,8 @@ export default function limitsOf({ sex, birthDate, weightKg, hrRest, hrMax, ftpW
     const years = new Date(startAt).getUTCFullYear() - Number(birthDate.slice(0, 4));
     return {
         sex,
-        ageYears: Math.max(0, toStep(years, AGE_STEP_YEARS)),
-        weightKg: toStep(weightKg, WEIGHT_STEP_KG),
+        ageYears: Math.max(0, roundToStep(years, AGE_STEP_YEARS)),
+        weightKg: roundToStep(weightKg, WEIGHT_STEP_KG),
         hrRest,
         hrMax,
         ftpW: ftpW ?? null,

@@ -1,3 +1,4 @@
+import { mean } from "../arithmetic.js";
 import { speedOf } from "./numbers.js";
 
 const FEWEST_LAPS = 3;
@@ -5,8 +6,6 @@ const FEWEST_LAPS = 3;
 const CONTRAST = { power: 1.3, speed: 1.18 };
 // The stub between the last lap press and the stop button says nothing.
 const SHORTEST_LAP_SEC = 8;
-
-const mean = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
 
 /** The level that parts hard laps from easy ones, or null when they differ too little. */
 function thresholdOf(levels, contrast) {

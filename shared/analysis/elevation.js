@@ -1,3 +1,4 @@
+import { clamp } from "../arithmetic.js";
 import { meanOf } from "./timeline.js";
 
 const SMOOTHING_SEC = 10;
@@ -52,7 +53,7 @@ export function elevationGain(profile) {
 
 /** The energy that running takes on a grade, against the flat (Minetti). */
 function gradeCost(grade) {
-    const i = Math.max(-STEEPEST_GRADE, Math.min(STEEPEST_GRADE, grade));
+    const i = clamp(grade, -STEEPEST_GRADE, STEEPEST_GRADE);
     return (((((155.4 * i - 30.4) * i - 43.3) * i + 46.3) * i + 19.5) * i + FLAT_COST) / FLAT_COST;
 }
 

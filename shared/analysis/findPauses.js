@@ -1,18 +1,9 @@
 import { SPORTS } from "../sports.js";
+import { joinPauses, pausedSecBetween } from "./pauses.js";
 
 const STILL_MPS = 1 / 3.6;
 const SHORTEST_STOP_SEC = 5;
 const SHORTEST_HOLE_SEC = 30;
-
-function joined(pauses) {
-    const result = [];
-    for (const { startSec, endSec } of [...pauses].sort((a, b) => a.startSec - b.startSec)) {
-        const last = result.at(-1);
-        if (last && startSec <= last.endSec) last.endSec = Math.max(last.endSec, endSec);
-        else if (endSec > startSec) result.push({ startSec, endSec });
-    }
-    return result;
-}
 
 /** Long waits between samples in which no ground was covered. A tunnel is a hole too, but not a pause. */
 function holesIn(timeSec, distanceM) {
@@ -44,20 +35,14 @@ function stopsIn(timeSec, distanceM) {
     return stops;
 }
 
-export const pausedSecBetween = (pauses, fromSec, toSec) =>
-    pauses.reduce(
-        (sum, pause) => sum + Math.max(0, Math.min(pause.endSec, toSec) - Math.max(pause.startSec, fromSec)),
-        0,
-    );
-
 /** The pauses that the source lists, and those that the samples show where the source's timer leaves room for more. */
 export function findPauses({ sport, samples, pauses, totals }, distanceM) {
-    const listed = joined(pauses ?? []);
+    const listed = joinPauses(pauses ?? []);
     if (!samples) return listed;
     const hasTimer = totals.movingSec > 0;
     const unexplainedSec = totals.elapsedSec - pausedSecBetween(listed, 0, totals.elapsedSec) - totals.movingSec;
     if (hasTimer && unexplainedSec < SHORTEST_HOLE_SEC) return listed;
     const showsStops = !hasTimer && SPORTS[sport].autoPause && samples.lat && distanceM.at(-1) > distanceM[0];
     const found = showsStops ? stopsIn(samples.timeSec, distanceM) : holesIn(samples.timeSec, distanceM);
-    return joined([...listed, ...found]);
+    return joinPauses([...listed, ...found]);
 }

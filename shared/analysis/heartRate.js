@@ -1,10 +1,12 @@
+import { clamp, sum } from "../arithmetic.js";
+
 const HIGHEST_HR = 255;
 // Watches often measure the pulse less often than the position.
 const READING_LASTS_SEC = 30;
 const ZONE_SHARES = [0.5, 0.6, 0.7, 0.8, 0.9, 1];
 
 /** How much of the heart-rate reserve a heart rate uses, from 0 to 1. */
-export const reserveShare = (hr, { hrRest, hrMax }) => Math.max(0, Math.min(1, (hr - hrRest) / (hrMax - hrRest)));
+export const reserveShare = (hr, { hrRest, hrMax }) => clamp((hr - hrRest) / (hrMax - hrRest), 0, 1);
 
 /** The six heart rates that bound the five zones (Karvonen). */
 export const zoneEdges = ({ hrRest, hrMax }) =>
@@ -25,7 +27,7 @@ export function heartRateSpread({ hr, timeSec, weightSec }) {
             bridgedSec += weightSec[index];
         }
     }
-    const measuredSec = seconds.reduce((sum, value) => sum + value, 0);
+    const measuredSec = sum(seconds);
     const bins = [];
     seconds.forEach((value, beats) => value > 0 && bins.push({ hr: beats, share: value / measuredSec }));
     return { bins, coveredSec: measuredSec + bridgedSec };
@@ -36,7 +38,7 @@ export function secondsInZones(bins, totalSec, limits) {
     const floors = zoneEdges(limits).slice(0, -1);
     return floors.map((floor, zone) => {
         const ceiling = floors[zone + 1] ?? Infinity;
-        const share = bins.reduce((sum, bin) => (bin.hr >= floor && bin.hr < ceiling ? sum + bin.share : sum), 0);
+        const share = sum(bins, (bin) => (bin.hr >= floor && bin.hr < ceiling ? bin.share : 0));
         return Math.round(share * totalSec);
     });
 }

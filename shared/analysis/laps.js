@@ -1,7 +1,8 @@
+import { clamp } from "../arithmetic.js";
 import { indexAtLeast } from "../samples/columns.js";
 import detectLapZones from "./detectLapZones.js";
-import { pausedSecBetween } from "./findPauses.js";
 import { rounded, speedOf, sumOf, weightedMeanOf } from "./numbers.js";
+import { pausedSecBetween } from "./pauses.js";
 import { statedFigures } from "./statedFigures.js";
 import { distanceBetween, meanOf } from "./timeline.js";
 
@@ -26,7 +27,7 @@ function measuredFigures(timeline, startSec, endSec, stated) {
 }
 
 function lapFigures(lap, { timeline, pauses }, elapsedSec) {
-    const within = (seconds) => Math.min(Math.max(0, seconds || 0), elapsedSec);
+    const within = (seconds) => clamp(seconds || 0, 0, elapsedSec);
     const startSec = within(lap.startSec);
     const durationSec = within(lap.durationSec);
     const stated = statedFigures(lap);

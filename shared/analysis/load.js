@@ -1,3 +1,4 @@
+import { sum } from "../arithmetic.js";
 import { SPORTS } from "../sports.js";
 import bySex from "./bySex.js";
 import { reserveShare } from "./heartRate.js";
@@ -24,7 +25,7 @@ function likelyShare(leg, { ftpW }) {
 export function loadOf(leg, bins, limits) {
     if (bins.length > 0) {
         const impulseOf = (bin) => trimp(leg.movingSec * bin.share, reserveShare(bin.hr, limits), limits.sex);
-        return { load: bins.reduce((sum, bin) => sum + impulseOf(bin), 0), loadSource: "hr" };
+        return { load: sum(bins, impulseOf), loadSource: "hr" };
     }
     const { share, loadSource } = likelyShare(leg, limits);
     return { load: trimp(leg.movingSec, share, limits.sex), loadSource };

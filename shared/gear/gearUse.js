@@ -1,3 +1,4 @@
+import { sum } from "../arithmetic.js";
 import { GEAR_TYPES } from "./gearTypes.js";
 
 const UNUSED = { distanceM: 0, movingSec: 0, count: 0 };
@@ -23,7 +24,7 @@ export function withGearUse(totals, entry, sign) {
     const next = new Map(Object.entries(totals));
     const legs = entry?.legs.filter((leg) => leg.gearId) ?? [];
     for (const gearId of new Set(legs.map((leg) => leg.gearId))) {
-        const used = (field) => legs.reduce((sum, leg) => sum + (leg.gearId === gearId ? leg[field] : 0), 0);
+        const used = (field) => sum(legs, (leg) => (leg.gearId === gearId ? leg[field] : 0));
         const { distanceM, movingSec, count } = next.get(gearId) ?? UNUSED;
         next.set(gearId, {
             distanceM: distanceM + sign * used("distanceM"),

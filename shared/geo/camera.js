@@ -1,3 +1,4 @@
+import { clamp } from "../arithmetic.js";
 import { metresBetween } from "./distance.js";
 import { wrapDegrees } from "./plane.js";
 
@@ -7,7 +8,6 @@ const MAX_LAT = 85;
 const MIN_SCALE = 2;
 const MAX_SCALE = 250_000;
 
-const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 const northing = (lat) => Math.asinh(Math.tan(clamp(lat, -MAX_LAT, MAX_LAT) * RADIANS)) / RADIANS;
 const latitudeOf = (north) => clamp(Math.atan(Math.sinh(north * RADIANS)) / RADIANS, -MAX_LAT, MAX_LAT);
 

@@ -1,3 +1,4 @@
+import { clamp } from "../arithmetic.js";
 import { planeAround, wrapDegrees } from "./plane.js";
 
 // A region is the part of the world that a map must show: { lat, lng, latSpan, lngSpan }, in degrees.
@@ -30,8 +31,8 @@ export function regionOf(lines) {
     const smallest = regionAround(centre, SMALLEST_SPAN_M);
     return {
         ...centre,
-        latSpan: Math.min(Math.max(smallest.latSpan, (north - south) * ROOM), WHOLE_WORLD.latSpan),
-        lngSpan: Math.min(Math.max(smallest.lngSpan, (east - west) * ROOM), WHOLE_WORLD.lngSpan),
+        latSpan: clamp((north - south) * ROOM, smallest.latSpan, WHOLE_WORLD.latSpan),
+        lngSpan: clamp((east - west) * ROOM, smallest.lngSpan, WHOLE_WORLD.lngSpan),
     };
 }
 

@@ -1,4 +1,5 @@
 // `days` are resolved days, in any order and with gaps.
+import { clamp, mean, spreadOf } from "../arithmetic.js";
 import { addDays } from "../time/days.js";
 import { MEASURES } from "./measures.js";
 
@@ -8,10 +9,6 @@ export const FEWEST_BASELINE_READINGS = 7;
 const FEWEST_WEEK_READINGS = 3;
 // A very even history must not turn ordinary noise into a warning. HRV's is in ln(ms).
 const LEAST_SPREAD = { sleepMin: 20, hrvMs: 0.05, restingHr: 1.5, stress: 3, bodyEnergy: 4, readiness: 4 };
-
-export const mean = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
-
-export const clamp = (value, least, most) => Math.min(most, Math.max(least, value));
 
 // HRV is skewed, so it is compared on a logarithmic scale.
 const scaled = (measure, value) => (measure === "hrvMs" ? Math.log(value) : value);
@@ -32,9 +29,7 @@ export function daysBefore(days, measure, { date, hrvMethod }, count) {
 function baselineOf(days, measure, day) {
     const values = daysBefore(days, measure, day, BASELINE_DAYS).map((row) => scaled(measure, row[measure]));
     if (values.length < FEWEST_BASELINE_READINGS) return null;
-    const centre = mean(values);
-    const variance = values.reduce((sum, value) => sum + (value - centre) ** 2, 0) / (values.length - 1);
-    return { centre, spread: Math.max(Math.sqrt(variance), LEAST_SPREAD[measure]) };
+    return { centre: mean(values), spread: Math.max(spreadOf(values), LEAST_SPREAD[measure]) };
 }
 
 /** The athlete's own { low, usual, high } from the four weeks before a day, or null with too few readings. */

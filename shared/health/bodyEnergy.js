@@ -1,4 +1,4 @@
-import { clamp } from "./baseline.js";
+import { clamp } from "../arithmetic.js";
 
 const FULL_NIGHT_MIN = 510;
 const RESTFUL_STRESS = 15;

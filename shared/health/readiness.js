@@ -1,14 +1,7 @@
 // The method is in docs/health.md.
+import { clamp, mean, sum } from "../arithmetic.js";
 import { addDays } from "../time/days.js";
-import {
-    BASELINE_DAYS,
-    FEWEST_BASELINE_READINGS,
-    clamp,
-    daysBefore,
-    deviationOf,
-    mean,
-    normalRange,
-} from "./baseline.js";
+import { BASELINE_DAYS, daysBefore, deviationOf, FEWEST_BASELINE_READINGS, normalRange } from "./baseline.js";
 
 export const ORDINARY_SCORE = 70;
 export const LOAD_DAYS = 42;
@@ -57,7 +50,7 @@ function loadFactor(loads, date) {
     const before = Array.from({ length: LOAD_DAYS }, (_, index) => loads[addDays(date, -1 - index)] ?? 0);
     const usual = mean(before);
     if (usual === 0) return null;
-    const value = RECENT_LOAD_WEIGHTS.reduce((sum, weight, index) => sum + weight * before[index], 0);
+    const value = sum(RECENT_LOAD_WEIGHTS, (weight, index) => weight * before[index]);
     return factor("load", (-10 * (value - usual)) / Math.max(usual, LEAST_USUAL_LOAD), -20, 5, { value, usual });
 }
 
@@ -80,7 +73,7 @@ export function readinessOn({ days, loads, day: date }) {
         return { score: null, level: null, factors: [], morningsNeeded: morningsNeeded(days, day) };
     }
     const factors = [hrv, restingHr, sleep, loadFactor(loads, date)].filter(Boolean);
-    const total = factors.reduce((sum, { points }) => sum + points, ORDINARY_SCORE);
+    const total = ORDINARY_SCORE + sum(factors, ({ points }) => points);
     const score = clamp(total, 0, 100);
     return { score, level: LEVELS.find(([least]) => score >= least)[1], factors };
 }

@@ -1,5 +1,5 @@
+import { mean } from "../arithmetic.js";
 import { addDays, daysBetween } from "../time/days.js";
-import { mean } from "./baseline.js";
 
 const SMOOTHING_DAYS = 7;
 // The smoothed line bridges the days between weekly weigh-ins, and breaks over anything longer.

@@ -1,6 +1,5 @@
-import { clamp } from "../health/baseline.js";
+import { clamp, sum } from "../arithmetic.js";
 import { DAY_MS, daysBetween, localDay } from "../time/days.js";
-import { total } from "./history.js";
 
 export const CARDS_A_DAY = 3;
 export const REMEMBERED_MS = 60 * DAY_MS;
@@ -14,7 +13,7 @@ const URGENT_WEIGHT = 85;
 /** "Helpful" less "dismissed", among the cards of a kind. */
 function votesFor(kind, rated) {
     const votes = rated.filter((card) => card.kind === kind).map(({ status }) => (status === "helpful" ? 1 : -1));
-    return clamp(total(votes), -MOST_VOTES.dismissed, MOST_VOTES.helpful);
+    return clamp(sum(votes), -MOST_VOTES.dismissed, MOST_VOTES.helpful);
 }
 
 /**

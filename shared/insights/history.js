@@ -1,5 +1,6 @@
 // A history is all that the coach knows: { today, athlete, loads, entries, weeks, predictions, healthDays, food, races,
 // goals, routines, workouts }. These are the readings of it that several detectors share.
+import { sum } from "../arithmetic.js";
 import { workoutSummary } from "../coaching/describe.js";
 import { plannedTotals } from "../coaching/profile.js";
 import { firstTrainingDay } from "../progress/trainingLoad.js";
@@ -8,13 +9,6 @@ import { addDays, dayRange, daysBetween } from "../time/days.js";
 const USUAL = { mostDays: 35, fewestDays: 14, fewestSessions: 4 };
 // About an hour's walk. A day with less still counts as rest.
 export const LEAST_TRAINING_LOAD = 30;
-
-export const total = (values) => values.reduce((sum, value) => sum + value, 0);
-
-export function median(values) {
-    const sorted = [...values].sort((a, b) => a - b);
-    return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
-}
 
 /** A day on which nothing is done yet is not a rest day so far. */
 export const lastCountedDay = ({ loads, today }) => (loads[today] ? today : addDays(today, -1));
@@ -36,8 +30,8 @@ export function loadChange(history, dayCount = 7) {
     const earlier = dailyLoads(loads, addDays(lastDay, -dayCount), USUAL.mostDays);
     const before = valuesOf(earlier.filter(({ x }) => firstDay && x >= firstDay));
     if (before.length < USUAL.fewestDays || before.filter(Boolean).length < USUAL.fewestSessions) return null;
-    const usual = (7 * total(before)) / before.length;
-    const recent = (7 * total(valuesOf(dailyLoads(loads, lastDay, dayCount)))) / dayCount;
+    const usual = (7 * sum(before)) / before.length;
+    const recent = (7 * sum(valuesOf(dailyLoads(loads, lastDay, dayCount)))) / dayCount;
     return { recent, usual, change: recent / usual - 1 };
 }
 
@@ -62,3 +56,5 @@ export function workoutOf(plan, athlete) {
     const status = { isAssigned: Boolean(coachId), isDone: Boolean(result) };
     return { id, date, name, sport, summary, intensity, durationSec, ...status };
 }
+
+export { median, sum as total } from "../arithmetic.js";

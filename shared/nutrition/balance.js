@@ -1,3 +1,4 @@
+import { sum } from "../arithmetic.js";
 import { ageOn } from "../time/days.js";
 import { basalKcal } from "./basalKcal.js";
 
@@ -15,7 +16,7 @@ const netKcal = (activity, basal) => Math.max(0, (activity.kcal ?? 0) - (basal *
 export function energyBalance({ athlete, day, weightKg = athlete.weightKg, activities, eatenKcal }) {
     const basal = Math.round(basalKcal({ ...athlete, weightKg, age: ageOn(athlete.birthDate, day) }));
     const counted = activities.filter((row) => row.day === day && !row.duplicateOf);
-    const activity = Math.round(counted.reduce((sum, row) => sum + netKcal(row, basal), 0));
+    const activity = Math.round(sum(counted, (row) => netKcal(row, basal)));
     const burned = basal + activity;
     return { day, eaten: eatenKcal, basal, activity, burned, balance: eatenKcal === null ? null : eatenKcal - burned };
 }

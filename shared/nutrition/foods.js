@@ -1,4 +1,5 @@
 // An entry holds the totals eaten, and `portions` of `perPortion` so that another portion scales without rounding drift.
+import { sum } from "../arithmetic.js";
 import { searchTerms } from "../text/searchTerms.js";
 import { roundTo } from "../units/conversions.js";
 
@@ -55,7 +56,7 @@ export const foodEntry = ({ name, perPortion, portions }, { date, meal, loggedAt
 export function foodTotals(entries) {
     if (entries.length === 0) return null;
     return {
-        ...eachNutrient((name) => entries.reduce((sum, entry) => sum + (entry[name] ?? 0), 0)),
+        ...eachNutrient((name) => sum(entries, (entry) => entry[name] ?? 0)),
         entryCount: entries.length,
         mealCount: new Set(entries.map((entry) => entry.meal)).size,
     };

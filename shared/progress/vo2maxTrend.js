@@ -1,3 +1,4 @@
+import { mean } from "../arithmetic.js";
 import { addDays } from "../time/days.js";
 
 const WINDOW_DAYS = 28;
@@ -17,6 +18,6 @@ export default function vo2maxTrend(days, sport) {
         const firstDay = addDays(point.day, 1 - WINDOW_DAYS);
         const recent = points.slice(Math.max(0, index - WINDOW_DAYS), index + 1).filter(({ day }) => day >= firstDay);
         const best = recent.sort((a, b) => b.estimate - a.estimate).slice(0, BEST_OF);
-        return { ...point, trend: best.reduce((sum, { estimate }) => sum + estimate, 0) / best.length };
+        return { ...point, trend: mean(best, ({ estimate }) => estimate) };
     });
 }

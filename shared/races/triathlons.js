@@ -1,3 +1,5 @@
+import { sum } from "../arithmetic.js";
+
 const LEG_SPORTS = ["swimming", "cycling", "running"];
 
 // Courses are rarely exact, and open water is measured worst of all.
@@ -5,7 +7,7 @@ const LEG_TOLERANCES = [0.3, 0.1, 0.1];
 
 const triathlon = (label, metres, timeShares) => ({
     label,
-    distanceM: metres.reduce((sum, legM) => sum + legM),
+    distanceM: sum(metres),
     legs: LEG_SPORTS.map((sport, index) => ({ sport, distanceM: metres[index], timeShare: timeShares[index] })),
 });
 

@@ -3,6 +3,7 @@
 //   climbs:    [{ scale, grade, attempts, sent }]
 //   stations:  [{ name, kind: "run" | "station", durationSec, distanceM }]
 //   pool:      { lengthM, unit: "m" | "yd", lengths }
+import { sum } from "../arithmetic.js";
 
 export const DETAIL_LIMITS = {
     exercises: 40,
@@ -105,13 +106,11 @@ const KIND_BY_SPORT = { strength: "exercises", climbing: "climbs", fitnessRacing
 export const detailsKind = (sport, indoor) =>
     sport === "swimming" && indoor ? "pool" : (KIND_BY_SPORT[sport] ?? null);
 
-const sum = (rows, valueOf) => rows.reduce((total, row) => total + (valueOf(row) ?? 0), 0);
-
 export function strengthTotals(exercises) {
     const sets = exercises.flatMap((exercise) => exercise.sets);
     return {
         sets: sets.length,
-        reps: sum(sets, (set) => set.reps),
+        reps: sum(sets, (set) => set.reps ?? 0),
         volumeKg: sum(sets, (set) => set.reps * set.weightKg),
     };
 }
@@ -119,7 +118,8 @@ export function strengthTotals(exercises) {
 /** The distance that the details imply: a pool's lengths, or the runs of a fitness race. Otherwise null. */
 export function detailsDistanceM(details) {
     if (details?.pool) return Math.round(details.pool.lengthM * details.pool.lengths * 100) / 100 || null;
-    if (details?.stations) return sum(details.stations, (row) => (row.kind === "run" ? row.distanceM : 0)) || null;
+    if (details?.stations)
+        return sum(details.stations, (row) => (row.kind === "run" ? (row.distanceM ?? 0) : 0)) || null;
     return null;
 }
 

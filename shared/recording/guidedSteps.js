@@ -1,4 +1,5 @@
 // In a guided recording each step is one lap, so the number of laps says where the workout stands.
+import { sum } from "../arithmetic.js";
 import { verdictOf } from "../coaching/targets.js";
 import { READING_LIFE_SEC } from "../sensors/profiles.js";
 import liveFigures from "./liveFigures.js";
@@ -45,7 +46,7 @@ export function stepProgress(recording, now) {
     if (!step) return null;
     const { lap, speedMps, status } = liveFigures(recording, now);
     const nowSec = elapsedSecAt(recording, now);
-    const pausedSec = pausesIn(recording, step, nowSec).reduce((sum, pause) => sum + pause.endSec - pause.startSec, 0);
+    const pausedSec = sum(pausesIn(recording, step, nowSec), (pause) => pause.endSec - pause.startSec);
     const doneSec = Math.max(0, lap.durationSec - pausedSec);
     const effort = { speedMps, hr: readingAt(recording, "hr", nowSec), powerW: readingAt(recording, "powerW", nowSec) };
     return {

@@ -1,4 +1,5 @@
 // Reads a recording along its time axis. Laps, stages and totals are all cut from it, so they always add up.
+import { joinPauses, pausedSecBetween } from "../analysis/pauses.js";
 import { valueAt } from "../samples/columns.js";
 import { isHeld, lastOf, secondAt } from "./recording.js";
 
@@ -22,24 +23,12 @@ function autoPauses({ gps: { stops, motion }, autoPauseSpans }) {
 
 /** Every pause up to `untilSec`, by hand or automatic, in order and without overlaps. */
 export function pausesUntil(recording, untilSec) {
-    const spans = [...recording.holds, ...autoPauses(recording)]
-        .map(({ startSec, endSec }) => ({ startSec, endSec: Math.min(endSec, untilSec) }))
-        .filter(({ startSec, endSec }) => endSec > startSec)
-        .sort((first, second) => first.startSec - second.startSec);
-    const pauses = [];
-    for (const span of spans) {
-        const previous = lastOf(pauses);
-        if (previous && span.startSec <= previous.endSec) previous.endSec = Math.max(previous.endSec, span.endSec);
-        else pauses.push(span);
-    }
-    return pauses;
+    const spans = [...recording.holds, ...autoPauses(recording)];
+    return joinPauses(spans.map(({ startSec, endSec }) => ({ startSec, endSec: Math.min(endSec, untilSec) })));
 }
 
 export function measureSpan(recording, startSec, endSec) {
-    const pausedSec = pausesUntil(recording, endSec).reduce(
-        (total, pause) => total + Math.max(0, pause.endSec - Math.max(pause.startSec, startSec)),
-        0,
-    );
+    const pausedSec = pausedSecBetween(pausesUntil(recording, endSec), startSec, endSec);
     return {
         startSec,
         durationSec: endSec - startSec,

@@ -1,3 +1,4 @@
+import { clamp } from "../arithmetic.js";
 import { layCourse, metresToCourse, passesNear } from "./course.js";
 import { rankPasses } from "./rankPasses.js";
 import { findTurns } from "./turns.js";
@@ -86,7 +87,7 @@ function promptTurn({ turns }, state, speedMps) {
     const turn = turns[index];
     if (!turn || index <= state.promptedTurn || (state.ranking.length > 1 && state.followedM < SETTLING_M)) return;
     const inM = turn.alongM - state.alongM;
-    if (inM > Math.min(MAX_LEAD_M, Math.max(MIN_LEAD_M, speedMps * LEAD_SEC))) return;
+    if (inM > clamp(speedMps * LEAD_SEC, MIN_LEAD_M, MAX_LEAD_M)) return;
     const following = turns[index + 1]?.alongM - turn.alongM <= THEN_M ? turns[index + 1] : null;
     state.cues = [...state.cues, { kind: "turn", turn, inM, following }];
     state.promptedTurn = following ? index + 1 : index;

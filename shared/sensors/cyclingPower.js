@@ -1,3 +1,5 @@
+import { sum } from "../arithmetic.js";
+
 const HAS_CRANK = 0x20;
 // The optional fields that stand before the crank data: pedal balance, torque and wheel revolutions.
 const EARLIER_FIELDS = [
@@ -12,7 +14,7 @@ const HIGHEST_RPM = 250;
 
 function readCrank(view) {
     const flags = view.getUint16(0, true);
-    const offset = EARLIER_FIELDS.reduce((total, { flag, size }) => total + (flags & flag ? size : 0), 4);
+    const offset = 4 + sum(EARLIER_FIELDS, ({ flag, size }) => (flags & flag ? size : 0));
     if (!(flags & HAS_CRANK) || view.byteLength < offset + 4) return null;
     return { turns: view.getUint16(offset, true), ticks: view.getUint16(offset + 2, true) };
 }

@@ -1,3 +1,4 @@
+import { clamp } from "../arithmetic.js";
 import { cursorOf } from "../data/querySpec.js";
 
 export const PAGE_SIZE = 20;
@@ -21,7 +22,7 @@ export function comparePlaces(a, b) {
  */
 export default function watchMerged(queries, { watch, onPage, onError }) {
     const streams = queries.map((spec) => ({ spec, batches: [] }));
-    const batchSize = Math.max(1, Math.min(PAGE_SIZE, Math.floor(OPENING_READS / streams.length)));
+    const batchSize = clamp(Math.floor(OPENING_READS / streams.length), 1, PAGE_SIZE);
     let wanted = PAGE_SIZE;
     let allowance = null;
 
@@ -62,7 +63,7 @@ export default function watchMerged(queries, { watch, onPage, onError }) {
         if (shortest && lacking > 0) {
             allowance ??= lacking + SPARE_READS;
             // A batch makes at least one more row certain, so one read is kept back for each of the others.
-            const limit = Math.max(1, Math.min(batchSize, allowance - (lacking - 1)));
+            const limit = clamp(allowance - (lacking - 1), 1, batchSize);
             allowance -= limit;
             readBatch(shortest, limit);
         } else {

@@ -1,3 +1,4 @@
+import { mean } from "../arithmetic.js";
 import { localDay, localMinuteOfDay } from "../time/days.js";
 import sleepsOf from "./sleepsOf.js";
 
@@ -29,7 +30,7 @@ function variability(samples, nights, timeZone) {
     const days = new Map();
     for (const hrvMethod of HRV_METHODS) {
         for (const [date, resting] of restingSamples(samples[hrvMethod] ?? [], nights, timeZone)) {
-            const hrvMs = resting.reduce((sum, { value }) => sum + value, 0) / resting.length;
+            const hrvMs = mean(resting, ({ value }) => value);
             const measuredAt = workedOutAt(Math.max(...resting.map(({ to }) => to)), resting);
             if (!days.has(date)) days.set(date, { date, hrvMs, hrvMethod, measuredAt });
         }

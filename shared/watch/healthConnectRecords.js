@@ -1,5 +1,6 @@
 // Health Connect's records, as the native side of react-native-health-connect builds them.
 import { statedFigures } from "../analysis/statedFigures.js";
+import { sum } from "../arithmetic.js";
 import { isAccurate } from "../recording/gpsFilter.js";
 import { MINUTE_MS } from "../time/days.js";
 
@@ -72,7 +73,7 @@ function distanceWithin({ from, to }, records) {
         .map((record) => ({ ...spanOf(record), metres: record.distance.inMeters }))
         .filter((part) => part.from >= from - MINUTE_MS && part.to <= to + MINUTE_MS);
     const total = own.find((part) => part.from <= from + 1000 && part.to >= to - 1000);
-    return total?.metres ?? own.reduce((sum, { metres }) => sum + metres, 0);
+    return total?.metres ?? sum(own, ({ metres }) => metres);
 }
 
 const seriesPoints = (records, valuesOf) =>

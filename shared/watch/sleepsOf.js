@@ -1,3 +1,4 @@
+import { sum } from "../arithmetic.js";
 import { MINUTE_MS } from "../time/days.js";
 
 const LONGEST_WAKE_MS = 180 * MINUTE_MS;
@@ -21,7 +22,7 @@ function runsOf(stretches, gapMs) {
 function asleepMs(stretches) {
     const accounts = [...new Set(stretches.map(({ origin }) => origin))].map((origin) => {
         const own = stretches.filter((stretch) => stretch.origin === origin);
-        return { count: own.length, ms: runsOf(own, 0).reduce((sum, { from, to }) => sum + to - from, 0) };
+        return { count: own.length, ms: sum(runsOf(own, 0), ({ from, to }) => to - from) };
     });
     const longestMs = Math.max(...accounts.map(({ ms }) => ms));
     const whole = accounts.filter(({ ms }) => ms >= LEAST_SHARE * longestMs);

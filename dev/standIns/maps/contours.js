@@ -1,3 +1,5 @@
+import { sum } from "../../../shared/arithmetic.js";
+
 // An invented landscape, cut into square tiles of contour lines. It depends only on the place, so tiles join up.
 export const TILE_CELLS = 32;
 
@@ -28,7 +30,7 @@ function gradientNoise(x, y, seed) {
 function heightAt(x, y, zoom) {
     const octave = ({ shift, weight }) =>
         weight * gradientNoise(x * 2 ** shift + 0.37, y * 2 ** shift + 0.61, zoom + shift);
-    return OCTAVES.reduce((sum, each) => sum + octave(each), 0) / INTERVAL;
+    return sum(OCTAVES, octave) / INTERVAL;
 }
 
 const spot = ({ x, y }) => `${x.toFixed(2)} ${y.toFixed(2)}`;

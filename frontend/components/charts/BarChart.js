@@ -1,4 +1,5 @@
 import { BarChart as KitBarChart } from "react-native-chart-kit/v2";
+import { sum } from "../../../shared/arithmetic.js";
 import { formatNumber } from "../../../shared/units/format.js";
 import { colorOf } from "../../theme/index.js";
 import { slotAxis, valueAxis } from "./axes.js";
@@ -20,7 +21,7 @@ export default function BarChart({
 
     function endsOf(row) {
         const values = series.map(({ key }) => row[key] ?? 0);
-        const stackedBy = (side) => values.reduce((sum, value) => sum + side(value, 0), 0);
+        const stackedBy = (side) => sum(values, (value) => side(value, 0));
         return grouped ? values : [stackedBy(Math.min), stackedBy(Math.max)];
     }
 

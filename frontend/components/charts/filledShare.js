@@ -1,6 +1,8 @@
+import { clamp } from "../../../shared/arithmetic.js";
+
 /** A share held between empty and full, with the props that tell a screen reader about it. */
 export default function filledShare(share, label) {
-    const filled = Math.min(Math.max(share || 0, 0), 1);
+    const filled = clamp(share || 0, 0, 1);
     const meterProps = {
         accessible: true,
         role: "progressbar",

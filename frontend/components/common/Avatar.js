@@ -1,6 +1,7 @@
 import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 
+import { sum } from "../../../shared/arithmetic.js";
 import { colors, radius, sizes, tint } from "../../theme/index.js";
 import AppText from "./AppText.js";
 
@@ -14,7 +15,7 @@ const initialsOf = (name) =>
         .join("")
         .toUpperCase();
 
-const hueOf = (name) => HUES[Array.from(name).reduce((sum, letter) => sum + letter.codePointAt(0), 0) % HUES.length];
+const hueOf = (name) => HUES[sum(Array.from(name), (letter) => letter.codePointAt(0)) % HUES.length];
 
 /** A profile's picture or initials; an empty disc while `profile` is missing. The name beside it is what gets read out. */
 export default function Avatar({ profile, size = sizes.avatar }) {

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { clamp } from "../../../shared/health/baseline.js";
+import { clamp } from "../../../shared/arithmetic.js";
 import { colorOf, colors, radius, tint } from "../../theme/index.js";
 
 const RANGE_START = 30;

@@ -3,6 +3,7 @@ import { useShallow } from "zustand/react/shallow";
 
 import { unsentMediaIds, uploadProgress } from "../../../backend/media/uploads.js";
 import { outbox } from "../../../backend/outbox/outbox.js";
+import { sum } from "../../../shared/arithmetic.js";
 import useOnline from "../../hooks/session/useOnline.js";
 import { navigationRef } from "../../navigation/navigationRef.js";
 import Banner from "../common/Banner.js";
@@ -19,7 +20,7 @@ export default function UploadProgress({ mediaIds, style }) {
         useShallow(({ entries }) => among(entries)),
     );
     const isRefused = useStore(outbox, ({ entries }) => among(entries.filter(({ refusal }) => refusal)).length > 0);
-    const left = useStore(uploadProgress, (sent) => unsent.reduce((sum, mediaId) => sum + 1 - (sent[mediaId] ?? 0), 0));
+    const left = useStore(uploadProgress, (sent) => sum(unsent, (mediaId) => 1 - (sent[mediaId] ?? 0)));
 
     if (unsent.length === 0) return null;
     if (isRefused)

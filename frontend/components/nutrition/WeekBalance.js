@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { mean } from "../../../shared/health/baseline.js";
+import { mean } from "../../../shared/arithmetic.js";
 import { formatNumber, formatQuantity, formatSigned } from "../../../shared/units/format.js";
 import { colors } from "../../theme/index.js";
 import { formatWeekday } from "../../utils/formatDates.js";

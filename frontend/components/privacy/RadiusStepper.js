@@ -2,6 +2,7 @@ import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import { StyleSheet, View } from "react-native";
 
+import { clamp } from "../../../shared/arithmetic.js";
 import { MAX_ZONE_RADIUS_M, MIN_ZONE_RADIUS_M } from "../../../shared/privacy/zones.js";
 import { formatElevation } from "../../../shared/units/format.js";
 import useUnits from "../../hooks/session/useUnits.js";
@@ -16,7 +17,7 @@ export default function RadiusStepper({ value, onChange, style }) {
     const units = useUnits();
 
     function stepProps(stepM) {
-        const next = Math.min(MAX_ZONE_RADIUS_M, Math.max(MIN_ZONE_RADIUS_M, value + stepM));
+        const next = clamp(value + stepM, MIN_ZONE_RADIUS_M, MAX_ZONE_RADIUS_M);
         return { size: sizes.icon, disabled: next === value, onPress: () => onChange(next) };
     }
 

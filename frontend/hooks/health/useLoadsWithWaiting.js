@@ -1,5 +1,6 @@
 import { useMemo } from "react";
 import countedLegs from "../../../shared/activities/countedLegs.js";
+import { sum } from "../../../shared/arithmetic.js";
 import { latestBurns } from "../../../shared/queries/nutrition.js";
 import { allLoadYears } from "../../../shared/queries/progress.js";
 import useDayTotals from "../progress/useDayTotals.js";
@@ -16,7 +17,7 @@ export default function useLoadsWithWaiting(fromDay, toDay) {
         const loads = { ...stored.data };
         for (const { day } of activities.filter((activity) => activity.pending && activity.day >= wholeFrom)) {
             const legs = activities.filter((activity) => activity.day === day).flatMap(countedLegs);
-            loads[day] = legs.reduce((sum, leg) => sum + leg.load, 0);
+            loads[day] = sum(legs, (leg) => leg.load);
         }
         return loads;
     }, [stored.data, activities, wholeFrom]);

@@ -5,6 +5,7 @@ import moment from "moment";
 import { useState } from "react";
 import { Platform, StyleSheet } from "react-native";
 
+import { clamp } from "../../../shared/arithmetic.js";
 import AppText from "../../components/common/AppText.js";
 import Button from "../../components/common/Button.js";
 import Sheet from "../../components/common/Sheet.js";
@@ -31,9 +32,7 @@ export default function DatePicker({ mode, label, value, onChange, min, max, ope
 
     function open() {
         const wanted = toDate(value || opensOn) ?? new Date();
-        const first = new Date(
-            Math.min(Math.max(wanted, limits.minimumDate ?? wanted), limits.maximumDate ?? Infinity),
-        );
+        const first = new Date(clamp(wanted, limits.minimumDate ?? -Infinity, limits.maximumDate ?? Infinity));
         if (Platform.OS === "ios") setWheelDate(first);
         else {
             DateTimePickerAndroid.open({

@@ -1,3 +1,4 @@
+import { sum } from "../../arithmetic.js";
 import FileError from "../FileError.js";
 import { baseName } from "../fileNames.js";
 import { MAX_FIT_BYTES, MAX_XML_BYTES, checkFileCount, checkInnerArchive, checkSize } from "../limits.js";
@@ -15,7 +16,7 @@ const isWanted = (entry) => /^(?!\._).*\.(zip|(fit|gpx|tcx)(\.gz)?)$/i.test(base
 
 /** Calls `step(item, span)` for each item, dividing a span of the progress bar among them by their sizes. */
 async function inTurn(walk, items, [from, to], step) {
-    const total = items.reduce((sum, item) => sum + item.size + 1, 0);
+    const total = sum(items, (item) => item.size + 1);
     let reached = from;
     for (const item of items) {
         if (walk.isStopped()) return;

@@ -1,3 +1,4 @@
+import { clamp } from "../../arithmetic.js";
 import { sliceSamples } from "../../samples/columns.js";
 import fileDraft from "./fileDraft.js";
 import { legEnd } from "./groupLegs.js";
@@ -9,7 +10,7 @@ const LAST_RECORD_SLACK_SEC = 3;
 function singleSport([leg], readings) {
     const { sport, indoor, assisted, start, durationSec, totals, slackSec = LAST_RECORD_SLACK_SEC } = leg;
     return {
-        secondOf: (time) => Math.min(Math.max(0, time - start), durationSec),
+        secondOf: (time) => clamp(time - start, 0, durationSec),
         readings: sliceSamples(readings, start, legEnd(leg) + slackSec),
         totals: { ...totals, elapsedSec: durationSec },
         sport: sport === "transition" ? "other" : sport,

@@ -1,3 +1,4 @@
+import { clamp } from "../../arithmetic.js";
 import { indexAtLeast, mapColumns } from "../../samples/columns.js";
 import { TRIATHLON_SEGMENTS } from "../../sports.js";
 import { legEnd } from "./groupLegs.js";
@@ -20,7 +21,7 @@ export function tileLegs(legs) {
 /** Where a time of the file falls among the tiled legs. */
 export function tiledSecond(tiles, time) {
     const tile = tiles.filter(({ start }) => start <= time).at(-1) ?? tiles[0];
-    return Math.min(Math.max(0, tile.startSec + time - tile.start), tile.endSec);
+    return clamp(tile.startSec + time - tile.start, 0, tile.endSec);
 }
 
 /** Moves each leg's readings with it, so that no second of a bike leg ends up in the run. */

@@ -1,5 +1,6 @@
 // A watch that sets its clock on the way, or lies paused in a drawer, spreads an hour's workout over weeks.
 import { LONGEST_ACTIVITY_SEC } from "../../analysis/statedFigures.js";
+import { clamp } from "../../arithmetic.js";
 import { STRAY_GAP_SEC } from "../drafts/orderReadings.js";
 import { secondsOf } from "./fitUnits.js";
 
@@ -17,7 +18,7 @@ function runsOf(timeSec) {
 
 function closedUpTime(runs, time) {
     const { from, to, shiftSec } = runs.find((run) => time <= run.to + STRAY_GAP_SEC / 2) ?? runs.at(-1);
-    return Math.min(Math.max(from, time), to) + shiftSec;
+    return clamp(time, from, to) + shiftSec;
 }
 
 function isSpread([session, ...others], timeSec) {

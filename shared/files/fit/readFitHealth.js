@@ -1,3 +1,4 @@
+import { mean } from "../../arithmetic.js";
 import { dayAtOffset, localDay } from "../../time/days.js";
 import { FIRST_REAL_SECOND } from "../drafts/fileDraft.js";
 import { fieldNumbered, fitColumn } from "./fitColumns.js";
@@ -10,7 +11,6 @@ const LONGEST_STAGE_SEC = 6 * 3600;
 // The third is not in FIT's profile; newer watches keep their body energy there.
 const STRESS_FIELDS = { level: 0, time: 1, bodyEnergy: 3 };
 
-const mean = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
 const isPercent = (value) => value >= 0 && value <= 100;
 // A monitoring row sums up the time before it, so the one at midnight belongs to the day that ends.
 const justBefore = (at) => at - 1;

@@ -12,6 +12,7 @@
 //     "heartRateZone"   zone 1 to 5
 //     "power"           watts
 //     "powerPctFtp"     per cent of FTP
+import { clamp } from "../../arithmetic.js";
 
 // In FIT, a custom target above its offset is absolute; up to it, it is a percentage.
 const [BPM_OFFSET, WATTS_OFFSET] = [100, 1000];
@@ -24,7 +25,7 @@ const target = (targetType, a, b) => ({ targetType, targetLow: Math.min(a, b), t
 
 // Millimetres a second and seconds a kilometre convert the same way in both directions.
 const flipPace = (value) => 1_000_000 / value;
-const zoneOfPercent = (percent) => Math.min(5, Math.max(1, Math.floor(percent / 10) - 4));
+const zoneOfPercent = (percent) => clamp(Math.floor(percent / 10) - 4, 1, 5);
 
 function heartRateTarget(zone, low, high) {
     if (zone >= 1 && zone <= 5) return target("heartRateZone", zone, zone);

@@ -1,11 +1,11 @@
-import { mean } from "../../health/baseline.js";
+import { mean, median, sum } from "../../arithmetic.js";
 import { energyBalance } from "../../nutrition/balance.js";
 import { GOAL_FIELDS } from "../../progress/volume.js";
 import { SPORTS } from "../../sports.js";
 import { addDays, daysBetween, weekStart } from "../../time/days.js";
 import { formatQuantity } from "../../units/format.js";
 import { figure, percent } from "../figures.js";
-import { dailyLoads, lastCountedDay, legsOf, median, total, valuesOf } from "../history.js";
+import { dailyLoads, lastCountedDay, legsOf, valuesOf } from "../history.js";
 import { inViewOfRace, isEasingOff } from "../raceCalendar.js";
 
 export const FOOD_DAYS = 21;
@@ -56,7 +56,7 @@ function usuallyStillDone(history, { sport, metric }) {
         .slice(-1 - GOAL.pastWeeks, -1)
         .filter(({ sports }) => Object.keys(sports).length > 0)
         .map(({ start }) => legs.filter(({ day }) => day >= addDays(start, daysGone) && day <= addDays(start, 6)))
-        .map((late) => total(late.map((leg) => leg[GOAL_FIELDS[metric]])));
+        .map((late) => sum(late, (leg) => leg[GOAL_FIELDS[metric]]));
     return amounts.length < GOAL.fewestWeeks ? null : median(amounts);
 }
 

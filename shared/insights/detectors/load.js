@@ -1,18 +1,10 @@
-import { mean } from "../../health/baseline.js";
+import { mean, spreadOf, sum } from "../../arithmetic.js";
 import { readinessOn } from "../../health/readiness.js";
 import { loadSeries } from "../../progress/trainingLoad.js";
 import { addDays } from "../../time/days.js";
 import { formatNumber } from "../../units/format.js";
 import { figure, percent } from "../figures.js";
-import {
-    LEAST_TRAINING_LOAD,
-    dailyLoads,
-    daysWithoutRest,
-    lastCountedDay,
-    loadChange,
-    total,
-    valuesOf,
-} from "../history.js";
+import { dailyLoads, daysWithoutRest, lastCountedDay, LEAST_TRAINING_LOAD, loadChange, valuesOf } from "../history.js";
 import { inViewOfRace, isEasingOff } from "../raceCalendar.js";
 
 const SPIKE = { change: 0.65, load: 120 };
@@ -41,14 +33,14 @@ export const weekFigures = ({ recent, usual, change }, label = "Last 7 days") =>
 function heavyStart(history) {
     const loads = valuesOf(dailyLoads(history.loads, lastCountedDay(history), 7));
     const { days, weekLoad, dayLoad } = HEAVY_FOR_ANYONE;
-    if (loads.filter(Boolean).length < days || total(loads) < weekLoad || loads.at(-1) < dayLoad) return null;
+    if (loads.filter(Boolean).length < days || sum(loads) < weekLoad || loads.at(-1) < dayLoad) return null;
     return {
         title: "A hard day on top of a heavy week",
-        body: `A day with a load of ${formatNumber(loads.at(-1))} brought the last 7 days to ${formatNumber(total(loads))}. Your log is too short to show whether you are used to that.`,
+        body: `A day with a load of ${formatNumber(loads.at(-1))} brought the last 7 days to ${formatNumber(sum(loads))}. Your log is too short to show whether you are used to that.`,
         next: inViewOfRace(history, "Take a rest day before the next hard one.", "That keeps you in one piece for"),
         figures: [
             figure("Hard day", loads.at(-1), "count", "load"),
-            figure("Last 7 days", total(loads), "count", "weeklyLoad"),
+            figure("Last 7 days", sum(loads), "count", "weeklyLoad"),
         ],
         chart: loadBars(history, 7),
         link,
@@ -89,7 +81,7 @@ export function noRestDay(history) {
 /** Foster's monotony: the mean of seven daily loads over their standard deviation. */
 export function monotonyOf(loads) {
     const average = mean(loads);
-    const spread = Math.sqrt(total(loads.map((load) => (load - average) ** 2)) / (loads.length - 1));
+    const spread = spreadOf(loads);
     return Math.min(MONOTONY.cap, average / spread);
 }
 
@@ -102,7 +94,7 @@ export function monotony(history) {
         next: inViewOfRace(history, "Take a day off, then alternate hard and easy days.", "You will gain more before"),
         figures: [
             figure("Monotony", monotonyOf(loads), "ratio", "monotony"),
-            figure("Last 7 days", total(loads), "count", "weeklyLoad"),
+            figure("Last 7 days", sum(loads), "count", "weeklyLoad"),
         ],
         chart: loadBars(history),
         link,
@@ -114,7 +106,7 @@ export function fadingFitness(history) {
     if (!weeks || weeks.change > FADING.change || weeks.usual < FADING.leastUsual || isEasingOff(history)) return null;
     const lastDay = lastCountedDay(history);
     // Someone who is already back at their usual week needs no push.
-    if (total(valuesOf(dailyLoads(history.loads, lastDay, 7))) > 0.8 * weeks.usual) return null;
+    if (sum(valuesOf(dailyLoads(history.loads, lastDay, 7))) > 0.8 * weeks.usual) return null;
     const days = loadSeries(history.loads, addDays(lastDay, -27), lastDay);
     return {
         title: "Your fitness is fading",

@@ -1,10 +1,11 @@
+import { sum } from "../../arithmetic.js";
 import { racePredictionSec } from "../../races/races.js";
 import { tickedCount } from "../../routines/routines.js";
 import { SPORTS } from "../../sports.js";
 import { addDays } from "../../time/days.js";
 import { formatDuration } from "../../units/format.js";
 import { dayInWords, figure, percent } from "../figures.js";
-import { legsOf, loadChange, total } from "../history.js";
+import { legsOf, loadChange } from "../history.js";
 import { raceInWords, racesAhead, sizeOf } from "../raceCalendar.js";
 import { loadBars, weekFigures } from "./load.js";
 
@@ -25,7 +26,7 @@ const RACED_SHARE = 0.7;
 
 const about = (race) => ({ subject: race.id, lastDay: race.date, link: { to: "race", raceId: race.id } });
 const raceDay = (race) => figure("Race day", race.date, "day", "raceCalendar");
-const secondsOf = (legs) => total(legs.map(({ movingSec }) => movingSec));
+const secondsOf = (legs) => sum(legs, ({ movingSec }) => movingSec);
 
 export function neglectedDiscipline(history) {
     const race = racesAhead(history, 10, 120).find(({ sport }) => sport === "triathlon");
@@ -126,7 +127,7 @@ export function raceWeek(history) {
     const [race] = racesAhead(history, 1, 6);
     if (!race) return null;
     const routines = history.routines.filter(({ kind }) => kind === "pre");
-    const open = total(routines.map((routine) => routine.items.length - tickedCount(routine, race)));
+    const open = sum(routines, (routine) => routine.items.length - tickedCount(routine, race));
     const preparation =
         open > 0 ? "Go through your pre-race routine the evening before." : "Your routine is all ticked off.";
     return {
@@ -148,7 +149,7 @@ const wasRaced = ({ entries }, { date, sport, distanceM }) =>
         (entry) =>
             entry.day === date &&
             entry.sport === sport &&
-            total(entry.legs.map((leg) => leg.distanceM)) >= RACED_SHARE * distanceM,
+            sum(entry.legs, (leg) => leg.distanceM) >= RACED_SHARE * distanceM,
     );
 
 export function raceRecovery(history) {

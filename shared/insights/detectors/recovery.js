@@ -1,9 +1,9 @@
-import { BASELINE_DAYS, daysBefore, mean, normalRange } from "../../health/baseline.js";
+import { mean, median } from "../../arithmetic.js";
+import { BASELINE_DAYS, daysBefore, normalRange } from "../../health/baseline.js";
 import { sleepNeedMin } from "../../health/readiness.js";
 import { addDays, dayRange } from "../../time/days.js";
 import { formatDurationWords, formatNumber } from "../../units/format.js";
 import { figure, percent } from "../figures.js";
-import { median } from "../history.js";
 import { inViewOfRace } from "../raceCalendar.js";
 
 const FEWEST_BASELINE_READINGS = 14;

@@ -1,9 +1,9 @@
 import { reserveShare, zoneEdges } from "../../analysis/heartRate.js";
-import { mean } from "../../health/baseline.js";
+import { mean, median } from "../../arithmetic.js";
 import { daysBetween } from "../../time/days.js";
 import { formatNumber } from "../../units/format.js";
 import { figure, percent } from "../figures.js";
-import { legsOf, median } from "../history.js";
+import { legsOf } from "../history.js";
 import { inViewOfRace } from "../raceCalendar.js";
 
 const SHORTEST_RUN_SEC = 15 * 60;

@@ -1,3 +1,4 @@
+import { sum } from "../../arithmetic.js";
 import joinBytes from "../../files/archive/joinBytes.js";
 import { requireCleanable } from "../attachments.js";
 import { ascii, textAt, uint32s, uintAt } from "../bytes.js";
@@ -36,7 +37,7 @@ export function requireBox(bytes, path) {
 /** Parts that are undefined are left out. */
 export function box(type, ...parts) {
     const body = parts.filter(Boolean);
-    return joinBytes([uint32s([body.reduce((size, part) => size + part.length, 8)]), ascii(type), ...body]);
+    return joinBytes([uint32s([8 + sum(body, (part) => part.length)]), ascii(type), ...body]);
 }
 
 /** The children of these types, as they are. */

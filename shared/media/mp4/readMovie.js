@@ -1,3 +1,4 @@
+import { sum } from "../../arithmetic.js";
 import { requireCleanable } from "../attachments.js";
 import { textAt, uintAt } from "../bytes.js";
 import { boxesIn, boxHeader, findBox, requireBox } from "./boxes.js";
@@ -54,7 +55,7 @@ function durationSecOf(trak, tables) {
     const [counts, ticks] = [0, 4].map((at) => column(requireBox(tables, "stts"), { rowBytes: 8, at }));
     const timescale = uintAt(header, header[0] === 1 ? 20 : 12);
     requireCleanable(timescale > 0);
-    return counts.reduce((sum, count, row) => sum + count * ticks[row], 0) / timescale;
+    return sum(counts, (count, row) => count * ticks[row]) / timescale;
 }
 
 function readTrack(moov, handler) {

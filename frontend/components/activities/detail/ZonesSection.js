@@ -1,4 +1,5 @@
 import { zoneEdges } from "../../../../shared/analysis/heartRate.js";
+import { sum } from "../../../../shared/arithmetic.js";
 import { formatDuration, formatDurationWords } from "../../../../shared/units/format.js";
 import { heartZoneColors } from "../../../theme/index.js";
 import ProgressBar from "../../charts/ProgressBar.js";
@@ -9,7 +10,7 @@ const ZONE_NAMES = ["Recovery", "Endurance", "Tempo", "Threshold", "Maximum"];
 
 export default function ZonesSection({ zoneSec, limits, movingSec }) {
     const edges = zoneEdges(limits);
-    const zonedSec = zoneSec.reduce((sum, seconds) => sum + seconds, 0);
+    const zonedSec = sum(zoneSec);
     const totalSec = Math.max(1, zonedSec, movingSec);
     const rangeOf = (zone) =>
         zone === zoneSec.length - 1 ? `${edges[zone]}+` : `${edges[zone]}–${edges[zone + 1] - 1}`;

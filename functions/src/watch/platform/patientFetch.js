@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
+import { clamp } from "../../../../shared/arithmetic.js";
 import { MAX_FIT_BYTES, checkSize } from "../../../../shared/files/limits.js";
 import { DAY_MS, MINUTE_MS } from "../../../../shared/time/days.js";
 import WatchError from "../WatchError.js";
@@ -11,7 +12,7 @@ function askedWaitMs({ status, headers }) {
     const asked = headers.get("retry-after") ?? "";
     const waitMs = /^\d+$/.test(asked) ? asked * 1000 : Date.parse(asked) - Date.parse(headers.get("date"));
     if (Number.isNaN(waitMs)) return status === 429 ? MINUTE_MS : 0;
-    return Math.min(Math.max(0, waitMs), DAY_MS);
+    return clamp(waitMs, 0, DAY_MS);
 }
 
 async function readWhole(response) {
