@@ -13,11 +13,7 @@ export function addToBatch(batch, ref, write) {
     if (write.update) return batch.update(ref, { ...write.update, ...(write.perField && withStamps(write.update)) });
     // Adding zero creates a counter, and leaves alone one that others have raised since a first try.
     const counters = Object.fromEntries((write.counters ?? []).map((name) => [name, increment(0)]));
-    return batch.set(
-        ref,
-        { ...(write.set ?? write.merge), ...counters },
-        { merge: Boolean(write.merge ?? write.counters) },
-    );
+    return batch.set(ref, { ...write.set, ...counters }, { merge: Boolean(write.counters) });
 }
 
 /**
@@ -30,11 +26,13 @@ const applyUncontested = (db, { path, unit = [], update: { editedAt, ...fields }
         const stands = (field) => (current.get(`edits.${unit.includes(field) ? unit[0] : field}`) ?? 0) < editedAt;
         const uncontested = Object.entries(fields).filter(([field]) => stands(field));
         if (uncontested.length === 0) return;
-        transaction.update(current.ref, withStamps({ ...Object.fromEntries(uncontested), editedAt }));
+        const stamped = withStamps({ ...Object.fromEntries(uncontested), editedAt });
+        // The server knows a new version by its `editedAt`, as when it sends a workout to the watch again.
+        transaction.update(current.ref, { ...stamped, editedAt: increment(1) });
         if (unit.some(stands)) for (const write of otherWrites) addToBatch(transaction, doc(db, write.path), write);
     });
 
-const stampOf = (write) => (write.set ?? write.merge ?? write.update)?.editedAt;
+const stampOf = (write) => (write.set ?? write.update)?.editedAt;
 
 /** Rules refuse a write to something deleted or edited since. Says whether that, and no fault, was the cause. */
 async function yieldToLaterChange({ db, uid }, { subject, writes }) {

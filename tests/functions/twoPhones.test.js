@@ -101,13 +101,14 @@ test("a route is both reversed and renamed", async () => {
     assert.deepEqual([name, trackPolyline], ["River loop", reversedShape(route).trackPolyline]);
 });
 
-test("a workout is both rewritten and moved", async () => {
+test("a workout is both rewritten and moved, and counts as a new version for the watch", async () => {
     await madeAt(FIRST, () => planWorkout(TWO_REPEATS, uid, "2027-06-01", "tuesday"));
     const plan = await fetchDocument(planPath(uid, "tuesday"));
 
     await madeAt(LATER, () => editPlan(plan, { date: "2027-06-02" }));
     await madeAt(EARLIER, () => editPlan(plan, { ...TWO_REPEATS, notes: "Uphill" }));
 
-    const { date, notes } = await fetchDocument(planPath(uid, "tuesday"));
+    const { date, notes, editedAt } = await fetchDocument(planPath(uid, "tuesday"));
     assert.deepEqual([date, notes], ["2027-06-02", "Uphill"]);
+    assert.ok(editedAt > LATER);
 });

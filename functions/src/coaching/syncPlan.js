@@ -6,13 +6,12 @@ import accountExists from "../common/accountExists.js";
 import readDocument from "../common/readDocument.js";
 import removeWorkout from "../watch/removeWorkout.js";
 import sendWorkout from "../watch/sendWorkout.js";
-import versionOf from "./versionOf.js";
 
 /** Notes how the sync of this version stands. Resolves to false if the plan has changed or gone since. */
-function noteSync(db, path, plan, syncStatus, syncFailure = null) {
+function noteSync(db, path, { editedAt }, syncStatus, syncFailure = null) {
     return db.runTransaction(async (transaction) => {
-        const isCurrent = versionOf(await readDocument(db, path, transaction)) === versionOf(plan);
-        if (isCurrent) transaction.update(db.doc(path), { syncStatus, syncFailure, syncedEdit: plan.editedAt });
+        const isCurrent = (await readDocument(db, path, transaction))?.editedAt === editedAt;
+        if (isCurrent) transaction.update(db.doc(path), { syncStatus, syncFailure, syncedEdit: editedAt });
         return isCurrent;
     });
 }

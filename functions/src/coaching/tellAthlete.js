@@ -3,7 +3,6 @@ import { linkPath } from "../../../shared/coaching/links.js";
 import { planPath } from "../../../shared/coaching/plans.js";
 import addToInbox from "../social/addToInbox.js";
 import removeFromInbox from "../social/removeFromInbox.js";
-import versionOf from "./versionOf.js";
 
 const dayOf = ({ date }) => moment.utc(date).format("ddd D MMM");
 
@@ -17,14 +16,14 @@ function wordsFor(before, after) {
 
 /** Tells the athlete what their coach did to a plan. A cancellation takes back what was said of the plan before. */
 export default async function tellAthlete(context, planId, before, after) {
-    const { athleteId: uid, coachId, name } = after ?? before;
+    const { athleteId: uid, coachId, name, editedAt } = after ?? before;
     if (!after) await removeFromInbox(context, planPath(uid, planId));
     await addToInbox(context, {
         uid,
         actorId: coachId,
         kind: after ? "workoutPlanned" : "workoutCancelled",
         subject: after ? planPath(uid, planId) : linkPath(coachId, uid),
-        occasion: `${planId} ${versionOf(after ?? before)}`,
+        occasion: `${planId} ${editedAt}`,
         text: wordsFor(before, after),
         quote: name,
         route: { name: "Workout", params: { uid, planId } },

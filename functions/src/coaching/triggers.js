@@ -7,13 +7,12 @@ import { settleResults } from "./settleResults.js";
 import { summarisePlan } from "./summaries.js";
 import syncPlan from "./syncPlan.js";
 import tellAthlete from "./tellAthlete.js";
-import versionOf from "./versionOf.js";
 
 async function followPlan(context, { params: { uid, planId }, before, after }) {
     const plan = after ?? before;
     if (plan.coachId) await summarisePlan(context, plan, planId);
     // The server's own updates end here.
-    if (versionOf(before) === versionOf(after)) return;
+    if (before?.editedAt === after?.editedAt) return;
 
     const { failure } = await syncPlan(context, uid, planId);
     if (!after) await context.db.doc(privateResultPath(uid, planId)).delete();
