@@ -115,7 +115,7 @@ test("watch sync: Health Connect is read in part and offline, and a phone withou
     await expect(page.getByText("80.0 kg")).toHaveCount(0);
 });
 
-test("watch sync: a workout that arrives in four ways counts once in the Feed, load and totals", async ({
+test("watch sync: a workout that arrives in four ways counts once in the Feed, load and totals, and is deleted once", async ({
     page,
     athlete,
 }) => {
@@ -150,4 +150,12 @@ test("watch sync: a workout that arrives in four ways counts once in the Feed, l
     await expect.poll(totalOf(volumeYears)).toMatchObject({ running: { distanceM: Math.round(distanceM) } });
     await press(page, "Back");
     await expect(cards(page)).toHaveText([/Recorded on the phone/]);
+
+    await page.getByRole("link", { name: "Recorded on the phone" }).click();
+    await expect(page.getByText("This one counts.")).toBeVisible();
+    await press(page, "Activity menu");
+    await press(page, "Delete");
+    await expect(page.getByRole("alertdialog")).toContainText("So will 3 other records of this workout.");
+    await press(page.getByRole("alertdialog"), "Delete");
+    await expect.poll(verdicts).toEqual([]);
 });
