@@ -13,6 +13,7 @@ const WORKOUTS = {
     strength: "Strength",
 };
 const FAULTS = { error: "Fail with 503", throttle: "Fail with 429", hang: "Time out" };
+const RECOVERED = "Requests work again. After a 429, Tercet first waits out its 30 seconds.";
 
 function FinishWorkout({ onFinish }) {
     const [kind, setKind] = useState("easyRun");
@@ -33,11 +34,13 @@ function FinishWorkout({ onFinish }) {
 function PlatformControls({ athlete: { id, timeZone } }) {
     const [note, setNote] = useState("Workouts end now, so two in a row overlap and may count as one.");
     const watch = remoteControl(`http://127.0.0.1:${ports.watch}`, id);
-    const report = (sent, words) =>
+    function report(sent, words) {
+        setNote("Asking the platform…");
         sent.then(
             (result) => setNote(words ?? result),
             (error) => setNote(error.message),
         );
+    }
     const listed = (workouts) =>
         workouts.map(({ day, name }) => `${day} ${name}`).join(" · ") || "No workouts are planned.";
 
@@ -56,7 +59,7 @@ function PlatformControls({ athlete: { id, timeZone } }) {
                     {label}
                 </button>
             ))}
-            <button onClick={() => report(watch.recover(), "Requests work again.")}>Recover</button>
+            <button onClick={() => report(watch.recover(), RECOVERED)}>Recover</button>
             <p>{note}</p>
         </>
     );
@@ -64,7 +67,7 @@ function PlatformControls({ athlete: { id, timeZone } }) {
 
 export default function WatchPanel() {
     const athlete = useSessionStore((session) => session.athlete);
-    const store = useHealthPhone((phone) => phone.store);
+    const { store, entries } = useHealthPhone();
 
     function changePhone({ target }) {
         useHealthPhone.setState({ store: target.value });
@@ -92,6 +95,7 @@ export default function WatchPanel() {
                 <button onClick={() => writeToStore("night", { weightKg: 74.6, bodyFatPct: 14.2 })}>
                     Add a night and a weighing
                 </button>
+                <p>Entries: {entries.length}. Tercet reads them once the store is connected in Settings.</p>
             </fieldset>
         </>
     );
