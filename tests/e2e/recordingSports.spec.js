@@ -1,4 +1,6 @@
 import { expect, openAs, openTab, shoot, test } from "../support/browser.js";
+import chooseFiles from "../support/chooseFiles.js";
+import phoneHolds from "../support/phoneHolds.js";
 import {
     figure,
     phoneOutputs,
@@ -10,6 +12,7 @@ import {
     setOutdoors,
     startRecording,
 } from "../support/recording.js";
+import { taggedPhoto } from "../support/taggedMedia.js";
 
 const type = (scope, name, text) => scope.getByRole("textbox", { name, exact: true }).fill(text);
 
@@ -117,6 +120,8 @@ test("a strength session has sets, a rest timer and last time's values", async (
     await press(page, "Finish");
     await shoot(page, "save-strength");
     await press(page, "Include");
+    await expect.poll(() => phoneHolds(page, "corrections")).toBe(true);
+    await page.reload();
     const card = await saveRecording(page, "Legs");
     await expect(figure(card, "Volume")).toContainText("825 kg");
     await shoot(page, "card-strength");
@@ -172,4 +177,30 @@ test("a pool swim takes its distance from its lengths", async ({ page, athlete }
     await shoot(page, "live-pool");
     await expect(figure(await finishAs(page, "Lanes"), "Lengths")).toContainText("40");
     expect(await savedActivities(athlete)).toMatchObject([{ distanceM: 914.4, indoor: true, hasTrack: false }]);
+});
+
+test("all that is entered on Save outlives closing it and a killed app", async ({ page, athlete }) => {
+    await pick(page, "Indoor");
+    await startRecording(page);
+    await play(page, 1500);
+    await press(page, "Finish");
+    await chooseFiles(page, "Add photos or videos", { "view.jpg": taggedPhoto() });
+    await expect(page.getByRole("button", { name: "Remove photo 1" })).toBeVisible();
+    await press(page, "Add gear");
+    await type(page.getByRole("dialog"), "Name", "Racers");
+    await press(page, "Save gear");
+    await expect(page.getByRole("radio", { name: "Racers" })).toBeChecked();
+    await pick(figure(page, "Gear"), "None");
+    await type(page, "Distance", "5,2");
+    await type(page, "Title", "Treadmill tempo");
+    await press(page, "Close");
+    await expect(page.getByRole("navigation", { name: "Main" })).toBeVisible();
+    await expect.poll(() => phoneHolds(page, "Treadmill tempo")).toBe(true);
+
+    await page.goto("/record");
+    await expect(page.getByRole("radio", { name: "Racers" })).not.toBeChecked();
+    await press(page, "Save activity");
+    expect(await savedActivities(athlete)).toMatchObject([
+        { title: "Treadmill tempo", distanceM: 5200, gearId: null, media: [expect.stringMatching(/^photo/)] },
+    ]);
 });

@@ -35,13 +35,13 @@ function startingValues(saved, athlete) {
  * The whole screen on which an activity is described, for Save, manual entry and edit. `draft` is its draft, or an
  * outline of it, and `saved` holds starting values. `onSave(fields, allowLeave)` stores it, and calls `allowLeave()`
  * before it navigates. `children` go above the fields and `after` below them; `dirty` says that they hold unsaved input.
- * `onFieldsChange(values)` hears of every change. Other props go to the Screen.
+ * `keepFields(values)` keeps every change, so that leaving loses nothing. Other props go to the Screen.
  */
 export default function ActivityForm({
     draft,
     saved,
     onSave,
-    onFieldsChange,
+    keepFields,
     submitLabel = "Save activity",
     dirty = false,
     after,
@@ -57,11 +57,11 @@ export default function ActivityForm({
     const hasTrack = Boolean(draft.hasTrack ?? draft.samples?.lat);
     const attaching = useAttaching({ getValues, setValue });
     const isPreparing = attaching.share !== null;
-    const allowLeave = useLeaveGuard(dirty || formState.isDirty || isPreparing);
+    const allowLeave = useLeaveGuard(dirty || (formState.isDirty && !keepFields) || isPreparing);
     const save = useAction(handleSubmit((fields) => onSave(fields, allowLeave)));
     const offsetMin = draft.utcOffsetMin ?? utcOffsetMin(draft.startAt, athlete.timeZone);
 
-    const reportChange = useEffectEvent((values) => onFieldsChange?.(values));
+    const reportChange = useEffectEvent((values) => keepFields?.(values));
     useEffect(
         () => subscribe({ formState: { values: true }, callback: ({ values }) => reportChange(values) }),
         [subscribe],

@@ -1,13 +1,14 @@
 import { useMemo, useState } from "react";
-import { useDebouncedCallback } from "use-debounce";
 
 import { needsTypedDistance } from "../../../shared/activities/workoutForm.js";
 import { detailsDistanceM } from "../../../shared/recording/details.js";
 import { detailsSchema } from "../../../shared/recording/detailsSchema.js";
 import { hasRunOut } from "../../../shared/recording/recording.js";
 import toDraft from "../../../shared/recording/toDraft.js";
+import useDescription from "../../hooks/recording/useDescription.js";
 import useAction from "../../hooks/useAction.js";
-import { discardRecording, logEvent } from "../../logic/recording/recorder.js";
+import abandonRecording from "../../logic/recording/abandonRecording.js";
+import { logEvent } from "../../logic/recording/recorder.js";
 import saveRecording from "../../logic/recording/saveRecording.js";
 import { openPage } from "../../navigation/navigationRef.js";
 import { confirm, confirmDiscard } from "../../state/overlayStore.js";
@@ -20,8 +21,6 @@ import RecordedSummary from "./RecordedSummary.js";
 import TypedDistance from "./TypedDistance.js";
 import UntickedSets from "./UntickedSets.js";
 
-const TYPING_PAUSE_MS = 500;
-
 const DISCARD = {
     title: "Discard this recording?",
     message: "It has not been saved, and cannot be brought back.",
@@ -29,9 +28,6 @@ const DISCARD = {
     cancelLabel: "Keep it",
     destructive: true,
 };
-
-const logDescription = ({ title, notes, media, effort, visibility, hideMap }) =>
-    logEvent("describe", { description: { title, notes, media, effort, visibility, hideMap } });
 
 const withTyped = (draft, details, typedM) => ({
     ...draft,
@@ -41,11 +37,11 @@ const withTyped = (draft, details, typedM) => ({
 
 export default function SaveRecording({ recording }) {
     const [recorded] = useState(() => toDraft(recording));
-    const [details, setDetails] = useState(recorded.details);
-    const [typedM, setTypedM] = useState(null);
+    const { corrections, correct, describe, dropCorrections } = useDescription(recording);
+    const { details = recorded.details, typedM = null } = corrections;
+    const setDetails = (next) => correct({ details: next });
     const draft = useMemo(() => withTyped(recorded, details, typedM), [recorded, details, typedM]);
     const edited = details !== recorded.details || typedM !== null;
-    const describeSoon = useDebouncedCallback(logDescription, TYPING_PAUSE_MS);
 
     async function save(fields, allowLeave) {
         const { data, error } = detailsSchema.safeParse(details);
@@ -63,13 +59,13 @@ export default function SaveRecording({ recording }) {
 
     async function resume() {
         if (edited && !(await confirmDiscard())) return;
-        describeSoon.flush();
+        dropCorrections();
         logEvent("resume");
     }
 
     const discard = useAction(async () => {
         if (!(await confirm(DISCARD))) return;
-        await discardRecording();
+        await abandonRecording(recording);
         notifyDone("Recording discarded");
     });
 
@@ -80,14 +76,13 @@ export default function SaveRecording({ recording }) {
             actions={!hasRunOut(recording, recording.lastEventAt) && <ActionPill label="Resume" onPress={resume} />}
             draft={draft}
             saved={recording.description}
-            dirty={edited}
-            onFieldsChange={describeSoon}
+            keepFields={describe}
             onSave={save}
             after={<Button label="Discard recording" variant="destructive" onPress={() => discard.run()} />}
         >
             <RecordedSummary draft={draft} />
             {needsTypedDistance(draft, draft.samples?.lat) && (
-                <TypedDistance draft={draft} value={typedM} onChange={setTypedM} />
+                <TypedDistance draft={draft} value={typedM} onChange={(next) => correct({ typedM: next })} />
             )}
             {!edited && (
                 <UntickedSets

@@ -42,6 +42,7 @@ export default async function startRecording(choices) {
             units,
             utcOffsetMin: utcOffsetMin(at, timeZone),
             planId,
+            ownsPlan: isTemplate,
             workout: workout && withOwnTargets(workoutOf(workout), athlete),
             route: indoor ? null : route,
             stations: hasCourse ? withNames(stations) : null,
