@@ -1,7 +1,7 @@
 import { LAP_ZONES } from "../analysis/laps.js";
 import { distanceUnit, inUnit, roundTo } from "../units/conversions.js";
 import { formatDistance, formatDuration, formatDurationWords, formatQuantity, tempoParts } from "../units/format.js";
-import { isBlock } from "./steps.js";
+import { isBlock, mapSteps } from "./steps.js";
 
 const TARGET_UNITS = { heartRate: "bpm", power: "W", powerPctFtp: "% FTP" };
 const MOST_SUMMARY_PARTS = 3;
@@ -12,6 +12,14 @@ const span = (from, to) => (from === to ? `${from}` : `${from}–${to}`);
 export const readsInMetres = (distanceM, units) =>
     distanceM < 3000 && (units === "imperial" ? distanceM % 50 === 0 : distanceM % 1000 !== 0);
 
+/** A distance in the unit in which `likeM` reads, so that what was done can be held against what was planned. */
+export function distanceText(distanceM, sport, units, likeM = distanceM) {
+    if (sport === "swimming") return formatDistance(distanceM, units, sport);
+    if (readsInMetres(likeM, units)) return formatQuantity(distanceM, "m");
+    const unit = distanceUnit(units);
+    return `${roundTo(inUnit(distanceM, unit), 2)} ${unit.label}`;
+}
+
 /** "800 m", "2 km", "0.5 mi" or "10 min"; null for a step that lasts until the lap button. */
 export function lengthText({ durationSec, distanceM }, sport, units) {
     if (durationSec) {
@@ -19,11 +27,7 @@ export function lengthText({ durationSec, distanceM }, sport, units) {
             ? formatDurationWords(durationSec)
             : formatDuration(durationSec);
     }
-    if (!distanceM) return null;
-    if (sport === "swimming") return formatDistance(distanceM, units, sport);
-    if (readsInMetres(distanceM, units)) return formatQuantity(distanceM, "m");
-    const unit = distanceUnit(units);
-    return `${roundTo(inUnit(distanceM, unit), 2)} ${unit.label}`;
+    return distanceM ? distanceText(distanceM, sport, units) : null;
 }
 
 /** "3:50–4:00 /km", "Zone 2", "95–105 % FTP"; null without a target. */
@@ -55,3 +59,9 @@ export function workoutSummary({ sport, steps }, units) {
     const parts = workParts(steps, sport, units);
     return parts.slice(0, MOST_SUMMARY_PARTS).join(" + ") + (parts.length > MOST_SUMMARY_PARTS ? " + …" : "");
 }
+
+const withoutPace = (step) => (step.targetType === "pace" ? { ...step, targetType: "none" } : step);
+
+/** What an unnamed workout is called. A name is stored as text, so it leaves out paces: its reader's units may differ. */
+export const usualName = ({ sport, steps }, units) =>
+    workoutSummary({ sport, steps: mapSteps(steps, withoutPace) }, units);

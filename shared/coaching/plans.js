@@ -1,5 +1,6 @@
 // A plan is a workout on a day: { athleteId, coachId (null if the athlete's own), date, name, sport, notes, steps,
 // editedAt }. The server adds syncStatus, syncFailure, syncedEdit (the editedAt that they are about) and result.
+import { addDays } from "../time/days.js";
 import { stepsSchema } from "./workoutSchema.js";
 
 /** As an activity's `planId`: the athlete says that it was none of their workouts. */
@@ -34,3 +35,9 @@ export function outcomeOf({ date, result }, today) {
     if (result) return result.share >= ENOUGH_SHARE ? "done" : "partial";
     return date < today ? "missed" : "planned";
 }
+
+/** A week's plans seven days later, without those that the `nextWeek` has on that day already. */
+export const copiesForNextWeek = (plans, nextWeek) =>
+    plans
+        .map((plan) => ({ ...plan, date: addDays(plan.date, 7) }))
+        .filter((copy) => !nextWeek.some((plan) => ["date", "sport", "name"].every((key) => plan[key] === copy[key])));

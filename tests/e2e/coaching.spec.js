@@ -7,6 +7,7 @@ import readWorkoutFile from "../../shared/files/readWorkoutFile.js";
 import { addDays, DAY_MS, dayAtOffset } from "../../shared/time/days.js";
 import { expect, openAs, setAirplaneMode, shoot, test } from "../support/browser.js";
 import { addPlan, linkCoach, TWO_REPEATS, twoRepeatsRun } from "../support/coaching.js";
+import phoneHolds from "../support/phoneHolds.js";
 import { figure, phoneOutputs, pick, play, press, setOutdoors, startRecording } from "../support/recording.js";
 import { liveContext, newAthlete } from "../support/server.js";
 import { connectWatch, watchOf } from "../support/watch.js";
@@ -15,13 +16,6 @@ const newCoach = () => newAthlete(liveContext, { displayName: "Casey Coach" });
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
 const type = (page, name, text) => page.getByRole("textbox", { name, exact: true }).fill(text);
 const dayFromNow = (count) => addDays(dayAtOffset(Date.now(), 0), count);
-
-/** Runs in the page: whether any of the phone's files holds the text. */
-async function phoneHolds(text) {
-    const answerTo = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const disk = await answerTo(globalThis.indexedDB.open("keyval-store"));
-    return (await answerTo(disk.transaction("keyval").objectStore("keyval").getAll())).join().includes(text);
-}
 
 test("acceptance 10: an assigned workout fails without a watch, is retried to sent, and the next is sent at once", async ({
     page,
@@ -59,7 +53,12 @@ test("acceptance 10: an assigned workout fails without a watch, is retried to se
     await page.getByRole("button", { name: "Interval 3 min" }).click();
     await pick(page, "Metres");
     await type(page, "Distance", "800");
+    await pick(page, "Heart rate");
+    await type(page, "From", "400");
+    await press(page, "Save step");
+    await expect(page.getByRole("alert")).toHaveText("Enter a value from 30 to 240 bpm.");
     await pick(page, "Pace");
+    await expect(page.getByRole("alert")).toHaveCount(0);
     await type(page, "From", "4:00");
     await type(page, "To (optional)", "3:50");
     await shoot(page, "builder-step");
@@ -72,7 +71,8 @@ test("acceptance 10: an assigned workout fails without a watch, is retried to se
     await shoot(page, "builder-assign");
     await press(page, "Assign workout");
 
-    const rows = athletePage.getByRole("listitem", { name: "6 × 800 m at 3:50–4:00 /km" });
+    const rows = athletePage.getByRole("listitem", { name: "6 × 800 m", exact: true });
+    await expect(rows).toContainText("6 × 800 m at 3:50–4:00 /km");
     await expect(rows).toContainText("Sync failedNo watch is connected.");
     await shoot(athletePage, "workouts-failed");
     await connectWatch(liveContext, athlete.id);
@@ -153,7 +153,7 @@ test("a coach's open screens and stored copies go with the link, also if it ende
     const coach = await newCoach();
     const draft = twoRepeatsRun({ startAt: Date.now() - DAY_MS });
     await addActivity(liveContext, { athlete, draft, fields: { title: "Secret session" } });
-    const isOnPhone = () => page.evaluate(phoneHolds, "Secret session");
+    const isOnPhone = () => phoneHolds(page, "Secret session");
 
     async function openActivity() {
         await linkCoach(liveContext, coach, athlete);
@@ -222,4 +222,19 @@ test("a FIT workout imports once as a template, shares as the same, and is edite
     const kindsOnWatch = async () =>
         (await watchOf(athlete.id).workouts()).map(({ workout }) => workout.steps.map(({ kind }) => kind).join(" "));
     await expect.poll(kindsOnWatch).toEqual(["repeat warmup cooldown cooldown"]);
+
+    // Neither a copy that is closed nor a start that is discarded leaves anything behind.
+    const sizeOf = (name) => async () => (await liveContext.db.collection(`users/${athlete.id}/${name}`).get()).size;
+    await press(page, "Template options");
+    await press(page, "Duplicate");
+    await expect(page.getByRole("dialog")).toHaveCount(0);
+    await press(page, "Close");
+    await press(page, "Start now");
+    await startRecording(page, { speedMps: 8 });
+    await expect.poll(sizeOf("workoutPlans")).toBe(2);
+    await press(page, "Finish");
+    await press(page, "Discard recording");
+    await press(page, "Discard");
+    await expect.poll(sizeOf("workoutPlans")).toBe(1);
+    await expect.poll(sizeOf("workoutTemplates")).toBe(1);
 });

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { clipped } from "../../../shared/activities/ownerFields.js";
-import { workoutSummary } from "../../../shared/coaching/describe.js";
+import { usualName } from "../../../shared/coaching/describe.js";
 import { WORKOUT_LIMITS, workoutOf, workoutSchema } from "../../../shared/coaching/workoutSchema.js";
 import useUnits from "../session/useUnits.js";
 import useScreenForm from "../useScreenForm.js";
@@ -8,10 +8,10 @@ import useScreenForm from "../useScreenForm.js";
 /** The form of the workout builder. A workout that nobody names is called after its main set, and follows it. */
 export default function useWorkoutBuilder(workout, save) {
     const units = useUnits();
-    const usualName = (typed) => clipped(workoutSummary(typed, units), WORKOUT_LIMITS.name) || "Workout";
-    const named = (typed) => ({ ...typed, name: typed.name.trim() || usualName(typed) });
+    const nameOf = (typed) => clipped(usualName(typed, units), WORKOUT_LIMITS.name) || "Workout";
+    const named = (typed) => ({ ...typed, name: typed.name.trim() || nameOf(typed) });
     return useScreenForm({
-        defaultValues: { ...workoutOf(workout), name: workout.name === usualName(workout) ? "" : workout.name },
+        defaultValues: { ...workoutOf(workout), name: workout.name === nameOf(workout) ? "" : workout.name },
         schemaFor: () => z.preprocess(named, workoutSchema),
         save,
     });

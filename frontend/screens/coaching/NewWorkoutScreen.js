@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { saveTemplate } from "../../../backend/coaching/templates.js";
 import { WORKOUT_SPORTS } from "../../../shared/coaching/workoutSchema.js";
 import WorkoutBuilder from "../../components/coaching/builder/WorkoutBuilder.js";
 import AssignSheet from "../../components/coaching/plans/AssignSheet.js";
@@ -7,14 +6,12 @@ import Button from "../../components/common/Button.js";
 import FieldRow from "../../components/forms/FieldRow.js";
 import useWorkoutBuilder from "../../hooks/coaching/useWorkoutBuilder.js";
 import useAthlete from "../../hooks/session/useAthlete.js";
-import { notifyDone } from "../../utils/notify.js";
-
-const keep = (workout) => saveTemplate(workout).then(() => notifyDone("Saved as a template"));
+import keepAsTemplate from "../../logic/coaching/keepAsTemplate.js";
 
 export default function NewWorkoutScreen({ route }) {
     const { sports, isCoach } = useAthlete();
     const sport = sports.find((id) => WORKOUT_SPORTS.includes(id)) ?? "running";
-    const form = useWorkoutBuilder({ name: "", sport, notes: "", steps: [] }, keep);
+    const form = useWorkoutBuilder({ name: "", sport, notes: "", steps: [] }, keepAsTemplate);
     const [built, setBuilt] = useState(null);
 
     const footer = (

@@ -5,7 +5,7 @@ import Play from "lucide-react-native/icons/play";
 import Share from "lucide-react-native/icons/share";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
-import { deleteTemplate, saveTemplate } from "../../../backend/coaching/templates.js";
+import { deleteTemplate } from "../../../backend/coaching/templates.js";
 import { SPORTS } from "../../../shared/sports.js";
 import AssignSheet from "../../components/coaching/plans/AssignSheet.js";
 import MenuButton from "../../components/coaching/workouts/MenuButton.js";
@@ -34,26 +34,25 @@ function Template({ template, navigation }) {
     const user = useAthlete();
     const goBack = useGoBack();
     const [assigning, setAssigning] = useState(false);
-    const edit = (templateId) => navigation.navigate("EditTemplate", { templateId });
+    const open = (screen) => navigation.navigate(screen, { templateId: template.id });
 
     async function remove() {
         if (await confirm(DELETE)) await deleteTemplate(template).then(goBack);
     }
 
     const actions = [
-        { label: "Edit", icon: Pencil, onPress: () => edit(template.id) },
-        { label: "Duplicate", icon: Copy, onPress: () => saveTemplate(template).then(edit) },
+        { label: "Edit", icon: Pencil, onPress: () => open("EditTemplate") },
+        {
+            label: "Duplicate",
+            icon: Copy,
+            onPress: () => navigation.navigate("EditTemplate", { templateId: template.id, asCopy: true }),
+        },
         { label: "Share as a FIT file", icon: Share, onPress: () => shareWorkoutFit(template) },
         { label: "Delete", icon: Trash, destructive: true, onPress: remove },
     ];
     const footer = (
         <FieldRow>
-            <Button
-                variant="secondary"
-                icon={Play}
-                label="Start now"
-                onPress={() => navigation.navigate("Record", { templateId: template.id })}
-            />
+            <Button variant="secondary" icon={Play} label="Start now" onPress={() => open("Record")} />
             <Button
                 icon={CalendarPlus}
                 label={user.isCoach ? "Assign" : "Schedule"}

@@ -14,7 +14,7 @@ export default function TemplatesScreen({ navigation }) {
                 <Button icon={Plus} label="Build a new workout" onPress={() => navigation.navigate("NewWorkout")} />
             }
         >
-            <Band>
+            <Band title="Your templates">
                 <TemplateList onChoose={({ id }) => navigation.navigate("Template", { templateId: id })} />
             </Band>
             <Band flush>

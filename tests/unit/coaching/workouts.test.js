@@ -3,10 +3,10 @@ import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { test } from "node:test";
 import { steady, swimSet, thresholdRide, trackRepeats } from "../../../dev/seed/demoWorkouts.js";
-import { workoutSummary } from "../../../shared/coaching/describe.js";
+import { distanceText, usualName, workoutSummary } from "../../../shared/coaching/describe.js";
 import { addStep, moveStep, replaceStep } from "../../../shared/coaching/editSteps.js";
 import importedWorkout from "../../../shared/coaching/importedWorkout.js";
-import { readablePlans } from "../../../shared/coaching/plans.js";
+import { copiesForNextWeek, readablePlans } from "../../../shared/coaching/plans.js";
 import { plannedTotals } from "../../../shared/coaching/profile.js";
 import { NEW_REPEAT, NEW_STEP } from "../../../shared/coaching/starters.js";
 import { stepFormSchema, typedStep } from "../../../shared/coaching/stepForm.js";
@@ -25,6 +25,23 @@ function typeStep(changes, { step = NEW_STEP, sport = "running", units = "metric
     const { data, error } = stepFormSchema(typed, step, { sport, units }).safeParse(typed);
     return data ?? error.issues.map(({ path, message }) => `${path}: ${message}`);
 }
+
+test("an unnamed workout's name holds no pace, which an athlete may read in other units than the coach", () => {
+    assert.equal(usualName(trackRepeats(), "imperial"), "6 × 800 m");
+    assert.equal(usualName(thresholdRide(), "imperial"), "3 × 10 min at 95–105 % FTP");
+});
+
+test("a distance done reads in the unit of the one planned", () => {
+    assert.equal(distanceText(802, "running", "imperial", 800), "802 m");
+    assert.equal(distanceText(2012, "running", "metric", 2000), "2.01 km");
+});
+
+test("copying a week leaves out what the next one has on that day", () => {
+    const on = (date, name) => ({ date, name, sport: "running" });
+    const week = [on("2026-03-03", "Track"), on("2026-03-08", "Long run")];
+    const nextWeek = [on("2026-03-10", "Track"), on("2026-03-15", "Strides")];
+    assert.deepEqual(copiesForNextWeek(week, nextWeek), [on("2026-03-15", "Long run")]);
+});
 
 test("a workout reads as its main set, in the reader's units", () => {
     assert.equal(workoutSummary(trackRepeats(), "metric"), "6 × 800 m at 3:50–4:00 /km");

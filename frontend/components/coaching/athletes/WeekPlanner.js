@@ -1,22 +1,17 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import CopyPlus from "lucide-react-native/icons/copy-plus";
 import { useState } from "react";
-import { planWorkout } from "../../../../backend/coaching/plans.js";
 import { sumOf } from "../../../../shared/analysis/numbers.js";
 import { plannedTotals } from "../../../../shared/coaching/profile.js";
 import { addDays, dayRange } from "../../../../shared/time/days.js";
 import { formatDurationWords } from "../../../../shared/units/format.js";
 import useAthleteDays from "../../../hooks/coaching/useAthleteDays.js";
-import useAction from "../../../hooks/useAction.js";
-import { confirm } from "../../../state/overlayStore.js";
 import { formatDayRange } from "../../../utils/formatDates.js";
 import Band from "../../common/Band.js";
-import Button from "../../common/Button.js";
 import IconButton from "../../common/IconButton.js";
 import Loaded from "../../common/Loaded.js";
-import countOf from "../../social/countOf.js";
 import PlanDaySheet from "../plans/PlanDaySheet.js";
+import CopyWeekButton from "./CopyWeekButton.js";
 import PlannerDay from "./PlannerDay.js";
 
 function totalsOf({ plans, activities }) {
@@ -32,19 +27,12 @@ export default function WeekPlanner({ athleteId, today, monday, onChangeWeek }) 
     const days = dayRange(monday, addDays(monday, 6));
     const week = useAthleteDays(athleteId, days);
     const [date, setDate] = useState(null);
-
-    const copyWeek = useAction(async (plans) => {
-        const title = `Copy ${countOf(plans.length, "workout")} to the next week?`;
-        if (!(await confirm({ title, message: "Each keeps its weekday.", confirmLabel: "Copy", icon: CopyPlus })))
-            return;
-        for (const plan of plans) await planWorkout(plan, athleteId, addDays(plan.date, 7));
-        onChangeWeek(addDays(monday, 7));
-    });
+    const showNext = () => onChangeWeek(addDays(monday, 7));
 
     const arrows = (
         <>
             <IconButton icon={ChevronLeft} label="Previous week" onPress={() => onChangeWeek(addDays(monday, -7))} />
-            <IconButton icon={ChevronRight} label="Next week" onPress={() => onChangeWeek(addDays(monday, 7))} />
+            <IconButton icon={ChevronRight} label="Next week" onPress={showNext} />
         </>
     );
 
@@ -73,12 +61,7 @@ export default function WeekPlanner({ athleteId, today, monday, onChangeWeek }) 
                             />
                         ))}
                         {plans.length > 0 && (
-                            <Button
-                                variant="plain"
-                                icon={CopyPlus}
-                                label="Copy to next week"
-                                onPress={() => copyWeek.run(plans)}
-                            />
+                            <CopyWeekButton athleteId={athleteId} monday={monday} plans={plans} onCopied={showNext} />
                         )}
                     </>
                 )}

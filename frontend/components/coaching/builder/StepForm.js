@@ -33,7 +33,7 @@ const inputOf = ({ unit, keyboardType }) => ({ unit, keyboardType });
 
 export default function StepForm({ subject: { step, save }, sport, onDirty, onClose }) {
     const setting = { sport, units: useUnits() };
-    const { control, values, setValue, saveButton } = useEntryForm({
+    const { control, values, setValue, clearErrors, saveButton } = useEntryForm({
         defaultValues: typedStep(step, setting),
         schemaFor: (typed) => stepFormSchema(typed, step, setting),
         onSave(edited) {
@@ -45,6 +45,7 @@ export default function StepForm({ subject: { step, save }, sport, onDirty, onCl
     const { measure, targetType } = values;
     const change = (changes) => {
         for (const [name, value] of Object.entries(changes)) setValue(name, value, { shouldDirty: true });
+        clearErrors(Object.keys(changes));
     };
 
     // Figures typed for one kind of target mean nothing for another.

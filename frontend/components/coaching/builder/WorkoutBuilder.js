@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { workoutSummary } from "../../../../shared/coaching/describe.js";
+import { usualName } from "../../../../shared/coaching/describe.js";
 import { WORKOUT_SPORTS } from "../../../../shared/coaching/workoutSchema.js";
 import useUnits from "../../../hooks/session/useUnits.js";
 import { space } from "../../../theme/index.js";
@@ -16,7 +16,7 @@ const SPORTS_OFFERED = SPORT_OPTIONS.filter(({ value }) => WORKOUT_SPORTS.includ
 
 /** The screen of a `form` from useWorkoutBuilder. The profile stays in sight above the fields. */
 export default function WorkoutBuilder({ title, form: { control, values }, footer, children }) {
-    const summary = workoutSummary(values, useUnits());
+    const name = usualName(values, useUnits());
     const header = (
         <View>
             <ScreenHeader title={title} back="close" />
@@ -29,7 +29,7 @@ export default function WorkoutBuilder({ title, form: { control, values }, foote
     );
     return (
         <Screen padded header={header} footer={footer}>
-            <TextField control={control} name="name" label="Name" placeholder={summary || "Track Tuesday"} />
+            <TextField control={control} name="name" label="Name" placeholder={name || "Track Tuesday"} />
             <ChoiceField control={control} name="sport" label="Sport" options={SPORTS_OFFERED} wrap={false} />
             <StepsField control={control} sport={values.sport} />
             <TextField control={control} name="notes" label="Notes" placeholder="What to focus on" multiline />

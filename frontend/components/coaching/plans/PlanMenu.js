@@ -8,11 +8,11 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Share from "lucide-react-native/icons/share";
 import { useState } from "react";
 import { cancelPlan } from "../../../../backend/coaching/plans.js";
-import { saveTemplate } from "../../../../backend/coaching/templates.js";
 import { authorOf } from "../../../../shared/coaching/plans.js";
 import { withOwnTargets } from "../../../../shared/coaching/targets.js";
 import useAthlete from "../../../hooks/session/useAthlete.js";
 import useGoBack from "../../../hooks/useGoBack.js";
+import keepAsTemplate from "../../../logic/coaching/keepAsTemplate.js";
 import shareWorkoutFit from "../../../logic/coaching/shareWorkoutFit.js";
 import { confirm } from "../../../state/overlayStore.js";
 import { notifyDone } from "../../../utils/notify.js";
@@ -46,14 +46,13 @@ export default function PlanMenu({ plan }) {
     }
 
     const edit = () => navigation.navigate("EditWorkout", { uid: plan.athleteId, planId: plan.id });
-    const keep = () => saveTemplate(plan).then(() => notifyDone("Saved as a template"));
     const share = () => shareWorkoutFit(isAthlete ? withOwnTargets(plan, user) : plan);
     const actions = [
         isAuthor && { label: "Edit", icon: Pencil, onPress: edit },
         isAuthor && { label: "Move to another day", icon: CalendarClock, onPress: () => setSheet("move") },
         { label: "Plan it again", icon: CalendarPlus, onPress: () => setSheet("copy") },
         isAthlete && { label: "Match to an activity", icon: Link, onPress: () => setSheet("match") },
-        { label: "Save as a template", icon: LibraryBig, onPress: keep },
+        { label: "Save as a template", icon: LibraryBig, onPress: () => keepAsTemplate(plan) },
         { label: "Share as a FIT file", icon: Share, onPress: share },
         isAuthor && { label: "Cancel workout", icon: CalendarX, destructive: true, onPress: cancel },
     ];

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
-import { lengthText, stepTitle, targetText } from "../../../../shared/coaching/describe.js";
-import { formatDuration } from "../../../../shared/units/format.js";
+import { distanceText, lengthText, stepTitle, targetText } from "../../../../shared/coaching/describe.js";
+import { formatDistance, formatDuration } from "../../../../shared/units/format.js";
 import useUnits from "../../../hooks/session/useUnits.js";
 import { colors, lapZoneColors, radius, sizes, space } from "../../../theme/index.js";
 import AppText from "../../common/AppText.js";
@@ -10,7 +10,11 @@ import { effortText, VERDICT_LOOKS } from "./effortLooks.js";
 export default function StepResultRow({ step, done, sport }) {
     const units = useUnits();
     const planned = [lengthText(step, sport, units) ?? "Lap button", targetText(step, sport, units)];
-    const distance = done?.distanceM && lengthText({ distanceM: done.distanceM }, sport, units);
+    const distance =
+        done?.distanceM &&
+        (step.distanceM
+            ? distanceText(done.distanceM, sport, units, step.distanceM)
+            : formatDistance(done.distanceM, units, sport));
     return (
         <View role="listitem" aria-label={stepTitle(step)} style={styles.row}>
             <View style={[styles.mark, { backgroundColor: lapZoneColors[step.kind] }]} />

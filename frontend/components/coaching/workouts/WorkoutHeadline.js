@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { space } from "../../../theme/index.js";
 import AppText from "../../common/AppText.js";
 import SportIcon from "../../common/SportIcon.js";
+import unbroken from "./unbroken.js";
 
 export default function WorkoutHeadline({ workout, caption }) {
     return (
@@ -9,10 +10,10 @@ export default function WorkoutHeadline({ workout, caption }) {
             <SportIcon sport={workout.sport} size={44} disc />
             <View style={styles.words}>
                 <AppText role="heading" variant="title">
-                    {workout.name}
+                    {unbroken(workout.name)}
                 </AppText>
                 <AppText variant="caption" color="secondary">
-                    {caption}
+                    {unbroken(caption)}
                 </AppText>
             </View>
         </View>

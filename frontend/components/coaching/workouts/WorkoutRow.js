@@ -7,6 +7,7 @@ import SportIcon from "../../common/SportIcon.js";
 import Tappable from "../../common/Tappable.js";
 import ProfileChart from "./ProfileChart.js";
 import totalsText from "./totalsText.js";
+import unbroken from "./unbroken.js";
 
 const DISC_SIZE = 36;
 
@@ -25,7 +26,7 @@ export default function WorkoutRow({ workout, when, onPress, children }) {
                     </AppText>
                     {Boolean(details) && (
                         <AppText variant="caption" color="secondary" numberOfLines={2}>
-                            {details}
+                            {unbroken(details)}
                         </AppText>
                     )}
                 </View>
