@@ -25,7 +25,8 @@ const QUERY_CALLS = [
     { selector: "CallExpression[callee.name=/^(where|orderBy|collectionGroup)$/]", message: QUERY_MESSAGE },
 ];
 const WHOLE_ICON_SET = { name: "lucide-react-native", message: "Import the one icon: the whole set adds 2 MB." };
-const forbidImports = (...group) => ["error", { paths: [WHOLE_ICON_SET], patterns: [{ group }] }];
+const ZOD_4 = { name: "zod", message: "Import zod/v3: version 4 and its translations add 0.5 MB." };
+const forbidImports = (...group) => ["error", { paths: [WHOLE_ICON_SET, ZOD_4], patterns: [{ group }] }];
 
 export default defineConfig([
     globalIgnores(["**/build/", "**/dist/", "**/.expo/", ".cache/"]),

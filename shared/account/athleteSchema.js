@@ -1,5 +1,5 @@
 // What a user and a public profile may hold. firestore/rules/account.rules states the same limits.
-import { z } from "zod";
+import { z } from "zod/v3";
 import { PICKABLE_SPORTS } from "../sports.js";
 import { utcOffsetMin } from "../time/days.js";
 
@@ -34,26 +34,29 @@ export const handleSchema = z
     .string()
     .trim()
     .toLowerCase()
-    .overwrite((typed) => typed.replace(/^@/, ""))
-    .regex(/^[a-z0-9][a-z0-9_]{2,19}$/, "Use 3 to 20 letters, digits or underscores, starting with a letter or digit.");
+    .regex(
+        /^@?[a-z0-9][a-z0-9_]{2,19}$/,
+        "Use 3 to 20 letters, digits or underscores, starting with a letter or digit.",
+    )
+    .transform((typed) => typed.replace(/^@/, ""));
 
-export const newAthleteSchema = z
-    .strictObject({
-        displayName: displayNameSchema,
-        handle: handleSchema,
-        birthDate: z.iso.date(),
-        sex: z.enum(["male", "female", "other"]),
-        heightCm: inRange("heightCm"),
-        weightKg: inRange("weightKg"),
-        hrRest: inRange("hrRest").int(),
-        hrMax: inRange("hrMax").int(),
-        ftpW: inRange("ftpW").int(),
-        estimated: z.array(z.enum(["hrRest", "hrMax", "ftpW"])).max(3),
-        sports: z.array(z.enum(PICKABLE_SPORTS.map(({ id }) => id))).max(PICKABLE_SPORTS.length),
-        units: z.enum(["metric", "imperial"]),
-        timeZone: z.string().max(64).refine(isTimeZone, "Choose a time zone from the list."),
-    })
-    .refine(({ hrRest, hrMax }) => hrMax > hrRest, {
-        path: ["hrMax"],
-        message: "Maximum heart rate must be above resting heart rate.",
-    });
+export const ATHLETE_FIELDS = {
+    displayName: displayNameSchema,
+    handle: handleSchema,
+    birthDate: z.string().date(),
+    sex: z.enum(["male", "female", "other"]),
+    heightCm: inRange("heightCm"),
+    weightKg: inRange("weightKg"),
+    hrRest: inRange("hrRest").int(),
+    hrMax: inRange("hrMax").int(),
+    ftpW: inRange("ftpW").int(),
+    estimated: z.array(z.enum(["hrRest", "hrMax", "ftpW"])).max(3),
+    sports: z.array(z.enum(PICKABLE_SPORTS.map(({ id }) => id))).max(PICKABLE_SPORTS.length),
+    units: z.enum(["metric", "imperial"]),
+    timeZone: z.string().max(64).refine(isTimeZone, "Choose a time zone from the list."),
+};
+
+export const newAthleteSchema = z.strictObject(ATHLETE_FIELDS).refine(({ hrRest, hrMax }) => hrMax > hrRest, {
+    path: ["hrMax"],
+    message: "Maximum heart rate must be above resting heart rate.",
+});

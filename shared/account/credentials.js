@@ -1,10 +1,10 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 export const SHORTEST_PASSWORD = 8;
 // The most that Firebase Authentication takes.
 const LONGEST_PASSWORD = 4096;
 
-const email = z.string().trim().toLowerCase().pipe(z.email("Enter an e-mail address, like name@example.com."));
+const email = z.string().trim().toLowerCase().email("Enter an e-mail address, like name@example.com.");
 const password = z.string().min(1, "Enter your password.");
 
 export const signInSchema = z.object({ email, password });

@@ -1,9 +1,10 @@
 // The parts of the onboarding and profile forms. Each turns what is known of the athlete into { shape, defaultValues }.
-import { z } from "zod";
+import { z } from "zod/v3";
+import { pickedDay } from "../input/picked.js";
 import { heightField, numberField, weightField } from "../input/fields.js";
 import { typedForm } from "../input/typedForm.js";
 import { ageOn } from "../time/days.js";
-import { ATHLETE_RANGES, LONGEST_BIO, displayNameSchema, handleSchema, newAthleteSchema } from "./athleteSchema.js";
+import { ATHLETE_FIELDS, ATHLETE_RANGES, LONGEST_BIO, displayNameSchema, handleSchema } from "./athleteSchema.js";
 import { ESTIMABLE } from "./estimates.js";
 
 const YOUNGEST = 13;
@@ -20,12 +21,12 @@ export const bioForm = ({ bio }) => ({
 });
 
 export const sportsForm = ({ sports = [] }) => ({
-    shape: { sports: newAthleteSchema.shape.sports.min(1, "Choose at least one sport.") },
+    shape: { sports: ATHLETE_FIELDS.sports.min(1, "Choose at least one sport.") },
     defaultValues: { sports },
 });
 
 export const regionForm = ({ units, timeZone }) => ({
-    shape: { units: newAthleteSchema.shape.units, timeZone: newAthleteSchema.shape.timeZone },
+    shape: { units: ATHLETE_FIELDS.units, timeZone: ATHLETE_FIELDS.timeZone },
     defaultValues: { units, timeZone },
 });
 
@@ -36,12 +37,11 @@ export const sizeFields = (units) => ({
 
 export function bodyForm(athlete, today) {
     const sizes = typedForm(sizeFields(athlete.units), athlete);
-    const birthDate = z.iso
-        .date("Choose your date of birth.")
+    const birthDate = pickedDay("Choose your date of birth.")
         .refine((day) => ageOn(day, today) >= YOUNGEST, `You must be at least ${YOUNGEST} to use Tercet.`)
         .refine((day) => ageOn(day, today) <= OLDEST, "Check the year.");
     return {
-        shape: { ...sizes.shape, birthDate, sex: z.enum(newAthleteSchema.shape.sex.options, "Choose one.") },
+        shape: { ...sizes.shape, birthDate, sex: z.enum(ATHLETE_FIELDS.sex.options, { message: "Choose one." }) },
         defaultValues: { ...sizes.defaultValues, birthDate: athlete.birthDate ?? null, sex: athlete.sex ?? null },
     };
 }
@@ -72,6 +72,9 @@ export function joinForms(parts, athlete, today) {
 
 /** The fields of a half-filled form that are already valid, parsed. */
 export function validValues(schema, typed) {
-    const results = Object.entries(schema.shape).map(([name, field]) => [name, field.safeParse(typed[name])]);
+    const results = Object.entries(schema.innerType().shape).map(([name, field]) => [
+        name,
+        field.safeParse(typed[name]),
+    ]);
     return Object.fromEntries(results.filter(([, result]) => result.success).map(([name, { data }]) => [name, data]));
 }

@@ -1,6 +1,7 @@
 // The part of the activity form that says what was done. A manual entry has all of it; a recorded or imported
 // activity has only its sport, place and details, and its distance if the phone could not measure one.
-import { z } from "zod";
+import { z } from "zod/v3";
+import { pickedDay, pickedTime } from "../input/picked.js";
 import { speedOf } from "../analysis/numbers.js";
 import { LONGEST_ACTIVITY_SEC } from "../analysis/statedFigures.js";
 import stretchesOf from "../analysis/stretchesOf.js";
@@ -14,7 +15,7 @@ import { askedFigures, figureFields } from "./figureFields.js";
 
 export const EARLIEST_DAY = "1971-01-01";
 
-const daySchema = z.iso.date("Choose a date.").refine((day) => day >= EARLIEST_DAY, "Choose a date after 1970.");
+const daySchema = pickedDay("Choose a date.").refine((day) => day >= EARLIEST_DAY, "Choose a date after 1970.");
 
 const clockText = (wallTime) => new Date(wallTime).toISOString().slice(11, 16);
 
@@ -134,7 +135,7 @@ export function workoutSchema(values, { activity, athlete, now }) {
             ...described,
             ...Object.fromEntries(asked.map((name) => [name, shape[name]])),
             day: daySchema,
-            time: z.iso.time("Choose a time."),
+            time: pickedTime("Choose a time."),
         })
         .transform(({ sport, indoor, assisted, details, ...typed }, context) => {
             const draft = {

@@ -1,5 +1,5 @@
 // A step as it is typed: { kind, measure, length, targetType, from, to }.
-import { z } from "zod";
+import { z } from "zod/v3";
 import { distanceField, durationField, numberField, paceField } from "../input/fields.js";
 import { typedForm } from "../input/typedForm.js";
 import { SPORTS } from "../sports.js";

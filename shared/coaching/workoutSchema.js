@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import { LAP_ZONES } from "../analysis/laps.js";
 import requiredText from "../input/requiredText.js";
 import { PICKABLE_SPORTS } from "../sports.js";
@@ -30,28 +30,31 @@ function hasSoundTarget({ targetType, targetLow, targetHigh }) {
     return [targetLow, targetHigh].every(isNumber) && min <= targetLow && targetLow <= targetHigh && targetHigh <= max;
 }
 
-const plainStep = z
-    .object({
-        kind: z.enum(Object.keys(LAP_ZONES)),
-        durationSec: lengthIn(STEP_RANGES.durationSec),
-        distanceM: lengthIn(STEP_RANGES.distanceM),
-        targetType: z.enum(["none", ...Object.keys(TARGET_RANGES)]),
-        targetLow: z.number().nullable(),
-        targetHigh: z.number().nullable(),
-    })
-    .refine(hasSoundTarget, "A step's target is out of range.");
+const plainStep = z.object({
+    kind: z.enum(Object.keys(LAP_ZONES)),
+    durationSec: lengthIn(STEP_RANGES.durationSec),
+    distanceM: lengthIn(STEP_RANGES.distanceM),
+    targetType: z.enum(["none", ...Object.keys(TARGET_RANGES)]),
+    targetLow: z.number().nullable(),
+    targetHigh: z.number().nullable(),
+});
+
+const oneOf = (kinds, params) =>
+    z
+        .discriminatedUnion("kind", kinds, params)
+        .refine((step) => step.kind === "repeat" || hasSoundTarget(step), "A step's target is out of range.");
 
 const stepOrBlockOf = (inner) =>
-    z.discriminatedUnion("kind", [
+    oneOf([
         plainStep,
         z.object({
             kind: z.literal("repeat"),
-            times: z.int().min(1).max(WORKOUT_LIMITS.times, `Repeat at most ${WORKOUT_LIMITS.times} times.`),
+            times: z.number().int().min(1).max(WORKOUT_LIMITS.times, `Repeat at most ${WORKOUT_LIMITS.times} times.`),
             steps: z.array(inner).min(1, "A repeat needs a step."),
         }),
     ]);
 
-const innermost = z.discriminatedUnion("kind", [plainStep], "Repeats go at most two deep.");
+const innermost = oneOf([plainStep], { errorMap: () => ({ message: "Repeats go at most two deep." }) });
 
 export const stepsSchema = z
     .array(stepOrBlockOf(stepOrBlockOf(innermost)))
@@ -67,7 +70,7 @@ export const stepsSchema = z
 
 export const workoutSchema = z.object({
     name: requiredText(WORKOUT_LIMITS.name, "Give the workout a name."),
-    sport: z.enum(WORKOUT_SPORTS, "A workout is for one sport."),
+    sport: z.enum(WORKOUT_SPORTS, { message: "A workout is for one sport." }),
     notes: z.string().trim().max(WORKOUT_LIMITS.notes, `Use at most ${WORKOUT_LIMITS.notes} characters.`),
     steps: stepsSchema,
 });

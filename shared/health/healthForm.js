@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import { durationField, numberField, weightField } from "../input/fields.js";
 import { typedForm } from "../input/typedForm.js";
 import { MEASURES, MEASURE_NAMES } from "./measures.js";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 export const documentId = z.string().regex(/^[A-Za-z0-9][\w-]{0,199}$/, "That is not a valid id.");
 

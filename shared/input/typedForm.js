@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import { tidy } from "./readNumber.js";
 
 const LONGEST_TEXT = 40;
@@ -7,7 +7,7 @@ const schemaOf = (parse) =>
     z.string().transform((text, context) => {
         const { value, error } = parse(text);
         if (!error) return value;
-        context.addIssue({ code: "custom", message: error });
+        context.addIssue({ code: "custom", message: error, fatal: true });
         return z.NEVER;
     });
 

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import requiredText from "../input/requiredText.js";
 
 export const LONGEST_QUESTION = 500;
@@ -6,4 +6,8 @@ export const COACH_UNAVAILABLE = "Coach unavailable, try again.";
 
 export const questionText = requiredText(LONGEST_QUESTION, "Type a question.");
 
-export const questionSchema = z.strictObject({ id: z.uuid(), text: questionText, insightId: z.uuid().nullish() });
+export const questionSchema = z.strictObject({
+    id: z.string().uuid(),
+    text: questionText,
+    insightId: z.string().uuid().nullish(),
+});

@@ -1,4 +1,5 @@
-import { z } from "zod";
+import { z } from "zod/v3";
+import { pickedDay } from "../input/picked.js";
 import { numberField } from "../input/fields.js";
 import { typedForm } from "../input/typedForm.js";
 import { formatQuantity } from "../units/format.js";
@@ -33,7 +34,7 @@ export function foodForm({ name = "", perPortion, portions = 1, meal, date }) {
         ...shape,
         name: z.string().trim().min(1, "Name the food.").max(80, "Use at most 80 characters."),
         meal: z.enum(Object.keys(MEALS)),
-        date: z.iso.date("Choose a day."),
+        date: pickedDay("Choose a day."),
     });
     return { schema: schema.transform(toFood), defaultValues: { ...defaultValues, name, meal, date } };
 }

@@ -1,4 +1,5 @@
-import { z } from "zod";
+import { z } from "zod/v3";
+import { pickedDay } from "../input/picked.js";
 import { distanceField, durationField } from "../input/fields.js";
 import requiredText from "../input/requiredText.js";
 import { typedForm } from "../input/typedForm.js";
@@ -22,7 +23,7 @@ export const raceSchema = (units, sport, saved) =>
     z
         .object({
             name: requiredText(LONGEST_NAME, "Give the race a name."),
-            date: z.iso.date("Pick the day of the race."),
+            date: pickedDay("Pick the day of the race."),
             sport: z.string(),
             ...typedForm(raceFields(units, sport), saved?.sport === sport ? saved : null).shape,
         })

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 // An editor holds null for a box left empty, and NaN for one whose text cannot be read.
 const hasUnreadable = (value) =>

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import { distanceField, durationField, numberField } from "../input/fields.js";
 import { daysBetween } from "../time/days.js";
 
@@ -27,7 +27,7 @@ function dateProblem({ startDate, endDate }, today) {
 export function challengeForm(units, today) {
     const readTarget = (typed) => targetField(typed, units).parse(typed.target);
     return clubForm
-        .extend({ metric: z.string(), target: z.string(), startDate: z.iso.date(), endDate: z.iso.date() })
+        .extend({ metric: z.string(), target: z.string(), startDate: z.string().date(), endDate: z.string().date() })
         .superRefine((typed, context) => {
             const problems = { target: readTarget(typed).error, endDate: dateProblem(typed, today) };
             for (const [field, message] of Object.entries(problems)) {

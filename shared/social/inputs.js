@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import { mentionedHandles, MOST_MENTIONS } from "./mentions.js";
 
 export const LONGEST_COMMENT = 1000;
@@ -23,6 +23,6 @@ export const REPORT_REASONS = {
 };
 
 export const reportFields = z.object({
-    reason: z.enum(Object.keys(REPORT_REASONS), "Choose a reason."),
+    reason: z.enum(Object.keys(REPORT_REASONS), { message: "Choose a reason." }),
     note: z.string().trim().max(1000, "Use at most 1,000 characters."),
 });

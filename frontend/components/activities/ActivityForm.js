@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, useEffectEvent } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import defaultTitle from "../../../shared/activities/defaultTitle.js";
 import { LONGEST_NOTES, LONGEST_TITLE, UNCHOSEN } from "../../../shared/activities/ownerFields.js";
@@ -24,7 +24,9 @@ import { VISIBILITY_OPTIONS, visibilityOption } from "./visibilities.js";
 const FIELD_NAMES = ["title", "notes", "media", "effort", "gearId", "legGear", "visibility", "hideMap"];
 
 const textUpTo = (longest) => z.string().trim().max(longest, `Keep this to ${longest} characters.`);
-const resolver = zodResolver(z.looseObject({ title: textUpTo(LONGEST_TITLE), notes: textUpTo(LONGEST_NOTES) }));
+const resolver = zodResolver(
+    z.object({ title: textUpTo(LONGEST_TITLE), notes: textUpTo(LONGEST_NOTES) }).passthrough(),
+);
 
 function startingValues(saved, athlete) {
     const values = { ...UNCHOSEN, title: "", visibility: athlete.defaultVisibility, ...saved };

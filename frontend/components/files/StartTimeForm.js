@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
-import { z } from "zod";
+import { z } from "zod/v3";
+import { pickedDay, pickedTime } from "../../../shared/input/picked.js";
 import { instantAt } from "../../../shared/time/days.js";
 import useAthlete from "../../hooks/session/useAthlete.js";
 import useToday from "../../hooks/session/useToday.js";
@@ -14,10 +15,11 @@ const FIRST_DAY = "1990-01-01";
 
 const schemaUntil = (today) =>
     z.object({
-        day: z.iso
-            .date("Choose the day.")
-            .refine((day) => day >= FIRST_DAY && day <= today, "Choose a day from 1990 until today."),
-        time: z.iso.time("Choose the time."),
+        day: pickedDay("Choose the day.").refine(
+            (day) => day >= FIRST_DAY && day <= today,
+            "Choose a day from 1990 until today.",
+        ),
+        time: pickedTime("Choose the time."),
     });
 
 export default function StartTimeForm({ onSave }) {

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import { deleteGear, saveGear } from "../../../backend/gear/gearEntries.js";
 import { GEAR_TYPES, LONGEST_GEAR_NAME, sportsForGear } from "../../../shared/gear/gearTypes.js";
 import { vacantDefaults } from "../../../shared/gear/gearUse.js";
@@ -39,7 +39,7 @@ export default function GearForm({ subject: item, quick = false, onSaved, onDirt
     const { control, values, setValue, saveButton } = useEntryForm({
         defaultValues: { type, name, retired, defaultFor, ...distances.defaultValues },
         schemaFor: () =>
-            z.looseObject({ name: requiredText(LONGEST_GEAR_NAME, "Give it a name."), ...distances.shape }),
+            z.object({ name: requiredText(LONGEST_GEAR_NAME, "Give it a name."), ...distances.shape }).passthrough(),
         onDirty,
         async onSave(fields) {
             const id = await saveGear(item, { ...fields, startDistanceM: fields.startDistanceM ?? 0 }, allGear);

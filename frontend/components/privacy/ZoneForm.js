@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import Trash from "lucide-react-native/icons/trash";
 import { useMemo, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { removePrivacyZone, savePrivacyZone } from "../../../backend/privacy/changePrivacyZones.js";
 import { regionAround } from "../../../shared/geo/region.js";
@@ -21,7 +21,7 @@ import RadiusStepper from "./RadiusStepper.js";
 
 const USUAL_RADIUS_M = 400;
 const RADII_IN_VIEW = 3.5;
-const SCHEMA = z.looseObject({ name: z.string().trim().min(1, "Give the zone a name.") });
+const SCHEMA = z.object({ name: z.string().trim().min(1, "Give the zone a name.") }).passthrough();
 
 const regionOfZone = (centre, radiusM) =>
     centre && regionAround(centre, Math.max(radiusM, USUAL_RADIUS_M) * RADII_IN_VIEW);

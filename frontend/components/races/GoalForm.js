@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import { deleteGoal, saveGoal } from "../../../backend/races/goalEntries.js";
 import { distanceField, durationField } from "../../../shared/input/fields.js";
 import { SPORTS } from "../../../shared/sports.js";
@@ -33,10 +33,13 @@ export default function GoalForm({ subject: goal, goals, onDirty, onClose }) {
     const { control, values, saveButton } = useEntryForm({
         defaultValues: { sport: goal.sport, metric: goal.metric, target: targetField(goal, units).toText(goal.target) },
         schemaFor: (typed) =>
-            z.looseObject({ target: targetField(typed, units).schema }).refine(isVacant, {
-                path: ["target"],
-                message: "You already have this goal. Tap it in the list to change it.",
-            }),
+            z
+                .object({ target: targetField(typed, units).schema })
+                .passthrough()
+                .refine(isVacant, {
+                    path: ["target"],
+                    message: "You already have this goal. Tap it in the list to change it.",
+                }),
         onSave: (fields) => saveGoal({ ...goal, ...fields, metric: metricOf(fields) }).then(onClose),
         onDirty,
     });

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect } from "react";
 import { useForm } from "react-hook-form";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { MAX_ROUTE_NAME_LENGTH } from "../../../shared/routes/routeShape.js";
 import { SPORTS } from "../../../shared/sports.js";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import { deleteRoutine, saveRoutine } from "../../../backend/routines/routineEntries.js";
 import requiredText from "../../../shared/input/requiredText.js";
 import { nextPosition, ROUTINE_KINDS, ROUTINE_LIMITS } from "../../../shared/routines/routines.js";

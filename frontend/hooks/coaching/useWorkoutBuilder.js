@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import { clipped } from "../../../shared/activities/ownerFields.js";
 import { usualName } from "../../../shared/coaching/describe.js";
 import { WORKOUT_LIMITS, workoutOf, workoutSchema } from "../../../shared/coaching/workoutSchema.js";

@@ -1,5 +1,5 @@
 import { HttpsError } from "firebase-functions/v2/https";
-import { z } from "zod";
+import { z } from "zod/v3";
 import { MINUTE_MS } from "../../../shared/time/days.js";
 
 const RECENT_SIGN_IN_MS = 5 * MINUTE_MS;

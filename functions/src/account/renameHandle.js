@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import { handleSchema } from "../../../shared/account/athleteSchema.js";
 import { searchTerms } from "../../../shared/text/searchTerms.js";
 import accountExists from "../common/accountExists.js";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import { documentId } from "../../../shared/input/documentId.js";
 import { acceptCoach, endLink, inviteAthlete, setCoachMode } from "./links.js";
 import retrySync from "./retrySync.js";

@@ -1,5 +1,5 @@
 import { HttpsError } from "firebase-functions/v2/https";
-import { z } from "zod";
+import { z } from "zod/v3";
 import buildQuery from "../common/buildQuery.js";
 import readDocument from "../common/readDocument.js";
 import readRows from "../common/readRows.js";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 const TIMEOUT_SEC = { usual: 20, longest: 35 };
 const LONGEST_REPLY = 6000;
@@ -10,7 +10,9 @@ const replySchema = z.object({
     choices: z
         .array(
             z.object({
-                message: z.object({ content: z.string().overwrite(withoutThoughts).trim().min(1).max(LONGEST_REPLY) }),
+                message: z.object({
+                    content: z.string().transform(withoutThoughts).pipe(z.string().trim().min(1).max(LONGEST_REPLY)),
+                }),
             }),
         )
         .min(1),

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import anonymised from "./anonymised.js";
 import { keepsToEvidence, namesCondition } from "./checkWording.js";
 import describeCard from "./describeCard.js";

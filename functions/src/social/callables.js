@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import { documentId } from "../../../shared/input/documentId.js";
 import { reportFields } from "../../../shared/social/inputs.js";
 import fileReport from "./fileReport.js";

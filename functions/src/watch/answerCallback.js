@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import { consentsWithState } from "../../../shared/queries/watch.js";
 import { RETURN_URL } from "../../../shared/watch/connection.js";
 import readRows from "../common/readRows.js";

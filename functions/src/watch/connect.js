@@ -1,6 +1,6 @@
 import { warn } from "firebase-functions/logger";
 import { HttpsError } from "firebase-functions/v2/https";
-import { z } from "zod";
+import { z } from "zod/v3";
 import { MINUTE_MS } from "../../../shared/time/days.js";
 import catchUpWatch from "../coaching/catchUpWatch.js";
 import accountExists from "../common/accountExists.js";

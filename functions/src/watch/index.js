@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import { watchConnectionPath } from "../../../shared/watch/connection.js";
 import readDocument from "../common/readDocument.js";
 import answerCallback from "./answerCallback.js";

@@ -1,7 +1,7 @@
 // Strava and Garmin keep titles, descriptions and corrected sports in lists beside the files, not in them.
 import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
 import Papa from "papaparse";
-import { z } from "zod";
+import { z } from "zod/v3";
 import { baseName } from "../fileNames.js";
 import { MAX_XML_BYTES, checkSize } from "../limits.js";
 import typedDraft from "./typedDraft.js";

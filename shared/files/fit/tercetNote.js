@@ -1,6 +1,6 @@
 // What FIT has no field for travels in Tercet's own exports as JSON, so that importing one restores the activity whole.
 import { strFromU8, strToU8 } from "fflate";
-import { z } from "zod";
+import { z } from "zod/v3";
 import { DETAIL_LIMITS, GRADE_SCALES } from "../../recording/details.js";
 import { SPORTS } from "../../sports.js";
 import joinBytes from "../archive/joinBytes.js";
@@ -11,7 +11,7 @@ import { TERCET_NOTE } from "./messageNumbers.js";
 const PIECE_BYTES = 250;
 
 const name = z.string().max(DETAIL_LIMITS.nameLength);
-const count = z.number().nonnegative();
+const count = z.number().finite().nonnegative();
 const rows = (limit, shape) => z.array(z.object(shape)).max(DETAIL_LIMITS[limit]);
 
 const noteSchema = z.object({
@@ -19,7 +19,7 @@ const noteSchema = z.object({
     source: z.enum(["gps", "manual", "file", "watch"]),
     sport: z.enum(Object.keys(SPORTS)),
     indoor: z.boolean(),
-    utcOffsetMin: z.int().min(-1080).max(1080),
+    utcOffsetMin: z.number().int().min(-1080).max(1080),
     title: z.string(),
     details: z
         .union([
@@ -48,11 +48,11 @@ const noteSchema = z.object({
         .catch(null),
     choices: z.object({
         notes: z.string(),
-        effort: z.int().min(1).max(10).nullable(),
+        effort: z.number().int().min(1).max(10).nullable(),
         hideMap: z.boolean(),
         excludeFromRecords: z.boolean(),
         standsAlone: z.boolean(),
-        preferredAt: z.int().nullable(),
+        preferredAt: z.number().int().nullable(),
         // A file can keep an activity private, but never publish one.
         visibility: z.literal("private").optional(),
     }),

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import test from "node:test";
 import fc from "fast-check";
-import { z } from "zod";
+import { z } from "zod/v3";
 import {
     distanceField,
     durationField,

@@ -1,4 +1,5 @@
-import { z } from "zod";
+import { z } from "zod/v3";
+import { pickedDay } from "../../../../shared/input/picked.js";
 import { planWorkout } from "../../../../backend/coaching/plans.js";
 import { saveTemplate } from "../../../../backend/coaching/templates.js";
 import { addDays } from "../../../../shared/time/days.js";
@@ -16,10 +17,12 @@ import PlanDayField from "./PlanDayField.js";
 
 const WEEK_OPTIONS = [1, 2, 4, 8].map((value) => ({ value, label: value === 1 ? "Once" : `${value} weeks` }));
 
-const schema = z.looseObject({
-    date: z.iso.date("Choose a date."),
-    athleteIds: z.array(z.string()).min(1, "Choose at least one athlete."),
-});
+const schema = z
+    .object({
+        date: pickedDay("Choose a date."),
+        athleteIds: z.array(z.string()).min(1, "Choose at least one athlete."),
+    })
+    .passthrough();
 
 function AssignForm({ subject: workout, athleteId, date, offersTemplate = false, onAssigned, onDirty, onClose }) {
     const { id: uid, isCoach } = useAthlete();

@@ -1,5 +1,5 @@
 import { protectedResourceRequest } from "oauth4webapi";
-import { z } from "zod";
+import { z } from "zod/v3";
 import FileError from "../../../../shared/files/FileError.js";
 import { MIME_TYPES } from "../../../../shared/files/fileNames.js";
 import { MEASURE_NAMES } from "../../../../shared/health/measures.js";
@@ -13,8 +13,8 @@ const fileItem = z.object({ type: z.literal("file"), id });
 const summaryItem = z
     .object({
         type: z.literal("summary"),
-        date: z.iso.date(),
-        updatedAt: z.iso.datetime({ offset: true }),
+        date: z.string().date(),
+        updatedAt: z.string().datetime({ offset: true }),
         hrvMethod: z.enum(["rmssd", "sdnn"]).nullish(),
         ...Object.fromEntries(MEASURE_NAMES.map((name) => [name, z.number().nullish().catch(null)])),
     })
