@@ -1,4 +1,5 @@
 import { useState } from "react";
+import TestLogins from "./TestLogins.js";
 
 /** The stand-ins' controls. Where the window is only as wide as a phone, they fold into a tab at its edge. */
 export default function DevControls({ panels, folds }) {
@@ -7,7 +8,13 @@ export default function DevControls({ panels, folds }) {
         <>
             {open && (
                 <aside aria-label="Stand-ins">
-                    <h1>Stand-ins</h1>
+                    <header>
+                        <h1>Try Tercet</h1>
+                        <p>
+                            These controls stand in for what a browser lacks: GPS, sensors, a watch and an AI service.
+                        </p>
+                    </header>
+                    <TestLogins />
                     {panels.map((Panel, index) => (
                         <Panel key={index} />
                     ))}

@@ -1,6 +1,8 @@
 // The app in a browser, on stand-ins. A wide window shows it in a phone-sized frame, with their controls beside it.
+import { loadAsync } from "expo-font";
 import { browserLocalPersistence } from "firebase/auth";
 import { createRoot } from "react-dom/client";
+import fonts from "../../frontend/theme/fonts.js";
 import launch from "../launch.js";
 import openEmulators from "../openEmulators.js";
 import { groundDatabase, groundRequests } from "../standIns/device/network.js";
@@ -12,6 +14,7 @@ const WIDEST_PHONE = 700;
 const merged = (part) => Object.assign({}, ...standIns.map((standIn) => standIn[part]));
 
 function showPhoneFrame() {
+    loadAsync(fonts);
     document.body.className = "desk";
     const frame = Object.assign(document.createElement("iframe"), { src: location.href, title: "Tercet" });
     document.getElementById("root").replaceWith(frame);

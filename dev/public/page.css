@@ -8,12 +8,15 @@ body {
     overflow: hidden;
     background: #090909;
     color-scheme: dark;
+    /* Spaces letters as a phone does, not by whole pixels. */
+    text-rendering: geometricPrecision;
 }
 #root {
     display: flex;
     overflow: clip;
 }
 #root * {
+    text-rendering: inherit;
     scrollbar-width: none;
 }
 
@@ -37,7 +40,8 @@ body {
 #controls {
     color: #eaf0f7;
     font:
-        13px/1.4 system-ui,
+        14px/1.4 Outfit_400Regular,
+        system-ui,
         sans-serif;
 }
 #controls aside {
@@ -51,30 +55,41 @@ body {
 }
 .desk #controls aside {
     position: static;
-    width: 380px;
+    width: 420px;
     max-height: min(860px, 100vh - 24px);
     padding: 0 8px 0 0;
     background: none;
+    scrollbar-width: thin;
+    scrollbar-color: #2e3138 transparent;
+}
+#controls header {
+    margin-bottom: 14px;
+}
+#controls :is(h1, legend, strong) {
+    font-family: Outfit_700Bold, system-ui, sans-serif;
+    font-weight: normal;
 }
 #controls h1 {
-    margin: 0 0 12px;
-    font-size: 18px;
+    margin: 0;
+    font-size: 25px;
 }
 #controls fieldset {
     display: flex;
     flex-wrap: wrap;
     align-items: center;
-    gap: 8px;
+    gap: 8px 12px;
     min-width: 0;
-    margin: 0 0 12px;
-    padding: 10px 14px 14px;
-    border: 1px solid #2e3138;
+    margin: 0 0 10px;
+    padding: 12px 16px 14px;
+    border: 0;
     border-radius: 14px;
+    background: #17171c;
 }
 #controls legend {
-    padding: 0 6px;
+    float: left;
+    width: 100%;
+    padding: 0;
     color: #7fbeff;
-    font-weight: 600;
 }
 #controls label {
     display: inline-flex;
@@ -89,6 +104,7 @@ body {
 }
 #controls code {
     color: #eaf0f7;
+    font: inherit;
     user-select: all;
 }
 #controls :is(button, select, input) {
@@ -96,7 +112,9 @@ body {
     font: inherit;
     accent-color: #2d9eff;
 }
-#controls :is(button, select) {
+#controls :is(button, select),
+#controls ::file-selector-button {
+    font: inherit;
     padding: 6px 12px;
     border: 0;
     border-radius: 999px;
@@ -109,6 +127,22 @@ body {
 }
 #controls button:disabled {
     opacity: 0.5;
+}
+#controls .logins button {
+    display: flex;
+    flex-basis: 100%;
+    flex-wrap: wrap;
+    padding: 9px 14px;
+    border-radius: 12px;
+    text-align: left;
+}
+#controls .logins strong {
+    width: 72px;
+}
+#controls .logins button code {
+    margin-left: auto;
+    color: #a5afbe;
+    user-select: none;
 }
 #controls .fold {
     position: fixed;

@@ -10,7 +10,7 @@ import { addDays, instantAt } from "../../shared/time/days.js";
 import addActivity from "./addActivity.js";
 import { addPlan, linkCoach } from "./coachingActions.js";
 import { demoDraft } from "./demoDrafts.js";
-import { steady, swimSet, tempoRun, thresholdRide, trackRepeats } from "./demoWorkouts.js";
+import { raceWarmUp, steady, swimSet, tempoRun, thresholdRide, trackRepeats } from "./demoWorkouts.js";
 
 const EASY_RUN = steady("Easy run", "running", 45);
 const LONG_RIDE = steady("Long ride", "cycling", 180);
@@ -66,7 +66,7 @@ export default async function seed(context, demo) {
 
     const [latest] = await Promise.all([
         fillCalendar(context, demo, athlete, [
-            [0, trackRepeats()],
+            [0, raceWarmUp()],
             [1, swimSet()],
             [2, LONG_RIDE],
             [4, thresholdRide()],

@@ -2,8 +2,8 @@ import { addDays, dayRange, daysBetween } from "../../shared/time/days.js";
 import seededRandom from "./drafts/random.js";
 
 /** Believable mornings, with gaps. Hard days lower the next HRV, and weight drifts down to `weightKg`. */
-export default function demoReadings({ fromDay, toDay, weightKg = 72, restingHr = 50, loads = {} }) {
-    const { between, chance } = seededRandom(6);
+export default function demoReadings({ fromDay, toDay, weightKg = 72, restingHr = 50, loads = {}, seed = 6 }) {
+    const { between, chance } = seededRandom(seed);
     const noise = (size) => between(-size, size) + between(-size, size);
 
     return dayRange(fromDay, toDay).flatMap((date) => {

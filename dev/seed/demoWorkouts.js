@@ -22,6 +22,17 @@ export const trackRepeats = ({ times = 6, paceSec = 235 } = {}) => ({
     ],
 });
 
+export const raceWarmUp = () => ({
+    name: "Race warm-up",
+    sport: "running",
+    notes: "Finish ten minutes before the start. The strides are quick, not hard.",
+    steps: [
+        timed("warmup", 10, zone(1, 2)),
+        repeat(4, timed("interval", 0.5, target("pace", 225, 240)), timed("recovery", 1)),
+        timed("cooldown", 4),
+    ],
+});
+
 export const tempoRun = ({ distanceM = 6000, paceSec = 265 } = {}) => ({
     name: "Tempo run",
     sport: "running",

@@ -36,6 +36,11 @@ const TITLES = {
     other: "Mobility",
 };
 
+const MORNING_KINDS = ["longRun", "longRide", "raceRun", "triathlon", "ski"];
+
+const LAKE = { lat: 47.91, lng: 11.31 };
+const PLACES = { openWaterSwim: LAKE, paddle: LAKE, ski: { lat: 47.33, lng: 11.18 } };
+
 const RACES = [
     ...PAST_RACES,
     { name: "Club Night 5K", sport: "running", distanceM: 5000, targetSec: 1190 },
@@ -57,8 +62,12 @@ function gearOf({ kind, daysAgo }, draft) {
 function addSession(context, athlete, session) {
     const { kind, day, daysAgo, ...options } = session;
     const random = seededRandom(daysAgo);
-    const startAt = instantAt(day, random.pick([7, 8, 17]) * 60 + random.whole(0, 55), athlete.timeZone);
-    const recorded = demoDraft(kind, { title: TITLES[kind], ...options, startAt, seed: daysAgo });
+    const startAt = instantAt(
+        day,
+        random.pick(MORNING_KINDS.includes(kind) ? [8, 9] : [7, 8, 17]) * 60 + random.whole(0, 55),
+        athlete.timeZone,
+    );
+    const recorded = demoDraft(kind, { title: TITLES[kind], home: PLACES[kind], ...options, startAt, seed: daysAgo });
     // Swims are typed in afterwards, so their load is estimated from the effort.
     const isTyped = kind === "poolSwim";
     const draft = isTyped ? { ...recorded, source: "manual", samples: null } : recorded;

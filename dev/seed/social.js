@@ -2,65 +2,14 @@ import readRows from "../../functions/src/common/readRows.js";
 import { startFollow } from "../../functions/src/social/ties/follows.js";
 import { followedActivitiesByStart } from "../../shared/queries/social.js";
 import { CHALLENGE, CLUB } from "../../shared/social/groups.js";
-import { addDays, DAY_MS, instantAt, MINUTE_MS } from "../../shared/time/days.js";
-import addActivity from "./addActivity.js";
-import { DEMO_HOME, demoDraft } from "./demoDrafts.js";
+import { addDays, DAY_MS, MINUTE_MS } from "../../shared/time/days.js";
+import addCompanions from "./addCompanions.js";
 import { addComment, addGroup, follow, giveKudos, likeComment } from "./socialActions.js";
-
-// In the order of `demo.friends`. An activity is [days ago, hour, kind, title, notes].
-const FRIENDS = [
-    {
-        bio: "Chasing a faster 10 km, one early alarm at a time.",
-        activities: [
-            [1, 18, "intervalRun", "Track night", "The last two hurt, but the splits held."],
-            [3, 7, "easyRun", "Easy miles before work"],
-            [6, 9, "longRun", "Long one by the river"],
-        ],
-    },
-    {
-        bio: "Hills first, coffee after.",
-        activities: [
-            [1, 10, "longRide", "The long way round", "Headwind out, tailwind home."],
-            [4, 17, "intervalRide", "Threshold repeats"],
-            [5, 12, "easyRun", "A cyclist goes running"],
-        ],
-    },
-    {
-        bio: "Happiest in cold water.",
-        activities: [
-            [2, 7, "poolSwim", "Early lengths"],
-            [5, 8, "openWaterSwim", "Round the buoys"],
-        ],
-    },
-    {
-        bio: "Three sports, one laundry basket.",
-        activities: [
-            [2, 17, "tempoRun", "Tempo on tired legs"],
-            [4, 8, "triathlon", "Practice triathlon", "Finally a clean first transition."],
-            [8, 18, "strength", "Legs and core"],
-        ],
-    },
-];
-
-// Across town, so that no friend's track points at the demo athlete's door.
-const MEETING_POINT = { lat: DEMO_HOME.lat + 0.03, lng: DEMO_HOME.lng - 0.05 };
 
 const at = (context, instant) => ({ ...context, clock: { now: () => Math.min(instant, context.clock.now()) } });
 
 const minutesAfter = (context, { startAt, elapsedSec }, minutes) =>
     at(context, startAt + elapsedSec * 1000 + minutes * MINUTE_MS);
-
-async function addFriend(context, athlete, { bio, activities }, today) {
-    await context.db.doc(`profiles/${athlete.id}`).update({ bio });
-    const added = [];
-    for (const [daysAgo, hour, kind, title, notes = ""] of activities) {
-        const startAt = instantAt(addDays(today, -daysAgo), hour * 60 + 7 * daysAgo, athlete.timeZone);
-        const draft = demoDraft(kind, { startAt, seed: hour + daysAgo, home: MEETING_POINT });
-        const visibility = added.length === 0 ? "public" : "followers";
-        added.push(await addActivity(context, { draft, athlete, fields: { title, notes, visibility } }));
-    }
-    return added;
-}
 
 /** Everyone in `circle` follows everyone else. The swimmer's request to the athlete is left to be answered. */
 async function addFollows(context, circle, swimmer) {
@@ -94,20 +43,20 @@ function addGroups(context, { athlete, friends, today }) {
     const groups = [
         [
             CLUB,
-            { name: "Demo Multisport Club", sport: null },
+            { name: "Riverside Multisport", sport: null },
             "Every session counts.",
             [triathlete, athlete, runner, cyclist, swimmer],
         ],
-        [CLUB, { name: "Demo Hill Riders", sport: "cycling" }, "Up first, coffee later.", [cyclist, triathlete]],
+        [CLUB, { name: "Sunday Hill Riders", sport: "cycling" }, "Up first, coffee later.", [cyclist, triathlete]],
         [
             CHALLENGE,
-            { title: "Demo Running Month", sport: "running", metric: "distance", target: 150_000, ...dates },
+            { title: "Run the Month", sport: "running", metric: "distance", target: 150_000, ...dates },
             "Thirty days of steady running.",
             [runner, athlete, cyclist, triathlete],
         ],
         [
             CHALLENGE,
-            { title: "Demo Twenty Sessions", sport: null, metric: "count", target: 20, ...dates },
+            { title: "Twenty Sessions", sport: null, metric: "count", target: 20, ...dates },
             "Just keep showing up.",
             [swimmer, runner],
         ],
@@ -120,12 +69,13 @@ function addGroups(context, { athlete, friends, today }) {
 }
 
 export default async function seedSocial(context, demo) {
-    const { athlete, coach, friends, today } = demo;
+    const { athlete, coach, friends } = demo;
     const [runner, cyclist, swimmer, triathlete] = friends;
     const circle = [athlete, coach, runner, cyclist, triathlete];
 
-    const theirs = await Promise.all(friends.map((friend, index) => addFriend(context, friend, FRIENDS[index], today)));
-    const own = await readRows(context.db, followedActivitiesByStart({ ownerIds: [athlete.id], sinceAt: 0, limit: 2 }));
+    const theirs = await addCompanions(context, demo);
+    const own = await readRows(context.db, followedActivitiesByStart({ ownerIds: [athlete.id], sinceAt: 0, limit: 5 }));
+    await context.db.doc(`profiles/${athlete.id}`).update({ bio: "A runner, slowly turning into a triathlete." });
     await addFollows(context, circle, swimmer);
 
     const liked = [...own, ...theirs.flat().filter(({ ownerId }) => ownerId !== swimmer.id)];

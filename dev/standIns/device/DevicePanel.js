@@ -1,5 +1,4 @@
 import { formatDuration } from "../../../shared/units/format.js";
-import { DEMO_LOGINS, DEMO_PASSWORD } from "../../logins.js";
 import { useDeviceState } from "./deviceState.js";
 
 function Toggle({ name, label }) {
@@ -15,26 +14,15 @@ function Toggle({ name, label }) {
 export default function DevicePanel() {
     const clockAheadMs = useDeviceState((state) => state.clockAheadMs);
     return (
-        <>
-            <fieldset>
-                <legend>Test logins</legend>
-                {DEMO_LOGINS.slice(0, 3).map(({ email }) => (
-                    <code key={email}>{email}</code>
-                ))}
-                <p>
-                    Password: <code>{DEMO_PASSWORD}</code>
-                </p>
-            </fieldset>
-            <fieldset>
-                <legend>Phone</legend>
-                <Toggle name="airplaneMode" label="Airplane mode" />
-                <Toggle name="diskFull" label="Storage full" />
-                {clockAheadMs > 0 && (
-                    <button onClick={() => useDeviceState.setState({ clockAheadMs: 0 })}>
-                        Reset the clock ({formatDuration(clockAheadMs / 1000)} ahead)
-                    </button>
-                )}
-            </fieldset>
-        </>
+        <fieldset>
+            <legend>Phone</legend>
+            <Toggle name="airplaneMode" label="Airplane mode" />
+            <Toggle name="diskFull" label="Storage full" />
+            {clockAheadMs > 0 && (
+                <button onClick={() => useDeviceState.setState({ clockAheadMs: 0 })}>
+                    Reset the clock ({formatDuration(clockAheadMs / 1000)} ahead)
+                </button>
+            )}
+        </fieldset>
     );
 }
