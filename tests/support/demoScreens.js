@@ -8,6 +8,7 @@ export default function visitsOf({ name, path }, { demo, documents }, viewer) {
             .filter(([key]) => key.slice(0, key.lastIndexOf("/")) === collection)
             .map(([key, data]) => ({ ...data, id: key.split("/").at(-1) }));
     const own = (collection) => rowsIn(`users/${viewer.id}/${collection}`).at(-1);
+    const largest = (groups) => rowsIn(groups).sort((one, other) => other.memberCount - one.memberCount)[0];
     const activitiesOf = ({ id }) => rowsIn("activities").filter(({ ownerId }) => ownerId === id);
 
     if (name === "ActivityDetail") {
@@ -29,8 +30,8 @@ export default function visitsOf({ name, path }, { demo, documents }, viewer) {
         templateId: own("workoutTemplates")?.id,
         athleteId: demo.athlete.id,
         coachId: demo.coach.id,
-        clubId: rowsIn("clubs")[0].id,
-        challengeId: rowsIn("challenges")[0].id,
+        clubId: largest("clubs").id,
+        challengeId: largest("challenges").id,
         list: "followers",
         order: "0",
     };
