@@ -1,6 +1,7 @@
+import { athletePath } from "../../shared/account/paths.js";
 import { connection } from "../connection.js";
 import updateDocument from "../outbox/updateDocument.js";
 
 export default function updateAthlete(changes) {
-    return updateDocument(`users/${connection.uid}`, changes, "Your settings", { perField: true });
+    return updateDocument(athletePath(connection.uid), changes, "Your settings", { perField: true });
 }

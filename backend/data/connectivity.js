@@ -1,5 +1,6 @@
 import { disableNetwork, doc, enableNetwork, onSnapshot } from "firebase/firestore";
 import { createStore } from "zustand/vanilla";
+import { athletePath } from "../../shared/account/paths.js";
 import { connection } from "../connection.js";
 
 /** `connected` is what the phone says of its network; `reachable` is whether the database answers over it. */
@@ -18,7 +19,7 @@ export async function setConnected(connected) {
 export function watchReachability(uid) {
     const assumeReachable = () => connectivity.setState({ reachable: true });
     const stop = onSnapshot(
-        doc(connection.db, `users/${uid}`),
+        doc(connection.db, athletePath(uid)),
         { includeMetadataChanges: true },
         ({ metadata }) => connectivity.setState({ reachable: !metadata.fromCache }),
         assumeReachable,

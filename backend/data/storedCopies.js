@@ -1,11 +1,12 @@
 // The last answer to each read, kept in files so that screens paint at once and offline. A copy is only a cache:
 // one that cannot be written or read is simply absent.
+import { athletePath } from "../../shared/account/paths.js";
 import uuid from "./uuid.js";
 import { connection } from "../connection.js";
 
 // The athlete's own records have their own allowance, so that scrolling the Feed never evicts a route.
 const COPIES_PER_POOL = 600;
-const isOwnRecord = (key, uid) => key.includes(`users/${uid}`);
+const isOwnRecord = (key, uid) => key.includes(athletePath(uid));
 
 const folderOf = (uid) => `users/${uid}/copies`;
 const fileOf = (uid, key) => `${folderOf(uid)}/${uuid.v5(encodeURIComponent(key), uuid.URL)}.json`;

@@ -1,3 +1,4 @@
+import { activityPath } from "../../shared/activities/paths.js";
 import { commentPath } from "../../shared/social/reactionPaths.js";
 import { connection } from "../connection.js";
 import newId from "../data/newId.js";
@@ -10,7 +11,7 @@ export default function postComment(activity, text) {
     return enqueue({
         label: `Comment on ${activity.title}`,
         subject: path,
-        waitsFor: [`activities/${activity.id}`],
+        waitsFor: [activityPath(activity.id)],
         writes: [{ path, set: comment, counters: ["likeCount"] }],
     });
 }

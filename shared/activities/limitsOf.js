@@ -1,4 +1,5 @@
 import { roundToStep } from "../arithmetic.js";
+import { yearOf } from "../time/months.js";
 
 const WEIGHT_STEP_KG = 2.5;
 const AGE_STEP_YEARS = 5;
@@ -8,7 +9,7 @@ const AGE_STEP_YEARS = 5;
  * and VO₂ max, and could work the formulas backwards.
  */
 export default function limitsOf({ sex, birthDate, weightKg, hrRest, hrMax, ftpW }, startAt) {
-    const years = new Date(startAt).getUTCFullYear() - Number(birthDate.slice(0, 4));
+    const years = new Date(startAt).getUTCFullYear() - Number(yearOf(birthDate));
     return {
         sex,
         ageYears: Math.max(0, roundToStep(years, AGE_STEP_YEARS)),

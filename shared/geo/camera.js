@@ -1,9 +1,8 @@
 import { clamp } from "../arithmetic.js";
-import { metresBetween } from "./distance.js";
+import { metresBetween, RADIANS } from "./distance.js";
 import { wrapDegrees } from "./plane.js";
 
 // A camera looks at a Mercator map: { lat, lng } is in the middle, and `scale` is screen points per degree of longitude.
-const RADIANS = Math.PI / 180;
 const MAX_LAT = 85;
 const MIN_SCALE = 2;
 const MAX_SCALE = 250_000;

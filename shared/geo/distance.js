@@ -1,5 +1,5 @@
 const EARTH_RADIUS_M = 6_371_008.8;
-const RADIANS = Math.PI / 180;
+export const RADIANS = Math.PI / 180;
 
 /** Great-circle distance. It takes plain numbers because it runs once per sample. */
 export function metresBetween(lat1, lng1, lat2, lng2) {

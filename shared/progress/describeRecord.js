@@ -1,5 +1,6 @@
 import { GRADE_SCALES } from "../recording/details.js";
 import { SPORTS } from "../sports.js";
+import { countOf } from "../text/plurals.js";
 import {
     formatDistance,
     formatDuration,
@@ -35,7 +36,7 @@ const KINDS = {
         figure: formatQuantity(value, "W"),
     }),
     lift: ({ text, value }, units) => ({ label: text, figure: formatWeight(value, units) }),
-    reps: ({ text, value }) => ({ label: text, figure: formatQuantity(value, value === 1 ? "rep" : "reps") }),
+    reps: ({ text, value }) => ({ label: text, figure: countOf(value, "rep") }),
     grade: ({ subject, text }) => ({ label: `Hardest climb (${GRADE_SCALES[subject].label})`, figure: text }),
     station({ subject, text, value }) {
         const [metres] = subject.split(":");

@@ -1,11 +1,8 @@
 // The server keeps a ledger document for each month, and totals by day in a document for each year.
 import { addDays } from "../time/days.js";
+import { yearOf } from "../time/months.js";
 
 const RECENT_DAYS = 90;
-
-export const monthOf = (day) => day.slice(0, 7);
-
-export const yearOf = (dayOrMonth) => dayOrMonth.slice(0, 4);
 
 export const yearsBetween = (fromDay, toDay) => ({ fromYear: yearOf(fromDay), toYear: yearOf(toDay) });
 

@@ -1,6 +1,7 @@
 import countedLegs from "../activities/countedLegs.js";
 import { PREDICTED_RACES, predictedSec } from "../progress/predictions.js";
 import { SPORTS } from "../sports.js";
+import { nounFor } from "../text/plurals.js";
 import { daysBetween } from "../time/days.js";
 import { TRIATHLONS } from "./triathlons.js";
 
@@ -41,5 +42,5 @@ export function raceResult(race, activitiesOfDay) {
 
 export function countdown(date, today) {
     const days = daysBetween(today, date);
-    return days === 0 ? { value: "Today", unit: "" } : { value: String(days), unit: days === 1 ? "day" : "days" };
+    return days === 0 ? { value: "Today", unit: "" } : { value: String(days), unit: nounFor(days, "day") };
 }

@@ -4,6 +4,7 @@
 //   stations:  [{ name, kind: "run" | "station", durationSec, distanceM }]
 //   pool:      { lengthM, unit: "m" | "yd", lengths }
 import { sum } from "../arithmetic.js";
+import { roundTo } from "../units/conversions.js";
 
 export const DETAIL_LIMITS = {
     exercises: 40,
@@ -117,7 +118,7 @@ export function strengthTotals(exercises) {
 
 /** The distance that the details imply: a pool's lengths, or the runs of a fitness race. Otherwise null. */
 export function detailsDistanceM(details) {
-    if (details?.pool) return Math.round(details.pool.lengthM * details.pool.lengths * 100) / 100 || null;
+    if (details?.pool) return roundTo(details.pool.lengthM * details.pool.lengths, 2) || null;
     if (details?.stations)
         return sum(details.stations, (row) => (row.kind === "run" ? (row.distanceM ?? 0) : 0)) || null;
     return null;

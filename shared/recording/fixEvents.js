@@ -1,16 +1,17 @@
-const CLOCK_TOLERANCE_MS = 5000;
-const REDELIVERY_MS = 60_000;
+import { rounded } from "../analysis/numbers.js";
+import { MINUTE_MS } from "../time/days.js";
 
-const rounded = (value, scale) => (Number.isFinite(value) ? Math.round(value * scale) / scale + 0 : null);
+const CLOCK_TOLERANCE_MS = 5000;
+const REDELIVERY_MS = MINUTE_MS;
 
 const toEvent = (fix, skewMs) => ({
     type: "fix",
     at: Math.round(fix.at + skewMs),
-    lat: rounded(fix.lat, 1e7),
-    lng: rounded(fix.lng, 1e7),
-    accuracyM: rounded(fix.accuracyM, 100),
-    altitudeM: rounded(fix.altitudeM, 10),
-    speedMps: rounded(fix.speedMps, 100),
+    lat: rounded(fix.lat, 7),
+    lng: rounded(fix.lng, 7),
+    accuracyM: rounded(fix.accuracyM, 2),
+    altitudeM: rounded(fix.altitudeM, 1),
+    speedMps: rounded(fix.speedMps, 2),
 });
 
 const isPlace = ({ at, lat, lng }) => Number.isFinite(at) && Math.abs(lat) <= 90 && Math.abs(lng) <= 180;

@@ -1,7 +1,8 @@
+import { MINUTE_MS } from "../time/days.js";
 import { isHeld } from "./recording.js";
 
-const BRIDGED_MS = 5 * 60_000;
-const ABANDONED_MS = { outdoor: 60 * 60_000, indoor: 12 * 60 * 60_000 };
+const BRIDGED_MS = 5 * MINUTE_MS;
+const ABANDONED_MS = { outdoor: 60 * MINUTE_MS, indoor: 12 * 60 * MINUTE_MS };
 
 /**
  * What to log when the app comes back at `at` after being closed. A short silence is a gap in the signal. A longer one

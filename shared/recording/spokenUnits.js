@@ -1,3 +1,6 @@
+import { nounFor } from "../text/plurals.js";
+import { clockParts } from "../units/conversions.js";
+
 /** For each pace unit's label, the distance that it stands for. */
 export const PACE_WORDS = {
     "/km": [1, "kilometre"],
@@ -7,11 +10,11 @@ export const PACE_WORDS = {
     "/500 m": [500, "metre"],
 };
 
-export const counted = (count, noun) => `${count} ${noun}${count === 1 ? "" : "s"}`;
+export const counted = (count, noun) => `${count} ${nounFor(count, noun)}`;
 
 export function spokenTime(durationSec) {
-    const total = Math.round(durationSec);
-    return Object.entries({ hour: Math.floor(total / 3600), minute: Math.floor(total / 60) % 60, second: total % 60 })
+    const [hour, minute, second] = clockParts(Math.round(durationSec));
+    return Object.entries({ hour, minute, second })
         .filter(([, count]) => count > 0)
         .map(([noun, count]) => counted(count, noun))
         .join(" ");

@@ -1,6 +1,7 @@
 import { addDays, weekStart } from "../time/days.js";
+import { monthOf } from "../time/months.js";
 
-const monthStart = (day) => `${day.slice(0, 7)}-01`;
+const monthStart = (day) => `${monthOf(day)}-01`;
 
 /** The "week" (Monday to Sunday) or "month" that holds the day. */
 export function periodOf(length, day) {

@@ -41,6 +41,9 @@ export const inUnit = (value, unit) => (Number.isFinite(value) ? value / unit.si
 /** Seconds per pace unit, or null when standing still. */
 export const paceSec = (speedMps, units, sport) => (speedMps > 0 ? paceUnit(units, sport).size / speedMps : null);
 
+/** Whole seconds as [hours, minutes, seconds]. */
+export const clockParts = (seconds) => [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60, seconds % 60];
+
 export function roundTo(value, digits = 0) {
     const scale = 10 ** digits;
     // Adding zero turns -0 into 0.

@@ -1,6 +1,7 @@
 // `…Parts` give { value, unit } for a big figure with a small unit; `format…` give the two as one text.
 import { SPORTS } from "../sports.js";
 import {
+    clockParts,
     CM_PER_INCH,
     distanceUnit,
     elevationUnit,
@@ -60,10 +61,9 @@ export function formatShortDistance(distanceM, units) {
 export function formatDuration(durationSec) {
     if (!Number.isFinite(durationSec)) return DASH;
     const total = Math.round(Math.abs(durationSec));
-    const hours = Math.floor(total / 3600);
-    const minutes = Math.floor(total / 60) % 60;
+    const [hours, minutes, seconds] = clockParts(total);
     const sign = durationSec < 0 && total > 0 ? MINUS : "";
-    return `${sign}${hours > 0 ? `${hours}:${twoDigits(minutes)}` : minutes}:${twoDigits(total % 60)}`;
+    return `${sign}${hours > 0 ? `${hours}:${twoDigits(minutes)}` : minutes}:${twoDigits(seconds)}`;
 }
 
 /** "45 s", "1 min 30 s", "45 min" or "1 h 20 min". Seconds are dropped from ten minutes up. */
@@ -71,7 +71,8 @@ export function formatDurationWords(durationSec) {
     if (!Number.isFinite(durationSec)) return DASH;
     const seconds = Math.round(Math.abs(durationSec));
     const total = seconds < 600 ? seconds : Math.round(seconds / 60) * 60;
-    const words = Object.entries({ h: Math.floor(total / 3600), min: Math.floor(total / 60) % 60, s: total % 60 })
+    const [h, min, s] = clockParts(total);
+    const words = Object.entries({ h, min, s })
         .filter(([, count]) => count > 0)
         .map(([unit, count]) => formatQuantity(count, unit));
     return total === 0 ? "0 min" : (durationSec < 0 ? MINUS : "") + words.join(" ");

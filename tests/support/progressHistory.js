@@ -3,9 +3,10 @@ import { demoSeason } from "../../dev/seed/demoSeason.js";
 import { monthWrites } from "../../functions/src/progress/ledger.js";
 import ledgerEntry from "../../shared/progress/ledgerEntry.js";
 import { recordsPath } from "../../shared/progress/paths.js";
-import { entriesOf, monthOf, yearOf } from "../../shared/progress/periods.js";
+import { entriesOf } from "../../shared/progress/periods.js";
 import { bestsOf, mergeBests } from "../../shared/progress/records.js";
 import { addDays } from "../../shared/time/days.js";
+import { monthOf, yearOf } from "../../shared/time/months.js";
 import { activityOf, noonOf } from "./progress.js";
 
 const DAYS_BETWEEN = 365 / 500;

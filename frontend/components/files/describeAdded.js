@@ -1,4 +1,4 @@
-import countOf from "../social/countOf.js";
+import { countOf } from "../../../shared/text/plurals.js";
 
 const NOUNS = {
     activities: ["activity", "activities"],

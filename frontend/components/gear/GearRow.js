@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { SPORTS } from "../../../shared/sports.js";
+import { nounFor } from "../../../shared/text/plurals.js";
 import { formatDistance, formatDurationWords } from "../../../shared/units/format.js";
 import useUnits from "../../hooks/session/useUnits.js";
 import { space } from "../../theme/index.js";
@@ -19,7 +20,7 @@ const WEAR = {
 
 function describeUse({ count, movingSec }) {
     if (count === 0) return "No activities yet";
-    return `${count} ${count === 1 ? "activity" : "activities"} · ${formatDurationWords(movingSec)}`;
+    return `${count} ${nounFor(count, "activity", "activities")} · ${formatDurationWords(movingSec)}`;
 }
 
 export default function GearRow({ item, onPress }) {

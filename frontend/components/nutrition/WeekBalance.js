@@ -1,5 +1,6 @@
 import { memo } from "react";
 import { mean } from "../../../shared/arithmetic.js";
+import { countOf } from "../../../shared/text/plurals.js";
 import { formatNumber, formatQuantity, formatSigned } from "../../../shared/units/format.js";
 import { colors } from "../../theme/index.js";
 import { formatWeekday } from "../../utils/formatDates.js";
@@ -20,7 +21,7 @@ function WeekBalance({ week, today }) {
     const average = balances.length > 0 && {
         figure: formatSigned(mean(balances)),
         unit: "kcal a day",
-        caption: `Average of ${balances.length} finished ${balances.length === 1 ? "day" : "days"} with food logged`,
+        caption: `Average of ${countOf(balances.length, "finished day")} with food logged`,
     };
     const rows = week.map((energy) => ({
         id: energy.day,

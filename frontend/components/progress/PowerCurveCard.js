@@ -1,5 +1,6 @@
 import Zap from "lucide-react-native/icons/zap";
 import { useMemo } from "react";
+import { HEADLINE_POWER_SEC } from "../../../shared/analysis/power.js";
 import { bestsOf, powerCurves } from "../../../shared/progress/records.js";
 import { formatDurationWords, formatNumber } from "../../../shared/units/format.js";
 import useBests from "../../hooks/progress/useBests.js";
@@ -12,7 +13,6 @@ import WaitingSection from "./WaitingSection.js";
 
 const SECTION = { title: "Best power", term: "powerCurve" };
 const ADVICE = "Record with a power meter, or import a file that has power, to see your curve.";
-const HEADLINE_SEC = [5, 60, 300, 1200];
 
 export default function PowerCurveCard() {
     const bests = useBests();
@@ -38,7 +38,7 @@ export default function PowerCurveCard() {
             caption={recent[sport] ? "In the last 90 days" : "No power in the last 90 days"}
             chips={chips}
         >
-            {recent[sport] && <StatGrid stats={HEADLINE_SEC.map(statOf)} columns={4} />}
+            {recent[sport] && <StatGrid stats={HEADLINE_POWER_SEC.map(statOf)} columns={4} />}
             <PowerCurveChart curves={curves} />
         </ChartCard>
     );

@@ -3,6 +3,7 @@ import TrendingUp from "lucide-react-native/icons/trending-up";
 import { useState } from "react";
 import { CHRONIC_DAYS, firstTrainingDay, loadOn } from "../../../shared/progress/trainingLoad.js";
 import { allLoadYears } from "../../../shared/queries/progress.js";
+import { countOf } from "../../../shared/text/plurals.js";
 import { addDays, daysBetween } from "../../../shared/time/days.js";
 import useDayTotals from "../../hooks/progress/useDayTotals.js";
 import useRecentEntries from "../../hooks/progress/useRecentEntries.js";
@@ -33,8 +34,8 @@ function EstimateNote({ fromDay }) {
     if (estimated === 0) return null;
     return (
         <AppText variant="caption" color="muted">
-            Load is estimated for {estimated} {estimated === 1 ? "activity" : "activities"} without heart rate in the
-            last six weeks.
+            Load is estimated for {countOf(estimated, "activity", "activities")} without heart rate in the last six
+            weeks.
         </AppText>
     );
 }

@@ -4,6 +4,7 @@ import { useState } from "react";
 import { saveRoutine } from "../../../backend/routines/routineEntries.js";
 import { reordered } from "../../../shared/routines/routines.js";
 import { SPORTS } from "../../../shared/sports.js";
+import { countOf } from "../../../shared/text/plurals.js";
 import useAction from "../../hooks/useAction.js";
 import ActionPill from "../common/ActionPill.js";
 import Band from "../common/Band.js";
@@ -23,7 +24,7 @@ export default function RoutineGroup({ title, routines }) {
         const row = {
             icon: ListChecks,
             title: name,
-            subtitle: `${items.length} ${items.length === 1 ? "item" : "items"} · ${SPORTS[sport]?.label ?? "Every race"}`,
+            subtitle: `${countOf(items.length, "item")} · ${SPORTS[sport]?.label ?? "Every race"}`,
         };
         return isReordering ? (
             <ListRow key={id} {...row}>

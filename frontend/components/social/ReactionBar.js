@@ -4,6 +4,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { kudosOn } from "../../../shared/queries/social.js";
 import { kudosPath } from "../../../shared/social/reactionPaths.js";
+import { countOf } from "../../../shared/text/plurals.js";
 import { formatNumber } from "../../../shared/units/format.js";
 import useAthlete from "../../hooks/session/useAthlete.js";
 import useReaction from "../../hooks/social/useReaction.js";
@@ -13,7 +14,6 @@ import Sheet from "../common/Sheet.js";
 import Tappable from "../common/Tappable.js";
 import AthleteList from "./AthleteList.js";
 import CommentsSheet from "./comments/CommentsSheet.js";
-import countOf from "./countOf.js";
 import HeartButton from "./HeartButton.js";
 
 const NO_KUDOS = { icon: Heart, title: "No kudos yet", message: "Tap the heart to give the first." };

@@ -1,6 +1,1 @@
-import { formatNumber } from "../../../shared/units/format.js";
-
-/** "1 member", "1,200 members". */
-export default function countOf(count, singular, plural = `${singular}s`) {
-    return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
-}
+export { countOf as default } from "../../../shared/text/plurals.js";

@@ -1,5 +1,6 @@
 import Watch from "lucide-react-native/icons/watch";
 import { disconnect } from "../../../backend/watch/watchConnection.js";
+import { countOf } from "../../../shared/text/plurals.js";
 import { DAY_MS } from "../../../shared/time/days.js";
 import useAction from "../../hooks/useAction.js";
 import usePlatform from "../../hooks/watch/usePlatform.js";
@@ -10,7 +11,6 @@ import { confirm } from "../../state/overlayStore.js";
 import { usePlatformStore } from "../../state/watchStore.js";
 import { notifyError } from "../../utils/notify.js";
 import Loaded from "../common/Loaded.js";
-import countOf from "../social/countOf.js";
 import ConnectedSource from "./ConnectedSource.js";
 import OfferedSource from "./OfferedSource.js";
 

@@ -4,6 +4,7 @@ import { energyBalance } from "../../../shared/nutrition/balance.js";
 import { foodTotals } from "../../../shared/nutrition/foods.js";
 import { burnsBetween, foodMonthsBetween, latestBurns, latestFoodMonths } from "../../../shared/queries/nutrition.js";
 import { addDays, dayRange } from "../../../shared/time/days.js";
+import { monthOf } from "../../../shared/time/months.js";
 import useQuery from "../data/useQuery.js";
 import useHealthDays from "../health/useHealthDays.js";
 import useAthlete from "../session/useAthlete.js";
@@ -19,7 +20,7 @@ export default function useNutritionWeek(toDay, today) {
     const burns = useRowsBetween(latestBurns, burnsBetween, { uid, fromDay, toDay });
     const { days } = useHealthDays(toDay);
 
-    const [fromMonth, toMonth] = [fromDay.slice(0, 7), toDay.slice(0, 7)];
+    const [fromMonth, toMonth] = [monthOf(fromDay), monthOf(toDay)];
     const months = useQuery(latestFoodMonths({ uid }));
     const olderMonths = useQuery(
         fromMonth < months.data.at(-1)?.month ? foodMonthsBetween({ uid, fromMonth, toMonth }) : null,

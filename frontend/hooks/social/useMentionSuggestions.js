@@ -1,4 +1,5 @@
 import { useDebounce } from "use-debounce";
+import { profilePath } from "../../../shared/account/paths.js";
 import { matchesSearch } from "../../../shared/text/searchTerms.js";
 import useSources from "../data/useSources.js";
 import useAthlete from "../session/useAthlete.js";
@@ -16,7 +17,7 @@ export default function useMentionSuggestions(activity, typed) {
     const { following } = useCircle();
     const authors = useComments(activity.id).data.map(({ authorId }) => authorId);
     const nearbyIds = [...new Set([activity.ownerId, ...authors.reverse(), ...following])].filter((id) => id !== uid);
-    const nearby = useSources(nearbyIds.slice(0, MOST_NEARBY).map((id) => `profiles/${id}`));
+    const nearby = useSources(nearbyIds.slice(0, MOST_NEARBY).map((id) => profilePath(id)));
     const [searched] = useDebounce(typed, TYPING_PAUSE_MS);
     const found = useAthleteSearch(searched).data;
 

@@ -4,6 +4,7 @@ import { setConnected, watchReachability } from "../../../backend/data/connectiv
 import { closeAllSources, liveSources, openSource } from "../../../backend/data/liveSources.js";
 import withPendingWrites from "../../../backend/data/pendingWrites.js";
 import { openOutbox, outbox } from "../../../backend/outbox/outbox.js";
+import { athletePath } from "../../../shared/account/paths.js";
 import { navigationRef } from "../../navigation/navigationRef.js";
 import { keepMinutes } from "../../state/minuteStore.js";
 import { getServices } from "../../state/services.js";
@@ -20,7 +21,7 @@ function announceRefusal({ label }) {
 function beginSession(uid, workers) {
     connection.uid = uid;
     useSessionStore.setState({ phase: PHASE.loading });
-    const path = `users/${uid}`;
+    const path = athletePath(uid);
     const queue = openOutbox({ onRefused: announceRefusal });
     const stops = [queue.close, closeAllSources, watchReachability(uid), openSource(path)];
     let working = false;

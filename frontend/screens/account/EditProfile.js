@@ -1,3 +1,4 @@
+import { profilePath } from "../../../shared/account/paths.js";
 import ProfileForm from "../../components/account/ProfileForm.js";
 import Loaded from "../../components/common/Loaded.js";
 import Screen from "../../components/common/Screen.js";
@@ -8,7 +9,7 @@ const TITLE = "Edit profile";
 
 export default function EditProfile() {
     const athlete = useAthlete();
-    const profile = useDocument(`profiles/${athlete.id}`);
+    const profile = useDocument(profilePath(athlete.id));
 
     if (profile.data) return <ProfileForm title={TITLE} athlete={athlete} profile={profile.data} />;
     return (

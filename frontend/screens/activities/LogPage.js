@@ -4,9 +4,8 @@ import SearchX from "lucide-react-native/icons/search-x";
 import { useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
-import { calendarDays } from "../../../shared/activities/calendar.js";
-import { monthOf } from "../../../shared/progress/periods.js";
 import { SPORTS } from "../../../shared/sports.js";
+import { calendarDays, monthOf } from "../../../shared/time/months.js";
 import DayBand from "../../components/activities/log/DayBand.js";
 import LogControls from "../../components/activities/log/LogControls.js";
 import MonthCalendar from "../../components/activities/log/MonthCalendar.js";

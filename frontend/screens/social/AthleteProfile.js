@@ -1,5 +1,6 @@
 import Ban from "lucide-react-native/icons/ban";
 import UserX from "lucide-react-native/icons/user-x";
+import { profilePath } from "../../../shared/account/paths.js";
 import EmptyState from "../../components/common/EmptyState.js";
 import Loaded from "../../components/common/Loaded.js";
 import Screen from "../../components/common/Screen.js";
@@ -16,7 +17,7 @@ export default function AthleteProfile({ route }) {
     const { uid } = route.params;
     const isOwn = uid === useAthlete().id;
     const { tie, button } = useFollowAction(uid);
-    const result = useDocument(tie === "blockedBy" ? null : `profiles/${uid}`);
+    const result = useDocument(tie === "blockedBy" ? null : profilePath(uid));
     const profile = result.data;
 
     return (

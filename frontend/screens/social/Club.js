@@ -1,11 +1,11 @@
 import Users from "lucide-react-native/icons/users";
 import { useState } from "react";
 import { clubMembers } from "../../../shared/queries/social.js";
+import { countOf } from "../../../shared/text/plurals.js";
 import Band from "../../components/common/Band.js";
 import LinkRow from "../../components/common/LinkRow.js";
 import Sheet from "../../components/common/Sheet.js";
 import AthleteList from "../../components/social/AthleteList.js";
-import countOf from "../../components/social/countOf.js";
 import ClubLeaderboard from "../../components/social/groups/ClubLeaderboard.js";
 import GroupScreen from "../../components/social/groups/GroupScreen.js";
 import { CLUBS } from "../../components/social/groups/groupViews.js";

@@ -1,5 +1,6 @@
 import { HttpsError } from "firebase-functions/v2/https";
 import { newAthleteSchema } from "../../../shared/account/athleteSchema.js";
+import { accountPath, athletePath, profilePath } from "../../../shared/account/paths.js";
 import { searchTerms } from "../../../shared/text/searchTerms.js";
 import accountExists from "../common/accountExists.js";
 import readDocument from "../common/readDocument.js";
@@ -20,15 +21,15 @@ export default {
             await takeHandle(db, transaction, { uid, handle });
             // Zero, so that the first edit is never "older", whatever the phone's clock says.
             const editedAt = 0;
-            transaction.set(db.doc(`accounts/${uid}`), { createdAt: clock.now() });
-            transaction.set(db.doc(`users/${uid}`), {
+            transaction.set(db.doc(accountPath(uid)), { createdAt: clock.now() });
+            transaction.set(db.doc(athletePath(uid)), {
                 ...athlete,
                 email: user.email ?? null,
                 defaultVisibility: "followers",
                 isCoach: false,
                 editedAt,
             });
-            transaction.set(db.doc(`profiles/${uid}`), {
+            transaction.set(db.doc(profilePath(uid)), {
                 displayName: athlete.displayName,
                 handle,
                 bio: "",

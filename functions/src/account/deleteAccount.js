@@ -1,5 +1,6 @@
 import { HttpsError } from "firebase-functions/v2/https";
 import { z } from "zod/v3";
+import { accountPath } from "../../../shared/account/paths.js";
 import { MINUTE_MS } from "../../../shared/time/days.js";
 
 const RECENT_SIGN_IN_MS = 5 * MINUTE_MS;
@@ -14,7 +15,7 @@ export default {
         }
         await db
             .batch()
-            .delete(db.doc(`accounts/${uid}`))
+            .delete(db.doc(accountPath(uid)))
             .set(db.doc(`erasures/${uid}`), { requestedAt: clock.now() })
             .commit();
     },

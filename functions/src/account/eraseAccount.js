@@ -1,3 +1,5 @@
+import { athletePath, profilePath } from "../../../shared/account/paths.js";
+import { activityPath } from "../../../shared/activities/paths.js";
 import { activitiesOwnedBy, handlesOf, tombstonesOf } from "../../../shared/queries/account.js";
 import buildQuery from "../common/buildQuery.js";
 import { unlessUserIsGone } from "./authUsers.js";
@@ -12,15 +14,15 @@ async function eraseTree({ db }, { ref }) {
 
 // A deleted activity leaves its samples until its trigger has run.
 const eraseLeftovers = (context, { id }, uid) =>
-    id.startsWith(`${uid}_`) && eraseTree(context, { ref: context.db.doc(`activities/${id}`) });
+    id.startsWith(`${uid}_`) && eraseTree(context, { ref: context.db.doc(activityPath(id)) });
 
 // These go after the domains' rows, which may still need to read them.
 const OWN_RECORDS = [
     { query: activitiesOwnedBy },
     { query: tombstonesOf, release: eraseLeftovers },
     { query: handlesOf },
-    { path: (uid) => `profiles/${uid}` },
-    { path: (uid) => `users/${uid}` },
+    { path: profilePath },
+    { path: athletePath },
 ];
 
 async function eraseRow(context, uid, { path, query, release }) {

@@ -1,4 +1,5 @@
 import { HttpsError } from "firebase-functions/v2/https";
+import { athletePath } from "../../../shared/account/paths.js";
 import { isActive, isOpen, linkPath, MOST_ATHLETES } from "../../../shared/coaching/links.js";
 import { openLinksAsCoach } from "../../../shared/queries/coaching.js";
 import { isBlockedWith } from "../../../shared/social/circle.js";
@@ -15,7 +16,7 @@ export function setCoachMode(context, uid, isCoach) {
     const { db } = context;
     return db.runTransaction(async (transaction) => {
         if (!isCoach) closeLinks(context, transaction, await readRows(db, openLinksAsCoach({ uid }), transaction));
-        transaction.update(db.doc(`users/${uid}`), { isCoach });
+        transaction.update(db.doc(athletePath(uid)), { isCoach });
     });
 }
 
@@ -25,7 +26,7 @@ export async function inviteAthlete(context, coachId, athleteId) {
     const isInvited = await db.runTransaction(async (transaction) => {
         await requireAthletes(db, transaction, coachId, athleteId);
         const [coach, circle, links] = await Promise.all([
-            readDocument(db, `users/${coachId}`, transaction),
+            readDocument(db, athletePath(coachId), transaction),
             readCircle(db, coachId, transaction),
             readRows(db, openLinksAsCoach({ uid: coachId }), transaction),
         ]);

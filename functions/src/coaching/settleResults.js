@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
+import { athletePath } from "../../../shared/account/paths.js";
 import { isListed } from "../../../shared/activities/ownerFields.js";
 import { ownAnalysisPath } from "../../../shared/activities/paths.js";
 import matchPlans from "../../../shared/coaching/matchPlans.js";
@@ -18,7 +19,7 @@ async function readResult(db, plan, activity) {
         readRows(db, lapsOf({ activityId: activity.id })),
         readDocument(db, ownAnalysisPath(activity.id)),
     ]);
-    const limits = analysis?.limits ?? (await readDocument(db, `users/${activity.ownerId}`));
+    const limits = analysis?.limits ?? (await readDocument(db, athletePath(activity.ownerId)));
     return resultOf(plan, { activity, laps, limits });
 }
 

@@ -1,6 +1,7 @@
 // Keeps the summary on each active link: see shared/coaching/roster.js.
 import { isDeepStrictEqual } from "node:util";
 import { isTimeZone } from "../../../shared/account/athleteSchema.js";
+import { athletePath } from "../../../shared/account/paths.js";
 import { isActive, linkPath } from "../../../shared/coaching/links.js";
 import { planPath } from "../../../shared/coaching/plans.js";
 import { planDigest, SUMMARY_DAYS } from "../../../shared/coaching/roster.js";
@@ -21,7 +22,7 @@ const activityDigest = ({ id, title, sport, day }) => ({ id, title, sport, day }
 
 async function readTraining({ db, clock }, uid, transaction) {
     const [athlete, [last], loads] = await Promise.all([
-        readDocument(db, `users/${uid}`),
+        readDocument(db, athletePath(uid)),
         readRows(db, followedActivitiesByStart({ ownerIds: [uid], sinceAt: 0, limit: 1 }), transaction),
         readDailyLoads(db, uid, daysAgo(clock, SUMMARY_DAYS.loads), daysAgo(clock, -1), { forCoach: true }),
     ]);

@@ -1,3 +1,4 @@
+import { tombstonePath } from "../../../shared/account/paths.js";
 import { templatesOfImport } from "../../../shared/queries/coaching.js";
 import { activitiesOfImport, healthDaysOfImport, routesOfImport } from "../../../shared/queries/files.js";
 import accountExists from "../common/accountExists.js";
@@ -11,7 +12,7 @@ function removeSome({ db, clock }, uid, spec) {
         const rows = await readRows(db, spec, transaction);
         for (const { id } of rows) {
             transaction.delete(db.doc(`${spec.from}/${id}`));
-            transaction.set(db.doc(`users/${uid}/tombstones/${id}`), { deletedAt: clock.now() });
+            transaction.set(db.doc(tombstonePath(uid, id)), { deletedAt: clock.now() });
         }
         return rows.length;
     });

@@ -1,3 +1,4 @@
+import { athletePath } from "../../../shared/account/paths.js";
 import { resolveDay } from "../../../shared/health/resolveDay.js";
 import { WEIGHING_DAYS } from "../../../shared/health/weight.js";
 import { healthDaysSince } from "../../../shared/queries/health.js";
@@ -31,8 +32,8 @@ export default async function adoptImportedWeight({ db, clock }, { uid, day, bef
         if (!latest || latest.date > day) return;
         const isDue = newKg
             ? latest.date === day && latest.weightKg === newKg
-            : (await readDocument(db, `users/${uid}`, transaction)).weightKg === oldKg;
+            : (await readDocument(db, athletePath(uid), transaction)).weightKg === oldKg;
         // `editedAt` stays, or the rules would refuse settings that still wait on a phone.
-        if (isDue) transaction.update(db.doc(`users/${uid}`), { weightKg: latest.weightKg });
+        if (isDue) transaction.update(db.doc(athletePath(uid)), { weightKg: latest.weightKg });
     });
 }

@@ -1,5 +1,6 @@
 import { logger } from "firebase-functions";
 import { HttpsError } from "firebase-functions/v2/https";
+import { athletePath } from "../../../shared/account/paths.js";
 import { COACH_UNAVAILABLE, questionSchema } from "../../../shared/insights/chat.js";
 import liveCards, { saysRest } from "../../../shared/insights/liveCards.js";
 import { COACH_MODES } from "../../../shared/insights/modes.js";
@@ -51,7 +52,7 @@ function keepExchange(db, uid, { id, ...exchange }) {
 async function run(context, { uid, input: { id, text, insightId } }) {
     const { db, clock, gateways } = context;
     const [athlete, mode, answered] = await Promise.all([
-        readDocument(db, `users/${uid}`),
+        readDocument(db, athletePath(uid)),
         readMode(db, uid),
         readDocument(db, exchangePath(uid, id)),
     ]);

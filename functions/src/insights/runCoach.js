@@ -1,3 +1,4 @@
+import { athletePath } from "../../../shared/account/paths.js";
 import endOfQuietHours from "../../../shared/insights/endOfQuietHours.js";
 import findPatterns from "../../../shared/insights/findPatterns.js";
 import { COACH_MODES } from "../../../shared/insights/modes.js";
@@ -24,7 +25,7 @@ async function contentOf({ db, gateways: { ai } }, athlete, finding) {
 export default async function runCoach(context, uid, cause) {
     const { db, clock } = context;
     const createdAt = clock.now();
-    const [athlete, mode] = await Promise.all([readDocument(db, `users/${uid}`), readMode(db, uid)]);
+    const [athlete, mode] = await Promise.all([readDocument(db, athletePath(uid)), readMode(db, uid)]);
     if (!athlete || mode === COACH_MODES.off) return;
 
     const { timeZone } = athlete;

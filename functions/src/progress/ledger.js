@@ -1,6 +1,7 @@
 import { DAY_TOTALS } from "../../../shared/progress/dayTotals.js";
 import { ledgerMonthPath } from "../../../shared/progress/paths.js";
-import { entriesOf, monthOf, yearOf } from "../../../shared/progress/periods.js";
+import { entriesOf } from "../../../shared/progress/periods.js";
+import { monthOf, yearOf } from "../../../shared/time/months.js";
 
 /** The one or two months that the change touches, as `{ month, entries }` after it. */
 export async function changedMonths(store, { activityId, entry }, heldIn) {

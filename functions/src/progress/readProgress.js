@@ -1,8 +1,9 @@
-import { firstRecentDay, monthOf, recentEntries } from "../../../shared/progress/periods.js";
+import { firstRecentDay, recentEntries } from "../../../shared/progress/periods.js";
 import { predictRaces } from "../../../shared/progress/predictions.js";
 import { doneToward, firstDayOfWeeks, weeklyVolume } from "../../../shared/progress/volume.js";
 import { ledgerMonthsFrom, racesFrom, volumeYears, weeklyGoals } from "../../../shared/queries/progress.js";
 import { addDays } from "../../../shared/time/days.js";
+import { monthOf } from "../../../shared/time/months.js";
 import readRows from "../common/readRows.js";
 import readDayTotals from "./readDayTotals.js";
 

@@ -1,9 +1,10 @@
 import { isDeepStrictEqual } from "node:util";
 import { activityPath } from "../../../shared/activities/paths.js";
 import { recordsPath } from "../../../shared/progress/paths.js";
-import { entriesOf, yearOf } from "../../../shared/progress/periods.js";
+import { entriesOf } from "../../../shared/progress/periods.js";
 import { allTimeBests, bestsOf, listRecords, medalsOf, mergeBests } from "../../../shared/progress/records.js";
 import { ledgerMonthsOfYear } from "../../../shared/queries/progress.js";
+import { yearOf } from "../../../shared/time/months.js";
 
 /** The rest of a year is read only when the activity held one of its bests, and the next best may be needed. */
 async function bestsOfYear(store, { year, before, activityId, months }) {

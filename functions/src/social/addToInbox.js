@@ -1,4 +1,5 @@
 import { createHash } from "node:crypto";
+import { profilePath } from "../../../shared/account/paths.js";
 import { isBlockedWith } from "../../../shared/social/circle.js";
 import accountExists from "../common/accountExists.js";
 import readDocument from "../common/readDocument.js";
@@ -27,7 +28,7 @@ export default async function addToInbox({ db, clock }, item) {
         const [earlier, circle, actor, ...required] = await Promise.all([
             readDocument(db, path, transaction),
             readCircle(db, uid, transaction),
-            readDocument(db, `profiles/${actorId}`, transaction),
+            readDocument(db, profilePath(actorId), transaction),
             readDocument(db, subject, transaction),
             ...[uid, actorId, ...involves].map((id) => accountExists(db, id, transaction)),
         ]);

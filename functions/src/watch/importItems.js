@@ -1,3 +1,4 @@
+import { athletePath } from "../../../shared/account/paths.js";
 import combineReadings from "../../../shared/files/combineReadings.js";
 import FileError from "../../../shared/files/FileError.js";
 import { DAY_MS } from "../../../shared/time/days.js";
@@ -32,7 +33,7 @@ async function storeDays(context, { id: uid, connectedAt }, days) {
  */
 export default async function importItems(context, { ask, link, tally }, items) {
     if (items.length === 0) return {};
-    const athlete = await readDocument(context.db, `users/${link.id}`);
+    const athlete = await readDocument(context.db, athletePath(link.id));
     if (!athlete) throw new WatchError("notConnected");
     const now = context.clock.now();
     const days = new Map(link.openDays.map((reading) => [reading.date, reading]));

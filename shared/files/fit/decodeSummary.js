@@ -1,9 +1,9 @@
 import FitParser, { FitBaseType, FitEncoder } from "fit-file-parser";
 import FileError from "../FileError.js";
 import { NUMBER_TYPES, framesOf } from "./fitColumns.js";
+import { TIMESTAMP_FIELD } from "./indexFit.js";
 import { SUMMARY_MESSAGES } from "./messageNumbers.js";
 
-const TIMESTAMP_FIELD = 253;
 // No watch writes this many laps, events or lengths, and decoding more would stall the phone.
 const MOST_MESSAGES = 50_000;
 

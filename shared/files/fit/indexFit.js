@@ -4,7 +4,7 @@ import { FitEncoder } from "fit-file-parser";
 import FileError from "../FileError.js";
 import { noFrames } from "./fitColumns.js";
 
-const TIMESTAMP_FIELD = 253;
+export const TIMESTAMP_FIELD = 253;
 const NO_TIMESTAMP = 0xffffffff;
 const CRC_BYTES = 2;
 

@@ -13,6 +13,7 @@
 //     "power"           watts
 //     "powerPctFtp"     per cent of FTP
 import { clamp } from "../../arithmetic.js";
+import { roundTo } from "../../units/conversions.js";
 
 // In FIT, a custom target above its offset is absolute; up to it, it is a percentage.
 const [BPM_OFFSET, WATTS_OFFSET] = [100, 1000];
@@ -45,7 +46,7 @@ export function targetOfFitStep(step) {
     const low = step.custom_target_value_low || high;
     if (/^heart_rate/.test(type)) return heartRateTarget(zone, low, high);
     if (/^power/.test(type)) return powerTarget(zone, low, high);
-    const paceOf = (speed) => Math.round(flipPace(speed) * 1000) / 1000;
+    const paceOf = (speed) => roundTo(flipPace(speed), 3);
     return /^speed/.test(type) && high > 0 ? target("pace", paceOf(low), paceOf(high)) : NO_TARGET;
 }
 

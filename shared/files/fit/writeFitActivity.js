@@ -1,3 +1,4 @@
+import { lapsWithin } from "../../activities/lapsOfLeg.js";
 import { withCadenceInStrides } from "../drafts/cadence.js";
 import createFitWriter, { INTENSITIES, fitSportOf } from "./fitWriter.js";
 import { tercetNotePieces } from "./tercetNote.js";
@@ -33,9 +34,8 @@ function writeTimeline(writer, { samples, pauses }, start, elapsedSec) {
 }
 
 /** Other apps expect every session to have a lap. */
-function lapsOfLeg(laps, leg) {
-    const middleOf = (lap) => lap.startSec + lap.durationSec / 2 - leg.startSec;
-    const own = laps.filter((lap) => middleOf(lap) >= 0 && middleOf(lap) < leg.durationSec);
+function lapsToWrite(laps, leg) {
+    const own = lapsWithin(laps, leg);
     return own.length > 0 ? own : [leg];
 }
 
@@ -55,7 +55,7 @@ export function writeActivityMessages(writer, activity, draft) {
     let firstLap = 0;
     legs.forEach((figures, index) => {
         const leg = { ...figures, startSec };
-        const laps = lapsOfLeg(draft.laps, leg);
+        const laps = lapsToWrite(draft.laps, leg);
         laps.forEach((lap, order) => {
             writer.write("lap", {
                 ...timed(lap),

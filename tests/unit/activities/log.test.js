@@ -1,10 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import activityDocuments from "../../../shared/activities/activityDocuments.js";
-import { addMonths, calendarDays } from "../../../shared/activities/calendar.js";
 import lapsOfLeg from "../../../shared/activities/lapsOfLeg.js";
 import legLabels from "../../../shared/activities/legLabels.js";
 import logWeeks from "../../../shared/activities/logWeeks.js";
+import { addMonths, calendarDays } from "../../../shared/time/months.js";
 import { ATHLETE, triathlonDraft, typedDraft } from "../../support/drafts.js";
 
 const on = (day, draft) =>

@@ -1,12 +1,11 @@
+import { HEADLINE_POWER_SEC } from "../../../../shared/analysis/power.js";
 import { formatDurationWords, formatNumber } from "../../../../shared/units/format.js";
 import PowerCurveChart from "../../charts/PowerCurveChart.js";
 import Band from "../../common/Band.js";
 import StatGrid from "../../common/StatGrid.js";
 
-const HEADLINE_SEC = [5, 60, 300, 1200];
-
 export default function PowerCurveSection({ powerW }) {
-    const stats = HEADLINE_SEC.filter((seconds) => powerW[seconds]).map((seconds) => ({
+    const stats = HEADLINE_POWER_SEC.filter((seconds) => powerW[seconds]).map((seconds) => ({
         label: formatDurationWords(seconds),
         value: formatNumber(powerW[seconds]),
         unit: "W",
@@ -14,7 +13,7 @@ export default function PowerCurveSection({ powerW }) {
     if (stats.length === 0) return null;
     return (
         <Band title="Power curve" term="bestPower">
-            <StatGrid stats={stats} columns={HEADLINE_SEC.length} />
+            <StatGrid stats={stats} columns={HEADLINE_POWER_SEC.length} />
             <PowerCurveChart curves={[{ label: "Best power", color: "amber", powerW }]} />
         </Band>
     );

@@ -4,9 +4,8 @@ import ChevronsLeft from "lucide-react-native/icons/chevrons-left";
 import ChevronsRight from "lucide-react-native/icons/chevrons-right";
 import { StyleSheet, View } from "react-native";
 
-import { addMonths, calendarDays } from "../../../../shared/activities/calendar.js";
-import { monthOf } from "../../../../shared/progress/periods.js";
 import { SPORTS } from "../../../../shared/sports.js";
+import { addMonths, calendarDays, monthOf } from "../../../../shared/time/months.js";
 import useToday from "../../../hooks/session/useToday.js";
 import { colors, radius, sizes, space } from "../../../theme/index.js";
 import { formatDay, formatMonth, formatWeekday } from "../../../utils/formatDates.js";

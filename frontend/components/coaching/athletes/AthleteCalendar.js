@@ -1,6 +1,5 @@
 import { useState } from "react";
-import { calendarDays } from "../../../../shared/activities/calendar.js";
-import { monthOf } from "../../../../shared/progress/periods.js";
+import { calendarDays, monthOf } from "../../../../shared/time/months.js";
 import useAthleteDays from "../../../hooks/coaching/useAthleteDays.js";
 import MonthCalendar from "../../activities/log/MonthCalendar.js";
 import Loaded from "../../common/Loaded.js";

@@ -5,6 +5,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { DETAIL_LIMITS, GRADE_SCALES, gradeRank } from "../../../../shared/recording/details.js";
+import { nounFor } from "../../../../shared/text/plurals.js";
 import { DASH } from "../../../../shared/units/format.js";
 import { sizes, space } from "../../../theme/index.js";
 import AppText from "../../common/AppText.js";
@@ -102,7 +103,7 @@ function ClimbRow({ label, climb, onEdit, onRemove }) {
                     {climb.attempts}
                 </AppText>
                 <AppText variant="tiny" color="secondary" align="center">
-                    {climb.attempts === 1 ? "attempt" : "attempts"}
+                    {nounFor(climb.attempts, "attempt")}
                 </AppText>
             </Stepper>
             <TickBox label="Sent" ticked={climb.sent} onChange={(sent) => onEdit({ sent })} />

@@ -17,7 +17,7 @@ export default function CourseRow({ stations, onChange }) {
     const [editing, setEditing] = useState(false);
     const countOf = (kind) => {
         const count = stations.filter((row) => row.kind === kind).length;
-        return `${count} ${kind}${count === 1 ? "" : "s"}`;
+        return countOf(count, kind);
     };
     const reset = async () => (await confirm(RESET)) && onChange(RACE_PRESET);
     return (

@@ -1,7 +1,7 @@
 import { SPORTS } from "../../../../shared/sports.js";
+import { countOf } from "../../../../shared/text/plurals.js";
 import { daysBetween } from "../../../../shared/time/days.js";
 import { formatDistance, formatDurationWords } from "../../../../shared/units/format.js";
-import countOf from "../countOf.js";
 
 export const sportLabel = (sport) => (sport ? SPORTS[sport].label : "All sports");
 

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
+import { nounFor } from "../../../../shared/text/plurals.js";
 import { formatNumber } from "../../../../shared/units/format.js";
 import { colors, radius, sizes, space } from "../../../theme/index.js";
 import AppText from "../../common/AppText.js";
@@ -27,7 +28,7 @@ export default function ProfileIntroduction({ profile, isOwn }) {
         <View style={styles.introduction}>
             <View style={styles.top}>
                 <FollowCount
-                    label={profile.followerCount === 1 ? "Follower" : "Followers"}
+                    label={nounFor(profile.followerCount, "Follower")}
                     count={profile.followerCount}
                     onPress={opener("followers")}
                 />

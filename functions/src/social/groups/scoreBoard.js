@@ -1,3 +1,4 @@
+import { activityPath } from "../../../../shared/activities/paths.js";
 import { listedActivitiesBetween } from "../../../../shared/queries/social.js";
 import { addShares, shareOf } from "../../../../shared/social/boardTotals.js";
 import accountExists from "../../common/accountExists.js";
@@ -7,7 +8,7 @@ import readRows from "../../common/readRows.js";
 async function readShares(db, transaction, { uid, ledger, scope }, activityId) {
     const counted = activityId && (await readDocument(db, ledger, transaction));
     if (counted) {
-        const activity = await readDocument(db, `activities/${activityId}`, transaction);
+        const activity = await readDocument(db, activityPath(activityId), transaction);
         return Object.entries({ ...counted.shares, [activityId]: shareOf(activity, scope) });
     }
     const activities = await readRows(db, listedActivitiesBetween({ uid, ...scope }), transaction);

@@ -1,3 +1,4 @@
+import { activityPath } from "../../../../shared/activities/paths.js";
 import { parentPath } from "../../../../shared/social/reactionPaths.js";
 import readDocument from "../../common/readDocument.js";
 import addToInbox from "../addToInbox.js";
@@ -41,7 +42,7 @@ export default async function settleReaction(context, path) {
 
     const reaction = await readDocument(db, path);
     if (!reaction) return removeFromInbox(context, path);
-    const activity = await readDocument(db, `activities/${activityId}`);
+    const activity = await readDocument(db, activityPath(activityId));
     if (!activity) return;
 
     const { news, show } = REACTIONS[db.doc(path).parent.id];

@@ -1,4 +1,5 @@
 import { FieldValue } from "firebase-admin/firestore";
+import { profilePath } from "../../../../shared/account/paths.js";
 import { followPath } from "../../../../shared/social/circle.js";
 import { changeCircle } from "./circles.js";
 
@@ -19,6 +20,6 @@ export default function changeFollow({ db, clock }, transaction, follow, status)
 
     const difference = Number(status === "active") - Number(follow.status === "active");
     if (difference === 0) return;
-    transaction.update(db.doc(`profiles/${followerId}`), { followingCount: FieldValue.increment(difference) });
-    transaction.update(db.doc(`profiles/${followeeId}`), { followerCount: FieldValue.increment(difference) });
+    transaction.update(db.doc(profilePath(followerId)), { followingCount: FieldValue.increment(difference) });
+    transaction.update(db.doc(profilePath(followeeId)), { followerCount: FieldValue.increment(difference) });
 }

@@ -1,4 +1,5 @@
 import { HttpsError } from "firebase-functions/v2/https";
+import { profilePath } from "../../../../shared/account/paths.js";
 import { followPath, isBlockedWith, MOST_FOLLOWED } from "../../../../shared/social/circle.js";
 import { formatNumber } from "../../../../shared/units/format.js";
 import readDocument from "../../common/readDocument.js";
@@ -26,7 +27,7 @@ export async function startFollow(context, followerId, followeeId) {
         const [follow, circle, followee] = await Promise.all([
             readDocument(db, subject, transaction),
             readCircle(db, followerId, transaction),
-            readDocument(db, `profiles/${followeeId}`, transaction),
+            readDocument(db, profilePath(followeeId), transaction),
             requireAthletes(db, transaction, followerId, followeeId),
         ]);
         if (follow) return { status: follow.status, isNew: false };
