@@ -12,7 +12,7 @@ const distinct = (list) => [...new Map(list.map((item) => [JSON.stringify(item),
 const filesIn = (folder) => readdirSync(fromRoot(folder)).map((name) => fromRoot(folder, name));
 
 /** The index that serves a query: equalities, then its order, then any inequality that it does not order by. */
-export function indexFor({ from, group, where = [], orderBy = [] }) {
+function indexFor({ from, group, where = [], orderBy = [] }) {
     const fieldsWith = (matches) =>
         [...new Set(where.filter(([, operator]) => matches(operator)).map(([field]) => field))].sort();
     const unordered = (field) => !orderBy.some(([name]) => name === field);

@@ -33,7 +33,7 @@ export function atExit(cleanUp) {
     return runOnce;
 }
 
-export async function exit(code) {
+async function exit(code) {
     await Promise.all([...cleanUps].map((cleanUp) => cleanUp()));
     process.exit(code);
 }

@@ -8,11 +8,13 @@ import saveActivity from "../../backend/activities/saveActivity.js";
 import { connection } from "../../backend/connection.js";
 import { forgetAllCopies } from "../../backend/data/storedCopies.js";
 import { outbox, readQueuedDocument } from "../../backend/outbox/outbox.js";
-import readDraft from "../../functions/src/activities/readDraft.js";
 import removeLeftovers from "../../functions/src/activities/removeLeftovers.js";
 import storeActivity from "../../functions/src/activities/storeActivity.js";
 import readDocument from "../../functions/src/common/readDocument.js";
-import { activityPath } from "../../shared/activities/paths.js";
+import readRows from "../../functions/src/common/readRows.js";
+import { activityPath, ownAnalysisPath } from "../../shared/activities/paths.js";
+import storedDraft from "../../shared/activities/storedDraft.js";
+import { samplePartsOf } from "../../shared/queries/activities.js";
 import { connectAs } from "../support/client.js";
 import { lappedRun } from "../support/drafts.js";
 import { dumpDatabase, eventually, isolatedContext, liveContext, newAthlete } from "../support/server.js";
@@ -22,6 +24,15 @@ const draft = lappedRun([
     [200, 4, "interval"],
 ]);
 const drained = () => eventually(() => assert.deepEqual(outbox.getState().entries, []));
+
+async function readDraft(db, activityId) {
+    const [activity, own, sampleParts] = await Promise.all([
+        readDocument(db, activityPath(activityId)),
+        readDocument(db, ownAnalysisPath(activityId)),
+        readRows(db, samplePartsOf({ activityId })),
+    ]);
+    return activity && own && storedDraft({ activity, own, sampleParts });
+}
 
 test("the server stores a draft and reads it back, but not for a deleted account", async () => {
     const context = isolatedContext();

@@ -68,7 +68,7 @@ export const eachSecond = (from, to, make) => Array.from({ length: to - from + 1
 /** Northwards at 3 m/s and 150 bpm. */
 export const steady = (second) => ({ lat: 47 + (3 * second) / 111_195, distanceM: 3 * second, hr: 150 });
 
-export const FIT_SPORT = { generic: 0, run: 1, bike: 2, transition: 3, swim: 5, training: 10, eBike: 21, climb: 31 };
+const FIT_SPORT = { generic: 0, run: 1, bike: 2, transition: 3, swim: 5, training: 10, eBike: 21, climb: 31 };
 
 const stretch = (second, elapsedSec, { timerSec = elapsedSec, distanceM }) => ({
     253: u32(T0),

@@ -1,7 +1,7 @@
 import { nearestOnStretch, planeAround } from "../../shared/geo/plane.js";
 
 // Test geometry is written in metres east and north of this point.
-export const ORIGIN = { lat: 47.37, lng: 8.54 };
+const ORIGIN = { lat: 47.37, lng: 8.54 };
 
 const plane = planeAround(ORIGIN);
 
@@ -26,8 +26,9 @@ export function travel(path, { speedMps = 3, wobble = () => 0 } = {}) {
 }
 
 /** The draft of a run along `path`. */
-export function runAlong(path, { startAt = Date.UTC(2026, 4, 1, 7), speedMps = 3, wobble } = {}) {
-    const fixes = travel(path, { speedMps, wobble });
+export function runAlong(path, { speedMps = 3 } = {}) {
+    const startAt = Date.UTC(2026, 4, 1, 7);
+    const fixes = travel(path, { speedMps });
     const column = (read) => Float64Array.from(fixes, read);
     const samples = {
         timeSec: column((_, second) => second),

@@ -1,6 +1,6 @@
 import { START_AT, eachSecond, steady } from "./fitFiles.js";
 
-export const timeAt = (second) => new Date(START_AT + second * 1000).toISOString();
+const timeAt = (second) => new Date(START_AT + second * 1000).toISOString();
 
 export const gpxPoint = (second, { tag = "trkpt", time = timeAt(second), lat = steady(second).lat } = {}) =>
     `<${tag} lat="${lat.toFixed(7)}" lon="8.0"><ele>400.5</ele>${time ? `<time>${time}</time>` : ""}` +

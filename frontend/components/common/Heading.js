@@ -5,9 +5,9 @@ import AppText from "./AppText.js";
 import TermLabel from "./TermLabel.js";
 
 /** A section's title with an optional "?" `term` and an `action` element. `inset` is for use between bands. */
-export default function Heading({ title, subtitle, term, action, inset = false, style }) {
+export default function Heading({ title, subtitle, term, action, inset = false }) {
     return (
-        <View style={[styles.row, inset && styles.inset, style]}>
+        <View style={[styles.row, inset && styles.inset]}>
             <View style={styles.words}>
                 <TermLabel role="heading" variant="heading" color="text" label={title} term={term} />
                 {Boolean(subtitle) && (

@@ -4,13 +4,13 @@ import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { colors, sizes, space } from "../../theme/index.js";
 
 /** The scrolling body under a footer tab. A page that is a FlatList pads itself with `sizes.footerClearance`. */
-export default function Page({ contentStyle, ...scrollProps }) {
+export default function Page(scrollProps) {
     return (
         <KeyboardAwareScrollView
             bottomOffset={space.xxl}
             keyboardShouldPersistTaps="handled"
             style={styles.page}
-            contentContainerStyle={[styles.content, contentStyle]}
+            contentContainerStyle={styles.content}
             {...scrollProps}
         />
     );

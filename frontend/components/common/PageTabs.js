@@ -5,9 +5,9 @@ import AppText from "./AppText.js";
 import Tappable from "./Tappable.js";
 
 /** Underlined tabs at the top of a page; `options` are `{ value, label }`. */
-export default function PageTabs({ options, value, onChange, style }) {
+export default function PageTabs({ options, value, onChange }) {
     return (
-        <View style={style}>
+        <View>
             <ScrollView
                 horizontal
                 role="tablist"

@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { colors, radius, sizes, space } from "../../theme/index.js";
 
 /** Still placeholders shaped like a list of `rows`. `blockHeight` adds a picture or chart under each. */
-export default function Skeleton({ rows = 3, blockHeight = 0, style }) {
+export default function Skeleton({ rows = 3, blockHeight = 0 }) {
     return (
-        <View accessible role="progressbar" aria-label="Loading" style={[styles.list, style]}>
+        <View accessible role="progressbar" aria-label="Loading" style={styles.list}>
             {Array.from({ length: rows }, (_, index) => (
                 <View key={index} style={[styles.item, { opacity: 1 - index / (rows + 1) }]}>
                     <View style={styles.row}>

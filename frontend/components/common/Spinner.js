@@ -4,10 +4,10 @@ import { Flow } from "react-native-animated-spinkit";
 import { colorOf, space } from "../../theme/index.js";
 
 /** `fill` centres it in the room that there is. */
-export default function Spinner({ size = 36, color = "primary", label = "Loading", fill = false, style }) {
+export default function Spinner({ color = "primary", label = "Loading", fill = false, style }) {
     return (
         <View accessible role="progressbar" aria-label={label} style={[styles.centred, fill && styles.fill, style]}>
-            <Flow size={size} color={colorOf(color)} />
+            <Flow size={36} color={colorOf(color)} />
         </View>
     );
 }

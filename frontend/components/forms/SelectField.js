@@ -21,7 +21,7 @@ const renderOption = ({ label, icon }, selected) => (
 );
 
 /** One of many `options` (`{ value, label, icon? }`); a value may be null. For a handful, prefer ChoiceField. */
-export default function SelectField({ control, name, options, placeholder = "Choose", ...frameProps }) {
+export default function SelectField({ control, name, options, ...frameProps }) {
     const { field, fieldState } = useController({ control, name });
     // The dropdown writes into its rows and takes a null or 0 value for no choice, so it gets copies with text keys.
     const rows = useMemo(() => options.map((option) => ({ ...option, key: `option ${option.value}` })), [options]);
@@ -36,7 +36,7 @@ export default function SelectField({ control, name, options, placeholder = "Cho
                 value={`option ${field.value}`}
                 onChange={(row) => field.onChange(row.value)}
                 accessibilityLabel={frameProps.label}
-                placeholder={placeholder}
+                placeholder="Choose"
                 autoScroll={false}
                 activeColor={colors.selected}
                 backgroundColor={colors.backdrop}

@@ -13,7 +13,7 @@ import FieldFrame from "../forms/FieldFrame.js";
 
 const STEP_M = 100;
 
-export default function RadiusStepper({ value, onChange, style }) {
+export default function RadiusStepper({ value, onChange }) {
     const units = useUnits();
 
     function stepProps(stepM) {
@@ -22,7 +22,7 @@ export default function RadiusStepper({ value, onChange, style }) {
     }
 
     return (
-        <FieldFrame label="Radius" term="zoneRadius" style={style}>
+        <FieldFrame label="Radius" term="zoneRadius">
             <View style={styles.stepper}>
                 <IconButton icon={Minus} label="Smaller radius" {...stepProps(-STEP_M)} />
                 <AppText variant="figureSmall" align="center" aria-live="polite" style={styles.figure}>

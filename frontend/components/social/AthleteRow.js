@@ -6,18 +6,15 @@ import Avatar from "../common/Avatar.js";
 import ListRow from "../common/ListRow.js";
 import Tappable from "../common/Tappable.js";
 
-/**
- * An athlete's picture, name and handle, from a `profile` or a `uid`. A tap opens their profile unless `onPress` is
- * given. Children stand at the right.
- */
-export default function AthleteRow({ profile: given, uid = given.id, subtitle, onPress, children }) {
+/** A link to an athlete, from a `profile` or a `uid`. Children stand at the right. */
+export default function AthleteRow({ profile: given, uid = given.id, subtitle, children }) {
     const fetched = useProfile(given ? null : uid);
     const openProfile = useOpenProfile();
     const profile = given ?? fetched;
 
     return (
         <View role="listitem" style={styles.row}>
-            <Tappable bounce={false} onPress={onPress ?? (() => openProfile(uid))} style={styles.athlete}>
+            <Tappable bounce={false} onPress={() => openProfile(uid)} style={styles.athlete}>
                 <ListRow
                     leading={<Avatar profile={profile} size={sizes.target} />}
                     title={profile?.displayName ?? "Athlete"}

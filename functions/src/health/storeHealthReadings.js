@@ -2,10 +2,10 @@ import { dayChanges, inTransactionSizes, mergeReadings } from "../../../shared/h
 import { healthDayPath } from "../../../shared/health/summary.js";
 import accountExists from "../common/accountExists.js";
 
-/** Merges readings into an athlete's days, and resolves with the number of days that changed. */
-export default async function storeHealthReadings({ db, clock }, { uid, readings, source = "watch", isHistory }) {
+/** Merges a watch's readings into an athlete's days, and resolves with the number of days that changed. */
+export default async function storeHealthReadings({ db, clock }, { uid, readings, isHistory }) {
     let changedDays = 0;
-    for (const changes of inTransactionSizes(dayChanges(readings, source, { now: clock.now(), isHistory }))) {
+    for (const changes of inTransactionSizes(dayChanges(readings, "watch", { now: clock.now(), isHistory }))) {
         changedDays += await db.runTransaction(async (transaction) => {
             if (!(await accountExists(db, uid, transaction))) return 0;
             const dayRef = ({ date }) => db.doc(healthDayPath(uid, date));
