@@ -55,7 +55,7 @@ function workParts(steps, sport, units) {
 }
 
 /** The main set in one line: "6 × 800 m at 3:50–4:00 /km". */
-export function workoutSummary({ sport, steps }, units) {
+export function mainSetText({ sport, steps }, units) {
     const parts = workParts(steps, sport, units);
     return parts.slice(0, MOST_SUMMARY_PARTS).join(" + ") + (parts.length > MOST_SUMMARY_PARTS ? " + …" : "");
 }
@@ -64,4 +64,4 @@ const withoutPace = (step) => (step.targetType === "pace" ? { ...step, targetTyp
 
 /** What an unnamed workout is called. A name is stored as text, so it leaves out paces: its reader's units may differ. */
 export const usualName = ({ sport, steps }, units) =>
-    workoutSummary({ sport, steps: mapSteps(steps, withoutPace) }, units);
+    mainSetText({ sport, steps: mapSteps(steps, withoutPace) }, units);

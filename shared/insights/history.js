@@ -1,7 +1,7 @@
 // A history is all that the coach knows: { today, athlete, loads, entries, weeks, predictions, healthDays, food, races,
 // goals, routines, workouts }. These are the readings of it that several detectors share.
 import { sum } from "../arithmetic.js";
-import { workoutSummary } from "../coaching/describe.js";
+import { mainSetText } from "../coaching/describe.js";
 import { plannedTotals } from "../coaching/profile.js";
 import { firstTrainingDay } from "../progress/trainingLoad.js";
 import { addDays, dayRange, daysBetween } from "../time/days.js";
@@ -52,7 +52,7 @@ export const legsOf = ({ entries, today }, sport, dayCount) =>
 export function workoutOf(plan, athlete) {
     const { id, date, name, sport, coachId, result } = plan;
     const { intensity, durationSec } = plannedTotals(plan, athlete);
-    const summary = workoutSummary(plan, athlete.units);
+    const summary = mainSetText(plan, athlete.units);
     const status = { isAssigned: Boolean(coachId), isDone: Boolean(result) };
     return { id, date, name, sport, summary, intensity, durationSec, ...status };
 }

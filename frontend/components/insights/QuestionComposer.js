@@ -1,15 +1,14 @@
-import SendHorizontal from "lucide-react-native/icons/send-horizontal";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { questionText } from "../../../shared/insights/chat.js";
 import useRaces from "../../hooks/races/useRaces.js";
 import useLeaveGuard from "../../hooks/useLeaveGuard.js";
-import { radius, sizes, space } from "../../theme/index.js";
+import { sizes, space } from "../../theme/index.js";
 import AppText from "../common/AppText.js";
 import Chip from "../common/Chip.js";
 import IconButton from "../common/IconButton.js";
-import BareInput from "../forms/BareInput.js";
+import MessageInput from "../forms/MessageInput.js";
 
 const ABOUT_CARD = ["Why does this matter?", "What should I change?"];
 const ABOUT_RACE = "Am I on track for my race?";
@@ -65,25 +64,15 @@ export default function QuestionComposer({ card, onDropCard, waiting, onAsk }) {
                     {problem}
                 </AppText>
             )}
-            <BareInput
+            <MessageInput
                 label="Message"
                 placeholder="Ask the coach"
-                multiline
                 value={draft}
                 invalid={Boolean(problem)}
                 onChangeText={setDraft}
-                trailing={
-                    <IconButton
-                        icon={SendHorizontal}
-                        label="Send"
-                        size={sizes.icon}
-                        color="primary"
-                        disabled={!checked.success || waiting}
-                        onPress={send}
-                    />
-                }
-                style={styles.capsule}
-                inputStyle={styles.input}
+                sendLabel="Send"
+                canSend={checked.success && !waiting}
+                onSend={send}
             />
         </>
     );
@@ -94,6 +83,4 @@ const styles = StyleSheet.create({
     topicName: { flex: 1 },
     scroller: { marginHorizontal: -space.gutter, marginTop: -space.xs },
     suggestions: { gap: space.sm, paddingHorizontal: space.gutter },
-    capsule: { borderRadius: radius.sheet, paddingLeft: space.lg, paddingRight: space.xs },
-    input: { minHeight: 0, maxHeight: 120, paddingVertical: space.xs, alignContent: "center" },
 });

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { cameraFor, fromScreen, panned, zoomed } from "../../../shared/geo/camera.js";
-import useSize from "../../hooks/maps/useSize.js";
+import useSize from "../../hooks/useSize.js";
 import { space } from "../../theme/index.js";
 import GridGround from "./GridGround.js";
 import MapButton from "./MapButton.js";

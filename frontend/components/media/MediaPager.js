@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 
-import useSize from "../../hooks/maps/useSize.js";
+import useSize from "../../hooks/useSize.js";
 
 /** Pages that fill the parent and swipe sideways. `children(mediaId)` draws one, and only while it is in view. */
 export default function MediaPager({ mediaIds, page, onPage, children }) {

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
-import useSize from "../../hooks/maps/useSize.js";
+import useSize from "../../hooks/useSize.js";
 
 const AT_REST = { scale: 1, x: 0, y: 0 };
 const MOST_ZOOM = 5;

@@ -9,8 +9,8 @@ import AthleteCondition from "../../components/coaching/athletes/AthleteConditio
 import StandingCard from "../../components/coaching/athletes/StandingCard.js";
 import WeekPlanner from "../../components/coaching/athletes/WeekPlanner.js";
 import PageActions from "../../components/coaching/PageActions.js";
-import MenuButton from "../../components/coaching/workouts/MenuButton.js";
 import Loaded from "../../components/common/Loaded.js";
+import MenuButton from "../../components/common/MenuButton.js";
 import Screen from "../../components/common/Screen.js";
 import SegmentedControl from "../../components/common/SegmentedControl.js";
 import useStandings from "../../hooks/coaching/useStandings.js";

@@ -3,7 +3,7 @@ import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { test } from "node:test";
 import { steady, swimSet, thresholdRide, trackRepeats } from "../../../dev/seed/demoWorkouts.js";
-import { distanceText, usualName, workoutSummary } from "../../../shared/coaching/describe.js";
+import { distanceText, usualName, mainSetText } from "../../../shared/coaching/describe.js";
 import { addStep, moveStep, replaceStep } from "../../../shared/coaching/editSteps.js";
 import importedWorkout from "../../../shared/coaching/importedWorkout.js";
 import { copiesForNextWeek, readablePlans } from "../../../shared/coaching/plans.js";
@@ -44,10 +44,10 @@ test("copying a week leaves out what the next one has on that day", () => {
 });
 
 test("a workout reads as its main set, in the reader's units", () => {
-    assert.equal(workoutSummary(trackRepeats(), "metric"), "6 × 800 m at 3:50–4:00 /km");
-    assert.equal(workoutSummary(trackRepeats(), "imperial"), "6 × 800 m at 6:10–6:26 /mi");
-    assert.equal(workoutSummary(thresholdRide(), "metric"), "3 × 10 min at 95–105 % FTP");
-    assert.equal(workoutSummary(swimSet(), "metric"), "10 × 100 m at 1:40–1:48 /100 m");
+    assert.equal(mainSetText(trackRepeats(), "metric"), "6 × 800 m at 3:50–4:00 /km");
+    assert.equal(mainSetText(trackRepeats(), "imperial"), "6 × 800 m at 6:10–6:26 /mi");
+    assert.equal(mainSetText(thresholdRide(), "metric"), "3 × 10 min at 95–105 % FTP");
+    assert.equal(mainSetText(swimSet(), "metric"), "10 × 100 m at 1:40–1:48 /100 m");
 });
 
 test("totals count every repeat, and say which of them is exact", () => {
@@ -140,7 +140,7 @@ test(
         const file = readFileSync(join(FOLDER, "workout-run-repeats-garmin-connect.fit"));
         const template = importedWorkout(readWorkoutFile(file).workouts[0]);
         assert.equal(kindsOf(unroll(template.steps)), "warmup interval recovery interval recovery cooldown");
-        assert.equal(workoutSummary(template, "imperial"), "2 × 0.5 mi at 5:30–6:00 /mi");
+        assert.equal(mainSetText(template, "imperial"), "2 × 0.5 mi at 5:30–6:00 /mi");
         assert.deepEqual(throughFit(template), template);
     },
 );

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import Play from "lucide-react-native/icons/play";
-import { workoutSummary } from "../../../../shared/coaching/describe.js";
+import { mainSetText } from "../../../../shared/coaching/describe.js";
 import useUnits from "../../../hooks/session/useUnits.js";
 import Band from "../../common/Band.js";
 import Button from "../../common/Button.js";
@@ -12,7 +12,7 @@ import SyncStatus from "./SyncStatus.js";
 /** A workout that the athlete still has to do today. */
 export default function TodayCard({ plan }) {
     const navigation = useNavigation();
-    const summary = workoutSummary(plan, useUnits());
+    const summary = mainSetText(plan, useUnits());
     const open = () => navigation.navigate("Workout", { uid: plan.athleteId, planId: plan.id });
     return (
         <Band role="region" aria-label={`Today: ${plan.name}`}>

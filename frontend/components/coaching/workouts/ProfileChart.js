@@ -1,9 +1,9 @@
 import { View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
-import { workoutSummary } from "../../../../shared/coaching/describe.js";
+import { mainSetText } from "../../../../shared/coaching/describe.js";
 import { profileOf } from "../../../../shared/coaching/profile.js";
-import useSize from "../../../hooks/maps/useSize.js";
 import useUnits from "../../../hooks/session/useUnits.js";
+import useSize from "../../../hooks/useSize.js";
 import { lapZoneColors } from "../../../theme/index.js";
 
 const UNTIMED_SEC = 180;
@@ -22,16 +22,16 @@ function barsOf(workout, { width, height }) {
     });
 }
 
-/** A bar for each step: wider is longer and taller is harder. With a `position`, the other steps are dimmed. */
-export default function ProfileChart({ workout, height = 72, width, position }) {
+/** A bar for each step: wider is longer and taller is harder. */
+export default function ProfileChart({ workout, height = 72, width }) {
     const [size, onLayout] = useSize();
-    const label = `Workout profile: ${workoutSummary(workout, useUnits())}`;
+    const label = `Workout profile: ${mainSetText(workout, useUnits())}`;
     return (
         <View accessible role="img" aria-label={label} onLayout={onLayout} style={{ height, width }}>
             {size && (
                 <Svg {...size}>
                     {barsOf(workout, size).map((bar, index) => (
-                        <Rect key={index} {...bar} opacity={(position ?? index) === index ? 1 : 0.3} />
+                        <Rect key={index} {...bar} />
                     ))}
                 </Svg>
             )}

@@ -1,7 +1,7 @@
 import LibraryBig from "lucide-react-native/icons/library-big";
 import { useState } from "react";
 import { View } from "react-native";
-import useTemplates from "../../../hooks/coaching/useTemplates.js";
+import useOwnTemplates from "../../../hooks/coaching/useOwnTemplates.js";
 import ChipRow from "../../common/ChipRow.js";
 import Loaded from "../../common/Loaded.js";
 import { SPORT_OPTIONS } from "../../common/sportIcons.js";
@@ -17,7 +17,7 @@ const NO_TEMPLATES = {
 };
 
 export default function TemplateList({ onChoose }) {
-    const templates = useTemplates();
+    const templates = useOwnTemplates();
     const [chosen, setChosen] = useState(null);
     const sports = SPORT_OPTIONS.filter(({ value }) => templates.data.some(({ sport }) => sport === value));
     const filter = sports.some(({ value }) => value === chosen) ? chosen : null;

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { workoutSummary } from "../../../../shared/coaching/describe.js";
+import { mainSetText } from "../../../../shared/coaching/describe.js";
 import useUnits from "../../../hooks/session/useUnits.js";
 import { colors, sizes, space } from "../../../theme/index.js";
 import AppText from "../../common/AppText.js";
@@ -14,7 +14,7 @@ const DISC_SIZE = 36;
 /** A plan or a template in a list. `when` leads its second line, and children stand below it. */
 export default function WorkoutRow({ workout, when, onPress, children }) {
     const units = useUnits();
-    const summary = workoutSummary(workout, units);
+    const summary = mainSetText(workout, units);
     const details = [when, summary !== workout.name && summary].filter(Boolean).join(" · ");
     return (
         <View role="listitem" aria-label={workout.name} style={styles.item}>

@@ -1,6 +1,6 @@
 import { PixelRatio, StyleSheet, View } from "react-native";
 
-import useSize from "../../../hooks/maps/useSize.js";
+import useSize from "../../../hooks/useSize.js";
 import { colors, radius } from "../../../theme/index.js";
 import Story from "./Story.js";
 import { GRID, STORY_PIXELS } from "./storyScale.js";

@@ -1,7 +1,7 @@
 import ListChecks from "lucide-react-native/icons/list-checks";
 import { useState } from "react";
 import { View } from "react-native";
-import { workoutSummary } from "../../../../shared/coaching/describe.js";
+import { mainSetText } from "../../../../shared/coaching/describe.js";
 import { daysBetween } from "../../../../shared/time/days.js";
 import useOwnPlans from "../../../hooks/coaching/useOwnPlans.js";
 import useToday from "../../../hooks/session/useToday.js";
@@ -31,7 +31,7 @@ export default function WorkoutPicker({ value, onChange }) {
     }
 
     const row = value
-        ? { title: value.name, subtitle: workoutSummary(value, units), label: `Workout: ${value.name}` }
+        ? { title: value.name, subtitle: mainSetText(value, units), label: `Workout: ${value.name}` }
         : {
               title: "Workout",
               subtitle: todays && `Planned today: ${todays.name}`,

@@ -1,4 +1,3 @@
-import SendHorizontal from "lucide-react-native/icons/send-horizontal";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import postComment from "../../../../backend/social/postComment.js";
@@ -9,11 +8,10 @@ import useAthlete from "../../../hooks/session/useAthlete.js";
 import useProfile from "../../../hooks/session/useProfile.js";
 import useCommentDraft from "../../../hooks/social/useCommentDraft.js";
 import useAction from "../../../hooks/useAction.js";
-import { radius, sizes, space } from "../../../theme/index.js";
+import { space } from "../../../theme/index.js";
 import AppText from "../../common/AppText.js";
 import Avatar from "../../common/Avatar.js";
-import IconButton from "../../common/IconButton.js";
-import BareInput from "../../forms/BareInput.js";
+import MessageInput from "../../forms/MessageInput.js";
 import MentionSuggestions from "./MentionSuggestions.js";
 
 const COUNTER_FROM = LONGEST_COMMENT - 100;
@@ -60,28 +58,18 @@ export default function CommentComposer({ activity, inputRef }) {
                     {formatNumber(draft.length)} of {formatNumber(LONGEST_COMMENT)}
                 </AppText>
             )}
-            <BareInput
+            <MessageInput
                 ref={inputRef}
                 label="Comment"
                 placeholder="Add a comment"
-                multiline
                 value={draft}
                 invalid={Boolean(problem)}
                 onChangeText={setDraft}
                 onSelectionChange={noteCaret}
                 leading={<Avatar profile={profile} size={34} />}
-                trailing={
-                    <IconButton
-                        icon={SendHorizontal}
-                        label="Post comment"
-                        size={sizes.icon}
-                        color="primary"
-                        disabled={!checked.success || post.busy}
-                        onPress={post.run}
-                    />
-                }
-                style={styles.capsule}
-                inputStyle={styles.input}
+                sendLabel="Post comment"
+                canSend={checked.success && !post.busy}
+                onSend={post.run}
             />
         </View>
     );
@@ -89,6 +77,4 @@ export default function CommentComposer({ activity, inputRef }) {
 
 const styles = StyleSheet.create({
     composer: { gap: space.sm, padding: space.md },
-    capsule: { borderRadius: radius.sheet, paddingLeft: space.sm, paddingRight: space.xs },
-    input: { minHeight: 0, maxHeight: 120, paddingVertical: space.xs, alignContent: "center" },
 });

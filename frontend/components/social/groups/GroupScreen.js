@@ -11,7 +11,7 @@ import Loaded from "../../common/Loaded.js";
 import Screen from "../../common/Screen.js";
 import WaitingTag from "../../common/WaitingTag.js";
 import GroupEmblem from "./GroupEmblem.js";
-import GroupMenu from "./GroupMenu.js";
+import MembershipMenu from "./MembershipMenu.js";
 
 /**
  * The frame of a club or a challenge: its name and description, then `children(group, membership)`, and a way to join
@@ -28,7 +28,7 @@ export default function GroupScreen({ view, groupId, title, isOpen = () => true,
     return (
         <Screen
             title={title}
-            actions={group && membership && <GroupMenu kind={kind} group={group} />}
+            actions={group && membership && <MembershipMenu kind={kind} group={group} />}
             footer={mayJoin && <Button label={`Join ${kind.noun}`} busy={join.busy} onPress={join.run} />}
         >
             <Loaded result={result} empty={gone}>

@@ -1,5 +1,4 @@
 import Ban from "lucide-react-native/icons/ban";
-import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Flag from "lucide-react-native/icons/flag";
 import UserMinus from "lucide-react-native/icons/user-minus";
 import { useState } from "react";
@@ -11,8 +10,7 @@ import useCircle from "../../../hooks/social/useCircle.js";
 import useRemoveFollower from "../../../hooks/social/useRemoveFollower.js";
 import useAction from "../../../hooks/useAction.js";
 import { confirm } from "../../../state/overlayStore.js";
-import ActionSheet from "../../common/ActionSheet.js";
-import IconButton from "../../common/IconButton.js";
+import MenuButton from "../../common/MenuButton.js";
 import ReportSheet from "../ReportSheet.js";
 
 const BLOCKING =
@@ -23,7 +21,7 @@ export default function ProfileMenu({ profile }) {
     const { id: athleteId, displayName } = profile;
     const isFollower = useDocument(followPath(athleteId, useAthlete().id)).data?.status === "active";
     const isBlocked = useCircle().blocked.includes(athleteId);
-    const [sheet, setSheet] = useState(null);
+    const [isReporting, setReporting] = useState(false);
     const remove = useRemoveFollower(athleteId);
     const block = useAction(async () => {
         const question = {
@@ -34,27 +32,20 @@ export default function ProfileMenu({ profile }) {
         };
         if (await confirm(question)) await blockAthlete(athleteId);
     });
-    const close = () => setSheet(null);
 
     return (
         <>
-            <IconButton
-                icon={Ellipsis}
+            <MenuButton
                 label="Options"
                 disabled={block.busy || remove.busy}
-                onPress={() => setSheet("menu")}
-            />
-            <ActionSheet
-                open={sheet === "menu"}
-                onClose={close}
                 title={displayName}
                 actions={[
                     isFollower && { label: "Remove follower", icon: UserMinus, onPress: remove.run },
-                    { label: "Report", icon: Flag, onPress: () => setSheet("report") },
+                    { label: "Report", icon: Flag, onPress: () => setReporting(true) },
                     !isBlocked && { label: "Block", icon: Ban, destructive: true, onPress: block.run },
                 ]}
             />
-            <ReportSheet open={sheet === "report"} onClose={close} athleteId={athleteId} />
+            <ReportSheet open={isReporting} onClose={() => setReporting(false)} athleteId={athleteId} />
         </>
     );
 }

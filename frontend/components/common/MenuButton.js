@@ -1,8 +1,8 @@
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import { useState } from "react";
-import useAction from "../../../hooks/useAction.js";
-import ActionSheet from "../../common/ActionSheet.js";
-import IconButton from "../../common/IconButton.js";
+import useAction from "../../hooks/useAction.js";
+import ActionSheet from "./ActionSheet.js";
+import IconButton from "./IconButton.js";
 
 /** A "…" that opens ActionSheet's `actions`. One that fails shows a toast. */
 export default function MenuButton({ title, actions, ...buttonProps }) {

@@ -1,4 +1,3 @@
-import Ellipsis from "lucide-react-native/icons/ellipsis";
 import LogOut from "lucide-react-native/icons/log-out";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
@@ -8,17 +7,15 @@ import useAthlete from "../../../hooks/session/useAthlete.js";
 import useAction from "../../../hooks/useAction.js";
 import useGoBack from "../../../hooks/useGoBack.js";
 import { confirm } from "../../../state/overlayStore.js";
-import ActionSheet from "../../common/ActionSheet.js";
-import IconButton from "../../common/IconButton.js";
+import MenuButton from "../../common/MenuButton.js";
 import EditGroupSheet from "./EditGroupSheet.js";
 
 /** What a member can do with a club or challenge, and what its owner can. */
-export default function GroupMenu({ kind, group }) {
+export default function MembershipMenu({ kind, group }) {
     const { noun } = kind;
     const isOwner = group.ownerId === useAthlete().id;
     const goBack = useGoBack();
-    const [sheet, setSheet] = useState(null);
-    const closeSheet = () => setSheet(null);
+    const [isEditing, setEditing] = useState(false);
 
     const end = useAction(async (change, verb, message) => {
         const question = { title: `${verb} this ${noun}?`, message, confirmLabel: verb, destructive: true };
@@ -33,13 +30,11 @@ export default function GroupMenu({ kind, group }) {
 
     return (
         <>
-            <IconButton icon={Ellipsis} label="Options" onPress={() => setSheet("menu")} />
-            <ActionSheet
-                open={sheet === "menu"}
-                onClose={closeSheet}
+            <MenuButton
+                label="Options"
                 title={group[kind.nameField]}
                 actions={[
-                    isOwner && { label: `Edit ${noun}`, icon: Pencil, onPress: () => setSheet("edit") },
+                    isOwner && { label: `Edit ${noun}`, icon: Pencil, onPress: () => setEditing(true) },
                     { label: `Leave ${noun}`, icon: LogOut, onPress: () => end.run(leaveGroup, "Leave", leaving) },
                     isOwner && {
                         label: `Delete ${noun}`,
@@ -49,7 +44,7 @@ export default function GroupMenu({ kind, group }) {
                     },
                 ]}
             />
-            <EditGroupSheet kind={kind} group={group} open={sheet === "edit"} onClose={closeSheet} />
+            <EditGroupSheet kind={kind} group={group} open={isEditing} onClose={() => setEditing(false)} />
         </>
     );
 }
