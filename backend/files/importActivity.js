@@ -1,4 +1,5 @@
 import { doc, runTransaction } from "firebase/firestore";
+import { tombstonePath } from "../../shared/account/paths.js";
 import activityDocuments from "../../shared/activities/activityDocuments.js";
 import { activityPath } from "../../shared/activities/paths.js";
 import { checkClaim, claimPath } from "../../shared/files/claims.js";
@@ -7,7 +8,6 @@ import newActivityId from "../activities/newActivityId.js";
 import { connection } from "../connection.js";
 import { connectivity, isOnline } from "../data/connectivity.js";
 import fetchDocument from "../data/fetchDocument.js";
-import { tombstonePath } from "../outbox/logEntryWrites.js";
 import { defineSender, enqueue, outbox } from "../outbox/outbox.js";
 import { addToBatch } from "../outbox/sendDocuments.js";
 

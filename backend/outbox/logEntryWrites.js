@@ -1,4 +1,4 @@
-export const tombstonePath = (uid, id) => `users/${uid}/tombstones/${id}`;
+import { tombstonePath } from "../../shared/account/paths.js";
 
 /** Goes in the same batch as a delete, so that no replay from any phone can create the id again. */
 export const tombstoneWrite = (uid, id, now) => ({ path: tombstonePath(uid, id), set: { deletedAt: now } });

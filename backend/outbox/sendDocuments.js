@@ -1,5 +1,5 @@
 import { doc, getDocFromServer, increment, runTransaction, writeBatch } from "firebase/firestore";
-import { tombstonePath } from "./logEntryWrites.js";
+import { tombstonePath } from "../../shared/account/paths.js";
 
 /** Notes in the document's `edits` map when each field was changed. */
 const withStamps = ({ editedAt, ...fields }) => ({

@@ -4,6 +4,7 @@ import syncPlan from "../../functions/src/coaching/syncPlan.js";
 import tellAthlete from "../../functions/src/coaching/tellAthlete.js";
 import readRows from "../../functions/src/common/readRows.js";
 import { combineLaps } from "../../shared/analysis/laps.js";
+import { roundToStep } from "../../shared/arithmetic.js";
 import { lapsOf, logOfDays } from "../../shared/queries/activities.js";
 import { SPORTS } from "../../shared/sports.js";
 import { addDays, instantAt } from "../../shared/time/days.js";
@@ -15,17 +16,15 @@ import { raceWarmUp, steady, swimSet, tempoRun, thresholdRide, trackRepeats } fr
 const EASY_RUN = steady("Easy run", "running", 45);
 const LONG_RIDE = steady("Long ride", "cycling", 180);
 
-const toStep = (value, step) => step * Math.round(value / step);
-
 /** A workout that the activity could have been the answer to. */
 function workoutBehind({ sport, movingSec }, laps) {
     const work = laps.filter(({ zone }) => zone === "interval");
     if (work.length === 0)
-        return steady(`Steady ${SPORTS[sport].noun.toLowerCase()}`, sport, toStep(movingSec / 60, 5));
+        return steady(`Steady ${SPORTS[sport].noun.toLowerCase()}`, sport, roundToStep(movingSec / 60, 5));
     if (sport === "cycling") return thresholdRide({ times: work.length, minutes: work[0].durationSec / 60 });
     const { speedMps, distanceM } = combineLaps(work);
-    const paceSec = toStep(1000 / speedMps, 5);
-    return work.length > 1 ? trackRepeats({ paceSec }) : tempoRun({ paceSec, distanceM: toStep(distanceM, 1000) });
+    const paceSec = roundToStep(1000 / speedMps, 5);
+    return work.length > 1 ? trackRepeats({ paceSec }) : tempoRun({ paceSec, distanceM: roundToStep(distanceM, 1000) });
 }
 
 async function plansBehind({ db }, uid, today) {

@@ -1,4 +1,5 @@
 import readRows from "../../functions/src/common/readRows.js";
+import { profilePath } from "../../shared/account/paths.js";
 import { logOfSport } from "../../shared/queries/activities.js";
 import addMedia, { asDataUri } from "./addMedia.js";
 import { asJpeg, drawLandscape } from "./pictures/landscape.js";
@@ -25,5 +26,5 @@ export default async function seedMedia(context, { athlete, friends: [, cyclist]
     await attachToLatest(athlete, "running", [photo("dawn", 3)]);
     await attachToLatest(cyclist, "cycling", [await video("dusk", 8), photo("day", 5)]);
     const picture = asDataUri(asJpeg(drawLandscape({ width: 192, height: 192, light: "dusk", seed: 2 })));
-    await context.db.doc(`profiles/${cyclist.id}`).update({ picture });
+    await context.db.doc(profilePath(cyclist.id)).update({ picture });
 }

@@ -1,9 +1,10 @@
 import { Dimensions, StyleSheet } from "react-native";
+import { clamp } from "../../shared/arithmetic.js";
 
 export * from "./colors.js";
 
 const widthRatio = Dimensions.get("window").width / 390;
-const scaled = (points, least = 0.9) => Math.round(points * Math.min(Math.max(widthRatio, least), 1.1));
+const scaled = (points, least = 0.9) => Math.round(points * clamp(widthRatio, least, 1.1));
 
 export const fontFaces = {
     regular: "Outfit_400Regular",

@@ -11,7 +11,7 @@ export const ATHLETE_RANGES = {
     ftpW: { min: 30, max: 700 },
 };
 
-export const LONGEST_NAME = 50;
+const LONGEST_NAME = 50;
 export const LONGEST_BIO = 160;
 
 const inRange = (field) => z.number().min(ATHLETE_RANGES[field].min).max(ATHLETE_RANGES[field].max);

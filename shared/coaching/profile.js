@@ -1,5 +1,6 @@
 // How long and how hard a workout will be. The method is in docs/coaching.md.
 import { reserveShare } from "../analysis/heartRate.js";
+import { clamp, sum } from "../arithmetic.js";
 import { unroll } from "./steps.js";
 
 // A coach cannot read an athlete's limits, and a template belongs to no one athlete.
@@ -9,7 +10,6 @@ const SPEED_GAIN_PER_ZONE = 0.1;
 const EASY_ZONE = 2;
 const ZONE_OF_KIND = { warmup: 1.6, recovery: 1, cooldown: 1.3 };
 
-const sum = (rows, field) => rows.reduce((total, row) => total + row[field], 0);
 const middleOf = ({ targetLow, targetHigh }) => (targetLow + targetHigh) / 2;
 const zoneOfFtpShare = (share) => 1 + (share - 0.5) / 0.16;
 
@@ -49,7 +49,7 @@ export function profileOf({ sport, steps }, limits = TYPICAL_LIMITS) {
         fastestPace: Math.min(...performed.filter(({ targetType }) => targetType === "pace").map(middleOf)),
     };
     return performed.map((step) => {
-        const zone = Math.min(5, Math.max(1, targetZone(step, limits) ?? likelyZone(step, sport, setting)));
+        const zone = clamp(targetZone(step, limits) ?? likelyZone(step, sport, setting), 1, 5);
         return { kind: step.kind, zone, ...lengthOf(step, sport, zone), isOpen: !step.durationSec && !step.distanceM };
     });
 }
@@ -58,7 +58,7 @@ function intensityOf(profile) {
     const minutesFrom = (least) =>
         sum(
             profile.filter(({ zone }) => zone >= least),
-            "durationSec",
+            (step) => step.durationSec,
         ) / 60;
     if (minutesFrom(3.5) >= 5) return "hard";
     return minutesFrom(2.75) >= 10 ? "moderate" : "easy";
@@ -69,8 +69,8 @@ export function plannedTotals(workout, limits) {
     const profile = profileOf(workout, limits);
     const performed = unroll(workout.steps);
     return {
-        durationSec: Math.round(sum(profile, "durationSec")),
-        distanceM: Math.round(sum(profile, "distanceM")),
+        durationSec: Math.round(sum(profile, (step) => step.durationSec)),
+        distanceM: Math.round(sum(profile, (step) => step.distanceM)),
         isTimeExact: performed.every(({ durationSec }) => durationSec),
         isDistanceExact: performed.every(({ distanceM }) => distanceM),
         hasOpenSteps: profile.some(({ isOpen }) => isOpen),

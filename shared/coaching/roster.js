@@ -1,5 +1,7 @@
 // An active link carries a `summary`, { timeZone, lastActivity, loads, plans }, so that a coach's list needs no query
 // for each athlete. It holds nothing of private activities.
+import { profilePath } from "../account/paths.js";
+import { sum } from "../arithmetic.js";
 import { readinessOn } from "../health/readiness.js";
 import { recentHealthPath, summaryDays } from "../health/summary.js";
 import { loadOn } from "../progress/trainingLoad.js";
@@ -57,7 +59,7 @@ export function standingOf({ athleteId, sharesHealth, summary }, health, now) {
     };
 }
 
-const urgencyOf = ({ concerns }) => concerns.reduce((sum, { weight }) => sum + weight, 0);
+const urgencyOf = ({ concerns }) => sum(concerns, ({ weight }) => weight);
 
 /** Orders standings that have a `name`: the most pressing first. */
 export const byAttention = (a, b) => urgencyOf(b) - urgencyOf(a) || a.name.localeCompare(b.name);
@@ -65,6 +67,6 @@ export const byAttention = (a, b) => urgencyOf(b) - urgencyOf(a) || a.name.local
 /** All that a coach's list reads beside the links themselves. */
 export const rosterPaths = (links) =>
     links.flatMap(({ athleteId, sharesHealth }) => [
-        `profiles/${athleteId}`,
+        profilePath(athleteId),
         ...(sharesHealth ? [recentHealthPath(athleteId)] : []),
     ]);

@@ -1,13 +1,14 @@
+import { sum } from "../arithmetic.js";
+
 // The shape of a workout and its steps is described in shared/files/fit/workoutTargets.js.
 export const isBlock = (step) => step.kind === "repeat";
 
 /** How many entries the steps take in a FIT file, where a repeat is one too. */
-export const countWritten = (steps) =>
-    steps.reduce((sum, step) => sum + 1 + (isBlock(step) ? countWritten(step.steps) : 0), 0);
+export const countWritten = (steps) => sum(steps, (step) => 1 + (isBlock(step) ? countWritten(step.steps) : 0));
 
 /** How many steps the athlete goes through. */
 export const countPerformed = (steps) =>
-    steps.reduce((sum, step) => sum + (isBlock(step) ? step.times * countPerformed(step.steps) : 1), 0);
+    sum(steps, (step) => (isBlock(step) ? step.times * countPerformed(step.steps) : 1));
 
 /**
  * The steps in the order in which they are done. Each has the `stepIndex` that a watch gives its lap, and its `round`

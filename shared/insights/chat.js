@@ -1,7 +1,7 @@
 import { z } from "zod/v3";
 import requiredText from "../input/requiredText.js";
 
-export const LONGEST_QUESTION = 500;
+const LONGEST_QUESTION = 500;
 export const COACH_UNAVAILABLE = "Coach unavailable, try again.";
 
 export const questionText = requiredText(LONGEST_QUESTION, "Type a question.");

@@ -56,5 +56,3 @@ export function workoutOf(plan, athlete) {
     const status = { isAssigned: Boolean(coachId), isDone: Boolean(result) };
     return { id, date, name, sport, summary, intensity, durationSec, ...status };
 }
-
-export { median, sum as total } from "../arithmetic.js";

@@ -1,10 +1,11 @@
 import { loadOf } from "../analysis/load.js";
+import { median, sum } from "../arithmetic.js";
 import { readinessOn } from "../health/readiness.js";
 import { racePredictionSec } from "../races/races.js";
 import { addDays } from "../time/days.js";
 import { formatNumber } from "../units/format.js";
 import findPatterns from "./findPatterns.js";
-import { dailyLoads, daysWithoutRest, median, total, valuesOf } from "./history.js";
+import { dailyLoads, daysWithoutRest, valuesOf } from "./history.js";
 import { isEasingOff, raceInWords, racesAhead } from "./raceCalendar.js";
 
 const SESSION = { days: 28, fewest: 4, assumedLoad: 60, bigShare: 1.25 };
@@ -70,7 +71,7 @@ function withinLimits(history, readiness, typicalLoad) {
         findPatterns({ ...history, loads: { ...loads, [today]: rangeOf(level, typicalLoad)[1] } }, "rest").length > 0;
     if (!overloads(advice.level)) return advice;
     const days = valuesOf(dailyLoads(loads, addDays(today, -1), 6)).filter(Boolean);
-    const week = `You trained on ${days.length} of the last 6 days, for a load of ${formatNumber(total(days))}.`;
+    const week = `You trained on ${days.length} of the last 6 days, for a load of ${formatNumber(sum(days))}.`;
     return overloads("easy")
         ? { level: "rest", reason: `${week} That leaves no room for more today.` }
         : { level: "easy", reason: `${week} A hard day on top would be too much.` };
@@ -119,7 +120,7 @@ export default function todaysAdvice(history, showsRestCard) {
         const isPlanDone = workouts.every(({ isDone }) => isDone);
         if (workouts.length === 0 || (isPlanDone && warning))
             return warning ?? withinLimits(history, readiness, typicalLoad);
-        const durationSec = total(workouts.map((workout) => workout.durationSec));
+        const durationSec = sum(workouts, (workout) => workout.durationSec);
         const planned = withWorkout({ ...hardestOf(workouts), durationSec }, warning, athlete);
         return isPlanDone ? { ...planned, reason: "You have done what your coach set for today." } : planned;
     }

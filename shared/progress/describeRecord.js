@@ -1,4 +1,4 @@
-import { GRADE_SCALES } from "../recording/details.js";
+import { GRADE_SCALES } from "../recording/grades.js";
 import { SPORTS } from "../sports.js";
 import { countOf } from "../text/plurals.js";
 import {

@@ -1,4 +1,4 @@
-const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
+import { clamp } from "../../../shared/arithmetic.js";
 
 // What each sport's sensors read at an effort (a share of heart-rate reserve), on a grade, for a fitness near 1.
 export default {

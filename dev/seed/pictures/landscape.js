@@ -1,4 +1,5 @@
 import jpeg from "jpeg-js";
+import { clamp, sum } from "../../../shared/arithmetic.js";
 import seededRandom from "../drafts/random.js";
 
 // The sky's top, the horizon, the sun and the nearest ridge.
@@ -13,7 +14,7 @@ const SHORE = 0.72;
 const rgb = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16));
 
 function blend(color, other, share) {
-    const part = Math.min(Math.max(share, 0), 1);
+    const part = clamp(share, 0, 1);
     for (let channel = 0; channel < 3; channel++) color[channel] += (other[channel] - color[channel]) * part;
     return color;
 }
@@ -21,8 +22,7 @@ function blend(color, other, share) {
 /** The height of a ridge's crest in each column, as a share of the picture's from the top. */
 function crest(order, { width, height }, random) {
     const waves = [2.2, 5.1, 11.7, 27, 61].map((turns) => ({ turns, phase: random.between(0, 7) }));
-    const peaks = (x) =>
-        waves.reduce((sum, { turns, phase }) => sum + (Math.abs(Math.sin(x * turns + phase)) - 0.6) / turns, 0);
+    const peaks = (x) => sum(waves, ({ turns, phase }) => (Math.abs(Math.sin(x * turns + phase)) - 0.6) / turns);
     return Array.from({ length: width }, (_, x) => 0.44 + order * 0.075 + (0.3 - order * 0.06) * peaks(x / height));
 }
 

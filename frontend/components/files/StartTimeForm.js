@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import { z } from "zod/v3";
+import { FIRST_DAY } from "../../../shared/health/loggableDay.js";
 import { pickedDay, pickedTime } from "../../../shared/input/picked.js";
 import { instantAt } from "../../../shared/time/days.js";
 import useAthlete from "../../hooks/session/useAthlete.js";
@@ -10,8 +11,6 @@ import Button from "../common/Button.js";
 import DateField from "../forms/DateField.js";
 import FieldRow from "../forms/FieldRow.js";
 import TimeField from "../forms/TimeField.js";
-
-const FIRST_DAY = "1990-01-01";
 
 const schemaUntil = (today) =>
     z.object({

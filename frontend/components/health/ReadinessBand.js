@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import Gauge from "lucide-react-native/icons/gauge";
 import { StyleSheet, View } from "react-native";
 import { ORDINARY_SCORE } from "../../../shared/health/readiness.js";
+import { countOf } from "../../../shared/text/plurals.js";
 import { formatNumber } from "../../../shared/units/format.js";
 import { colors, sizes, space } from "../../theme/index.js";
 import Ring from "../charts/Ring.js";
@@ -15,7 +16,7 @@ function whatIsMissing(morningsNeeded) {
     if (morningsNeeded === null) {
         return "A score needs the morning's HRV, or its resting heart rate and sleep. Sync a watch or add them yourself.";
     }
-    const mornings = morningsNeeded === 1 ? "1 more morning" : `${morningsNeeded} more mornings`;
+    const mornings = countOf(morningsNeeded, "more morning");
     return `Tercet is learning what is normal for you. Your score comes after ${mornings} of readings.`;
 }
 

@@ -1,5 +1,6 @@
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import { useMemo, useState } from "react";
+import { sum } from "../../../shared/arithmetic.js";
 import { weeklyVolume } from "../../../shared/progress/volume.js";
 import { SPORTS } from "../../../shared/sports.js";
 import { distanceUnit } from "../../../shared/units/conversions.js";
@@ -50,12 +51,12 @@ export default function WeeklyVolumeCard() {
     const { field, size, format, axis } = hasDistance ? distanceIn(units, sport) : TIME;
     const shown = sport ? [sport] : trained;
 
-    const totalOf = (week, of = field) => shown.reduce((sum, id) => sum + (week.sports[id]?.[of] ?? 0), 0);
+    const totalOf = (week, of = field) => sum(shown, (id) => week.sports[id]?.[of] ?? 0);
     const fullWeeks = weeks.slice(
         weeks.findIndex((week) => totalOf(week) > 0),
         -1,
     );
-    const average = fullWeeks.reduce((sum, week) => sum + totalOf(week) / fullWeeks.length, 0);
+    const average = sum(fullWeeks, (week) => totalOf(week) / fullWeeks.length);
     const barOf = ({ start, sports }) => ({
         x: start,
         ...Object.fromEntries(shown.map((id) => [id, sports[id] ? sports[id][field] / size : null])),

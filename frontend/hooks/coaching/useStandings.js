@@ -1,4 +1,5 @@
 import { useMemo } from "react";
+import { profilePath } from "../../../shared/account/paths.js";
 import { isActive } from "../../../shared/coaching/links.js";
 import { byAttention, rosterPaths, standingOf } from "../../../shared/coaching/roster.js";
 import { recentHealthPath } from "../../../shared/health/summary.js";
@@ -23,7 +24,7 @@ export default function useStandings(onlyId) {
     const data = useMemo(() => {
         const documents = new Map(rosterPaths(active).map((path, index) => [path, sources[index].data]));
         const standings = active.map((link) => {
-            const profile = documents.get(`profiles/${link.athleteId}`);
+            const profile = documents.get(profilePath(link.athleteId));
             const health = documents.get(recentHealthPath(link.athleteId));
             return { ...standingOf(link, health, now), profile, name: profile?.displayName ?? "Athlete" };
         });

@@ -1,3 +1,4 @@
+import { athletePath } from "../../../shared/account/paths.js";
 import { planPath } from "../../../shared/coaching/plans.js";
 import { withOwnTargets } from "../../../shared/coaching/targets.js";
 import { workoutSchema } from "../../../shared/coaching/workoutSchema.js";
@@ -18,7 +19,7 @@ function noteSync(db, path, { editedAt }, syncStatus, syncFailure = null) {
 
 async function send(context, uid, plan) {
     const workout = workoutSchema.safeParse(plan).data;
-    const athlete = await readDocument(context.db, `users/${uid}`);
+    const athlete = await readDocument(context.db, athletePath(uid));
     if (!workout || !athlete) return { failure: "unreadable" };
     // A watch has zones and an FTP of its own, which need not be the ones that the athlete keeps here.
     const bytes = writeFitWorkout(withOwnTargets(workout, athlete), context.clock.now());

@@ -1,5 +1,6 @@
 import { logger } from "firebase-functions";
 import { HttpsError } from "firebase-functions/v2/https";
+import { profilePath } from "../../../shared/account/paths.js";
 import { activityPath } from "../../../shared/activities/paths.js";
 import { commentPath } from "../../../shared/social/reactionPaths.js";
 import readDocument from "../common/readDocument.js";
@@ -15,7 +16,7 @@ async function readSeenActivity(db, uid, { activityId }) {
 /** Stores a report on an athlete, or on one of their comments, for the operator. A repeated one replaces the first. */
 export default async function fileReport({ db, clock }, reporterId, { athleteId, comment, reason, note }) {
     const activity = comment && (await readSeenActivity(db, reporterId, comment));
-    const subject = comment ? commentPath(comment.activityId, comment.commentId) : `profiles/${athleteId}`;
+    const subject = comment ? commentPath(comment.activityId, comment.commentId) : profilePath(athleteId);
     const reference = db.doc(`reports/${reporterId}_${comment?.commentId ?? athleteId}`);
 
     await db.runTransaction(async (transaction) => {

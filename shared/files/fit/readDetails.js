@@ -1,4 +1,5 @@
-import { DETAIL_LIMITS, GRADE_SCALES, gradeRank } from "../../recording/details.js";
+import { DETAIL_LIMITS } from "../../recording/details.js";
+import { GRADE_SCALES, gradeRank } from "../../recording/grades.js";
 import { roundTo } from "../../units/conversions.js";
 import { fieldNumbered, fitColumn } from "./fitColumns.js";
 import { SPLIT } from "./messageNumbers.js";

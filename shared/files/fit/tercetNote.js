@@ -1,7 +1,8 @@
 // What FIT has no field for travels in Tercet's own exports as JSON, so that importing one restores the activity whole.
 import { strFromU8, strToU8 } from "fflate";
 import { z } from "zod/v3";
-import { DETAIL_LIMITS, GRADE_SCALES } from "../../recording/details.js";
+import { DETAIL_LIMITS } from "../../recording/details.js";
+import { GRADE_SCALES } from "../../recording/grades.js";
 import { SPORTS } from "../../sports.js";
 import joinBytes from "../archive/joinBytes.js";
 import { exportedExternalId } from "../claims.js";

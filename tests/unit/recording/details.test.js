@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { detailsDistanceM, hardestSends, strengthTotals, usualPool } from "../../../shared/recording/details.js";
+import { detailsDistanceM, strengthTotals, usualPool } from "../../../shared/recording/details.js";
 import { detailsSchema } from "../../../shared/recording/detailsSchema.js";
+import { hardestSends } from "../../../shared/recording/grades.js";
 import { completedExercises, latestExercises } from "../../../shared/recording/strength.js";
 
 const squat = (...sets) => ({ name: "Squat", sets: sets.map(([reps, weightKg]) => ({ reps, weightKg })) });

@@ -3,12 +3,12 @@ import Trash from "lucide-react-native/icons/trash";
 
 import deleteActivity from "../../../../backend/activities/deleteActivity.js";
 import { copiesOfActivity } from "../../../../shared/queries/files.js";
+import { countOf } from "../../../../shared/text/plurals.js";
 import useQuery from "../../../hooks/data/useQuery.js";
 import useAction from "../../../hooks/useAction.js";
 import useGoBack from "../../../hooks/useGoBack.js";
 import { confirm } from "../../../state/overlayStore.js";
 import { notifyDone } from "../../../utils/notify.js";
-import countOf from "../../social/countOf.js";
 
 function questionOf({ title }, others) {
     const more = others.length > 0 ? ` So will ${countOf(others.length, "other record")} of this workout.` : "";

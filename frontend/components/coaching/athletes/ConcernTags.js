@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
+import { countOf } from "../../../../shared/text/plurals.js";
 import { space } from "../../../theme/index.js";
 import Tag from "../../common/Tag.js";
-import countOf from "../../social/countOf.js";
 
 const LOOKS = {
     readiness: () => ({ label: "Low readiness", color: "danger" }),

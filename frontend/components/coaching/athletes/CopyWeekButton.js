@@ -1,12 +1,12 @@
 import CopyPlus from "lucide-react-native/icons/copy-plus";
 import { planWorkout } from "../../../../backend/coaching/plans.js";
 import { copiesForNextWeek } from "../../../../shared/coaching/plans.js";
+import { countOf } from "../../../../shared/text/plurals.js";
 import { addDays, dayRange } from "../../../../shared/time/days.js";
 import usePlansOn from "../../../hooks/coaching/usePlansOn.js";
 import useAction from "../../../hooks/useAction.js";
 import { confirm } from "../../../state/overlayStore.js";
 import Button from "../../common/Button.js";
-import countOf from "../../social/countOf.js";
 
 /** Repeats the `plans` of the week from `monday` in the next one. It is absent once that week has them all. */
 export default function CopyWeekButton({ athleteId, monday, plans, onCopied }) {

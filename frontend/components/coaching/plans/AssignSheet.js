@@ -2,6 +2,7 @@ import { z } from "zod/v3";
 import { pickedDay } from "../../../../shared/input/picked.js";
 import { planWorkout } from "../../../../backend/coaching/plans.js";
 import { saveTemplate } from "../../../../backend/coaching/templates.js";
+import { countOf } from "../../../../shared/text/plurals.js";
 import { addDays } from "../../../../shared/time/days.js";
 import useAthlete from "../../../hooks/session/useAthlete.js";
 import useToday from "../../../hooks/session/useToday.js";
@@ -11,7 +12,6 @@ import Button from "../../common/Button.js";
 import ChoiceField from "../../forms/ChoiceField.js";
 import FormSheet from "../../forms/FormSheet.js";
 import SwitchField from "../../forms/SwitchField.js";
-import countOf from "../../social/countOf.js";
 import AthletesField from "./AthletesField.js";
 import PlanDayField from "./PlanDayField.js";
 

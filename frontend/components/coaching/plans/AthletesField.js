@@ -1,5 +1,6 @@
 import { useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
+import { profilePath } from "../../../../shared/account/paths.js";
 import { isActive } from "../../../../shared/coaching/links.js";
 import useLinks from "../../../hooks/coaching/useLinks.js";
 import useSources from "../../../hooks/data/useSources.js";
@@ -15,7 +16,7 @@ export default function AthletesField({ control }) {
     const ids = useLinks("coach")
         .data.filter(isActive)
         .map(({ athleteId }) => athleteId);
-    const athletes = useSources(ids.map((id) => `profiles/${id}`))
+    const athletes = useSources(ids.map((id) => profilePath(id)))
         .map(({ data }, index) => ({ value: ids[index], label: data?.displayName ?? "Athlete" }))
         .sort((a, b) => a.label.localeCompare(b.label));
     const hasAll = ids.every((id) => field.value.includes(id));

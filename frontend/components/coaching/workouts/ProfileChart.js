@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
+import { sum } from "../../../../shared/arithmetic.js";
 import { mainSetText } from "../../../../shared/coaching/describe.js";
 import { profileOf } from "../../../../shared/coaching/profile.js";
 import useUnits from "../../../hooks/session/useUnits.js";
@@ -12,7 +13,7 @@ const WIDEST_GAP = 2;
 function barsOf(workout, { width, height }) {
     const profile = profileOf(workout);
     const seconds = profile.map(({ durationSec }) => durationSec || UNTIMED_SEC);
-    const scale = width / seconds.reduce((sum, value) => sum + value, 0);
+    const scale = width / sum(seconds);
     let left = 0;
     return profile.map(({ kind, zone }, index) => {
         const [x, room, tall] = [left, seconds[index] * scale, (height * (zone + 0.4)) / 5.4];

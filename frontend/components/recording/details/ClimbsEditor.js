@@ -4,7 +4,8 @@ import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { DETAIL_LIMITS, GRADE_SCALES, gradeRank } from "../../../../shared/recording/details.js";
+import { DETAIL_LIMITS } from "../../../../shared/recording/details.js";
+import { GRADE_SCALES, gradeRank } from "../../../../shared/recording/grades.js";
 import { nounFor } from "../../../../shared/text/plurals.js";
 import { DASH } from "../../../../shared/units/format.js";
 import { sizes, space } from "../../../theme/index.js";

@@ -1,12 +1,14 @@
 // For each kind of details: its headline `stats`, and the `table` below them, of which a Feed card shows `cardRows`.
-import { detailsDistanceM, GRADE_SCALES, hardestSends, strengthTotals } from "../../../../shared/recording/details.js";
+import { sum } from "../../../../shared/arithmetic.js";
+import { detailsDistanceM, strengthTotals } from "../../../../shared/recording/details.js";
+import { GRADE_SCALES, hardestSends } from "../../../../shared/recording/grades.js";
 import { inUnit, roundTo, UNITS, weightUnit } from "../../../../shared/units/conversions.js";
 import { formatDuration, formatNumber, formatQuantity, paceParts } from "../../../../shared/units/format.js";
 import setWords from "./setWords.js";
 
 const heavierFirst = (first, second) => second.weightKg - first.weightKg || second.reps - first.reps;
 
-const secondsOf = (rows) => rows.reduce((total, row) => total + row.durationSec, 0);
+const secondsOf = (rows) => sum(rows, (row) => row.durationSec);
 
 /** A line for each set, with equal neighbours folded into one. */
 function setLines(sets, units) {

@@ -1,4 +1,5 @@
-import { detailsDistanceM, hardestSends, strengthTotals } from "../../../../shared/recording/details.js";
+import { detailsDistanceM, strengthTotals } from "../../../../shared/recording/details.js";
+import { hardestSends } from "../../../../shared/recording/grades.js";
 import { liveDetailsKind } from "../../../../shared/recording/recording.js";
 import { completedExercises } from "../../../../shared/recording/strength.js";
 import { SPORTS } from "../../../../shared/sports.js";

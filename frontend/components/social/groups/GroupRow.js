@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { CLUB, groupPath } from "../../../../shared/social/groups.js";
+import { countOf } from "../../../../shared/text/plurals.js";
 import useDocument from "../../../hooks/data/useDocument.js";
 import useToday from "../../../hooks/session/useToday.js";
 import useUnits from "../../../hooks/session/useUnits.js";
 import { sizes } from "../../../theme/index.js";
 import AppText from "../../common/AppText.js";
 import LinkRow from "../../common/LinkRow.js";
-import countOf from "../countOf.js";
 import GroupEmblem from "./GroupEmblem.js";
 import { challengeTiming, formatTarget, sportLabel } from "./groupWords.js";
 

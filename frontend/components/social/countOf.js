@@ -1,1 +1,0 @@
-export { countOf as default } from "../../../shared/text/plurals.js";

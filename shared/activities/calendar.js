@@ -1,1 +1,0 @@
-export { addMonths, calendarDays } from "../time/months.js";
