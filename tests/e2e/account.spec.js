@@ -2,14 +2,13 @@ import { DEMO_PASSWORD, USUAL_ATHLETE } from "../../dev/logins.js";
 import { DEMO_SETTINGS } from "../../dev/project.js";
 import readDocument from "../../functions/src/common/readDocument.js";
 import { expect, openAs, setAirplaneMode, shoot, test } from "../support/browser.js";
+import { button, field, press } from "../support/controls.js";
 import { callAs, liveContext, uniqueName } from "../support/server.js";
 
 const EMPTY_FEED = "Follow athletes or record your first activity.";
 // Chromium logs every refusal by the Auth server.
 const REFUSAL = /status of 400/;
 
-const button = (scope, name) => scope.getByRole("button", { name, exact: true });
-const field = (page, name) => page.getByLabel(name, { exact: true }).filter({ visible: true });
 const notice = (page, words) => page.getByRole("alert").filter({ hasText: words });
 const stored = (path) => expect.poll(() => readDocument(liveContext.db, path));
 
@@ -17,18 +16,18 @@ async function submitCredentials(page, email, password, action) {
     await expect(button(page, action)).toBeVisible();
     await field(page, "E-mail").fill(email);
     await field(page, "Password").fill(password);
-    await button(page, action).click();
+    await press(page, action);
 }
 
 async function continueFrom(page, step) {
     await shoot(page, `onboarding-${step}`);
-    await button(page, "Continue").click();
+    await press(page, "Continue");
 }
 
 test("acceptance 1: a new account signs up, onboards and sees the empty Feed", async ({ page, athlete: other }) => {
     const handle = uniqueName();
     await page.goto("/");
-    await button(page, "Create an account").click();
+    await press(page, "Create an account");
     await submitCredentials(page, "nobody", "short", "Create account");
     await expect(notice(page, "Enter an e-mail address")).toBeVisible();
     await expect(notice(page, "Use at least 8 characters.")).toBeVisible();
@@ -53,9 +52,9 @@ test("acceptance 1: a new account signs up, onboards and sees the empty Feed", a
     await continueFrom(page, 3);
 
     await field(page, "Weight").fill("72,6");
-    await button(page, "Back").click();
+    await press(page, "Back");
     await page.getByRole("radio", { name: "Imperial" }).check();
-    await button(page, "Continue").click();
+    await press(page, "Continue");
     await expect(field(page, "Weight")).toHaveValue("160.1");
     await field(page, "Height").fill("5'11");
     await field(page, "Date of birth").fill("1990-05-01");
@@ -64,16 +63,16 @@ test("acceptance 1: a new account signs up, onboards and sees the empty Feed", a
 
     await field(page, "Maximum heart rate").fill("191");
     await expect(page.getByText("Estimate", { exact: true })).toHaveCount(2);
-    await button(page, "Explain Resting heart rate").click();
+    await press(page, "Explain Resting heart rate");
     const tooltip = page.getByRole("dialog", { name: "Resting heart rate" });
     await expect(tooltip).toContainText("Your pulse when you are fully at rest.");
-    await button(tooltip, "Close").click();
+    await press(tooltip, "Close");
     await shoot(page, "onboarding-5");
-    await button(page, "Finish").click();
+    await press(page, "Finish");
     await expect(page.getByRole("heading", { name: "Connect your watch" })).toBeVisible();
     await expect(button(page, "Connect")).toHaveCount(2);
     await shoot(page, "onboarding-watch");
-    await button(page, "Not now").click();
+    await press(page, "Not now");
 
     await expect(page.getByText(EMPTY_FEED)).toBeVisible();
     const { uid } = await liveContext.auth.getUserByEmail(`${handle}@tercet.example`);
@@ -100,8 +99,8 @@ test("a wrong password is named, a reset link is sent, and a sign-in outlasts an
     await expect(notice(page, "Wrong e-mail or password.")).toBeVisible();
     await shoot(page, "sign-in-refused");
 
-    await button(page, "Forgot password?").click();
-    await button(page, "Send link").click();
+    await press(page, "Forgot password?");
+    await press(page, "Send link");
     await expect(page.getByText("Check your inbox")).toBeVisible();
     await shoot(page, "reset-sent");
     const sent = await fetch(
@@ -111,7 +110,7 @@ test("a wrong password is named, a reset link is sent, and a sign-in outlasts an
         expect.objectContaining({ email: athlete.email, requestType: "PASSWORD_RESET" }),
     );
 
-    await button(page, "Back to sign-in").click();
+    await press(page, "Back to sign-in");
     await submitCredentials(page, athlete.email, DEMO_PASSWORD, "Sign in");
     await expect(page.getByText(EMPTY_FEED)).toBeVisible();
     await setAirplaneMode(page, true);
@@ -131,7 +130,7 @@ test("third-party sign-in can fail or be cancelled, and confirms a deletion only
     async function answer(choice, account = email) {
         await page.getByRole("button", { name: "with Demo ID" }).click();
         await consent.getByRole("textbox").fill(account);
-        await button(consent, choice).click();
+        await press(consent, choice);
     }
 
     await page.goto("/");
@@ -149,7 +148,7 @@ test("third-party sign-in can fail or be cancelled, and confirms a deletion only
     await answer("Allow", `other-${email}`);
     await expect(notice(page, "That is a different account")).toBeVisible();
     await answer("Allow");
-    await button(page, "Delete for good").click();
+    await press(page, "Delete for good");
     await stored(`users/${uid}`).toBeNull();
 });
 
@@ -160,10 +159,10 @@ test("profile and settings are saved, and signing out warns of what is unsent", 
     await field(page, "Name").fill(profile.displayName);
     await field(page, "Handle").fill(profile.handle);
     await field(page, "Threshold power (FTP)").fill("");
-    await button(page, "Back").click();
-    await button(page, "Keep editing").click();
+    await press(page, "Back");
+    await press(page, "Keep editing");
     await shoot(page, "edit-profile", { tall: true });
-    await button(page, "Save").click();
+    await press(page, "Save");
     await stored(`profiles/${athlete.id}`).toMatchObject(profile);
 
     await page.getByRole("button", { name: "Default visibility" }).click();
@@ -176,7 +175,7 @@ test("profile and settings are saved, and signing out warns of what is unsent", 
     await setAirplaneMode(page, true);
     await page.getByRole("radio", { name: "Imperial" }).click();
     await expect(page.getByText("1 waiting")).toBeVisible();
-    await button(page, "Sign out").click();
+    await press(page, "Sign out");
     await shoot(page, "sign-out");
     await button(page.getByRole("alertdialog", { name: "1 entry is not sent yet" }), "Sign out anyway").click();
     await expect(button(page, "Sign in")).toBeVisible();
@@ -188,15 +187,15 @@ test("profile and settings are saved, and signing out warns of what is unsent", 
 test("deleting the account takes the password and a confirmation", async ({ page, athlete, consoleErrors }) => {
     consoleErrors.allow(REFUSAL);
     await openAs(page, athlete, "/settings");
-    await button(page, "Delete account").click();
+    await press(page, "Delete account");
     await field(page, "Password").fill("not the password");
-    await button(page, "Delete my account").click();
+    await press(page, "Delete my account");
     await expect(notice(page, "Wrong password.")).toBeVisible();
     await shoot(page, "delete-account");
 
     await field(page, "Password").fill(DEMO_PASSWORD);
-    await button(page, "Delete my account").click();
-    await button(page, "Delete for good").click();
+    await press(page, "Delete my account");
+    await press(page, "Delete for good");
     await expect(notice(page, "Your account has been deleted")).toBeVisible();
     await expect(button(page, "Sign in")).toBeVisible();
     await stored(`users/${athlete.id}`).toBeNull();

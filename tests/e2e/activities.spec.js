@@ -2,25 +2,23 @@ import { demoDraft } from "../../dev/seed/demoDrafts.js";
 import storeActivity from "../../functions/src/activities/storeActivity.js";
 import { addDays, DAY_MS, localDay, weekStart } from "../../shared/time/days.js";
 import { expect, openAs, setAirplaneMode, shoot, test } from "../support/browser.js";
+import { field, figure, named, press, type } from "../support/controls.js";
 import { triathlonDraft, typedDraft } from "../support/drafts.js";
 import { liveContext, newAthlete } from "../support/server.js";
 
 const yesterday = () => Date.now() - DAY_MS;
 const store = (athlete, draft, fields) => storeActivity(liveContext, { athlete, draft, fields });
-const named = (scope, role, name) => scope.getByRole(role, { name, exact: true });
-const press = (scope, name, role = "button") => named(scope, role, name).click();
 const rowsOf = (page, table) =>
     named(page, "table", table)
         .getByRole("row")
         .filter({ has: page.getByRole("cell") });
-const stat = (page, label) => named(page, "group", label);
 
-async function type(page, texts) {
-    for (const [label, text] of Object.entries(texts)) await named(page, "textbox", label).fill(text);
+async function typeAll(page, texts) {
+    for (const [label, text] of Object.entries(texts)) await type(page, label, text);
 }
 
 async function chooseSport(page, sport) {
-    await page.getByLabel("Sport", { exact: true }).filter({ visible: true }).click();
+    await field(page, "Sport").click();
     await press(page, sport, "option");
 }
 
@@ -43,7 +41,7 @@ test("acceptance 9: filtering laps by interval lists only the interval laps", as
 
     await press(page, "Interval", "radio");
     await expect(rowsOf(page, "Laps")).toHaveText(Array(intervals).fill(/Interval/));
-    await expect(stat(page, "Laps shown")).toContainText(String(intervals));
+    await expect(figure(page, "Laps shown")).toContainText(String(intervals));
     await rowsOf(page, "Laps").last().scrollIntoViewIfNeeded();
     await shoot(page, "activity-laps");
 
@@ -86,7 +84,7 @@ test("a triathlon's segments open as their own sports, for a stranger too", asyn
     await shoot(page, "activity-triathlon", { tall: true });
 
     await rowsOf(page, "Segments").nth(2).click();
-    await expect(stat(page, "Weighted power")).toBeVisible();
+    await expect(figure(page, "Weighted power")).toBeVisible();
     await expect(named(page, "region", "Power curve")).toBeVisible();
     await expect(named(page, "region", "Heart-rate zones")).toBeVisible();
     await press(page, "Power", "radio");
@@ -106,7 +104,7 @@ test("a triathlon's segments open as their own sports, for a stranger too", asyn
 
     const stranger = await newAthlete(liveContext, { units: "imperial" });
     await openAs(otherPage, stranger, `/activities/${id}/segments/0`);
-    await expect(stat(otherPage, "Pace")).toContainText("/100 yd");
+    await expect(figure(otherPage, "Pace")).toContainText("/100 yd");
     await expect(rowsOf(otherPage, "Splits").first()).toContainText("100");
     await expect(named(otherPage, "region", "Heart-rate zones")).toHaveCount(0);
     await shoot(otherPage, "activity-swim", { tall: true });
@@ -118,21 +116,21 @@ test("a manual entry is made and corrected offline, syncs once, and is deleted",
     await shoot(page, "log-empty");
     await setAirplaneMode(page, true);
     await press(page, "Enter manually");
-    await type(page, { Time: "1:30", Distance: "5,0", "Average heart rate": "150", Title: "Park loop" });
+    await typeAll(page, { Time: "1:30", Distance: "5,0", "Average heart rate": "150", Title: "Park loop" });
     await press(page, "Save activity");
     await expect(page.getByText("1 min 30 s is too fast for this distance.")).toBeVisible();
     await shoot(page, "manual-entry", { tall: true });
-    await type(page, { Time: "25:00" });
+    await typeAll(page, { Time: "25:00" });
     await press(page, "Save activity");
-    await expect(stat(page, "Pace")).toContainText("5:00");
-    await expect(stat(page, "Load")).toContainText("45");
+    await expect(figure(page, "Pace")).toContainText("5:00");
+    await expect(figure(page, "Load")).toContainText("45");
 
     await chooseFromMenu(page, "Edit");
     await chooseSport(page, "Cycling");
-    await type(page, { Time: "1h", Distance: "30" });
+    await typeAll(page, { Time: "1h", Distance: "30" });
     await press(page, "Save changes");
-    await expect(stat(page, "Speed")).toContainText("30.0");
-    await expect(stat(page, "Load")).toContainText("108");
+    await expect(figure(page, "Speed")).toContainText("30.0");
+    await expect(figure(page, "Load")).toContainText("108");
     const waiting = named(page, "region", "Summary").getByText("Waiting to sync");
     await expect(waiting).toBeVisible();
     await shoot(page, "activity-manual");
@@ -157,12 +155,12 @@ test("a triathlon is entered by hand, leg by leg, and closing the form asks firs
     await shoot(page, "manual-swim", { tall: true });
     await chooseSport(page, "Triathlon");
     await press(page, "Standard", "radio");
-    await type(page, { "Swim time": "30:00", T1: "3:00", "Bike time": "1:10:00", T2: "2:00", "Run time": "50:00" });
+    await typeAll(page, { "Swim time": "30:00", T1: "3:00", "Bike time": "1:10:00", T2: "2:00", "Run time": "50:00" });
     await shoot(page, "manual-triathlon", { tall: true });
     await press(page, "Close");
     await page.getByRole("alertdialog").getByRole("button", { name: /keep/i }).click();
     await press(page, "Save activity");
-    await expect(stat(page, "Total time")).toContainText("2:35:00");
+    await expect(figure(page, "Total time")).toContainText("2:35:00");
     await expect(rowsOf(page, "Segments")).toHaveText([/2:00 \/100 m/, /3:00/, /34.3 km\/h/, /2:00/, /5:00 \/km/]);
 });
 
@@ -195,5 +193,5 @@ test("the log totals each week by sport, and filters, searches and shows a calen
     await raceDay.click();
     await shoot(page, "log-calendar");
     await press(page, "Add to this day");
-    await expect(page.getByLabel("Date", { exact: true })).toHaveValue(addDays(monday, 6));
+    await expect(field(page, "Date")).toHaveValue(addDays(monday, 6));
 });

@@ -1,4 +1,3 @@
-import { readFile } from "node:fs/promises";
 import addActivity from "../../dev/seed/addActivity.js";
 import { thresholdRide } from "../../dev/seed/demoWorkouts.js";
 import { endLink } from "../../functions/src/coaching/links.js";
@@ -7,14 +6,15 @@ import readWorkoutFile from "../../shared/files/readWorkoutFile.js";
 import { addDays, DAY_MS, dayAtOffset } from "../../shared/time/days.js";
 import { expect, openAs, setAirplaneMode, shoot, test } from "../support/browser.js";
 import { addPlan, linkCoach, TWO_REPEATS, twoRepeatsRun } from "../support/coaching.js";
+import { figure, named, pick, press, type } from "../support/controls.js";
+import { chooseFiles, download } from "../support/fileDialogs.js";
 import phoneHolds from "../support/phoneHolds.js";
-import { figure, phoneOutputs, pick, play, press, setOutdoors, startRecording } from "../support/recording.js";
+import { phoneOutputs, play, setOutdoors, startRecording } from "../support/recording.js";
 import { liveContext, newAthlete } from "../support/server.js";
 import { connectWatch, watchOf } from "../support/watch.js";
 
 const newCoach = () => newAthlete(liveContext, { displayName: "Casey Coach" });
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
-const type = (page, name, text) => page.getByRole("textbox", { name, exact: true }).fill(text);
 const dayFromNow = (count) => addDays(dayAtOffset(Date.now(), 0), count);
 
 test("acceptance 10: an assigned workout fails without a watch, is retried to sent, and the next is sent at once", async ({
@@ -71,7 +71,7 @@ test("acceptance 10: an assigned workout fails without a watch, is retried to se
     await shoot(page, "builder-assign");
     await press(page, "Assign workout");
 
-    const rows = athletePage.getByRole("listitem", { name: "6 × 800 m", exact: true });
+    const rows = named(athletePage, "listitem", "6 × 800 m");
     await expect(rows).toContainText("6 × 800 m at 3:50–4:00 /km");
     await expect(rows).toContainText("Sync failedNo watch is connected.");
     await shoot(athletePage, "workouts-failed");
@@ -186,17 +186,14 @@ test("a FIT workout imports once as a template, shares as the same, and is edite
     const buffer = Buffer.from(writeFitWorkout(thresholdRide(), Date.now()));
     await openAs(page, athlete, "/templates");
     await page.getByRole("button", { name: "Import FIT workouts" }).click();
-    const [chooser] = await Promise.all([page.waitForEvent("filechooser"), press(page, "Choose files")]);
-    await chooser.setFiles(
-        ["one.fit", "again.fit"].map((name) => ({ name, mimeType: "application/octet-stream", buffer })),
-    );
+    await chooseFiles(page, "Choose files", { "one.fit": buffer, "again.fit": buffer });
     await press(page, "Open your templates");
     await page.getByRole("link", { name: "Threshold repeats" }).click();
     await expect(page.getByText("95–105 % FTP · 238–263 W")).toBeVisible();
     await shoot(page, "template");
     await press(page, "Template options");
-    const [file] = await Promise.all([page.waitForEvent("download"), press(page, "Share as a FIT file")]);
-    expect(readWorkoutFile(await readFile(await file.path())).workouts).toEqual(readWorkoutFile(buffer).workouts);
+    const shared = await download(page, "Share as a FIT file");
+    expect(readWorkoutFile(shared).workouts).toEqual(readWorkoutFile(buffer).workouts);
 
     await setAirplaneMode(page, true);
     await press(page, "Template options");

@@ -1,28 +1,11 @@
-import { readFile } from "node:fs/promises";
 import { unzipSync, zipSync } from "fflate";
 import readWorkoutFile from "../../shared/files/readWorkoutFile.js";
 import { expect, openAs, setAirplaneMode, shoot, test } from "../support/browser.js";
+import { field, figure, press } from "../support/controls.js";
+import { chooseFiles, download } from "../support/fileDialogs.js";
 import { T0, runFit } from "../support/fitFiles.js";
-import { figure, press, savedActivities } from "../support/recording.js";
+import { savedActivities } from "../support/recording.js";
 import { runGpx } from "../support/xmlFiles.js";
-
-async function chooseFiles(page, files) {
-    const [chooser] = await Promise.all([page.waitForEvent("filechooser"), press(page, "Choose files")]);
-    const asUpload = ([name, content]) => ({
-        name,
-        mimeType: "application/octet-stream",
-        buffer: Buffer.from(content),
-    });
-    await chooser.setFiles(Object.entries(files).map(asUpload));
-}
-
-async function download(page, button) {
-    const [file] = await Promise.all([
-        page.waitForEvent("download"),
-        page.getByRole("button", { name: button }).click(),
-    ]);
-    return readFile(await file.path());
-}
 
 test("case: of four files two import and two are listed with reasons; a second run adds nothing", async ({
     page,
@@ -37,7 +20,7 @@ test("case: of four files two import and two are listed with reasons; a second r
     await openAs(page, athlete, "/import");
     await expect(page.getByRole("radio", { name: "Only me" })).toBeChecked();
     await shoot(page, "import");
-    await chooseFiles(page, files);
+    await chooseFiles(page, "Choose files", files);
     await expect(page.getByText("Added 2 activities.")).toBeVisible();
     const failures = page.getByRole("region", { name: "Not imported" });
     await expect(failures).toContainText(/cut-off\.fit.*cut off.*\.txt.*not a FIT, GPX or TCX file/);
@@ -45,7 +28,7 @@ test("case: of four files two import and two are listed with reasons; a second r
     expect(await savedActivities(athlete, 2)).toMatchObject(Array(2).fill({ visibility: "private", isHistory: true }));
 
     await press(page, "Done");
-    await chooseFiles(page, files);
+    await chooseFiles(page, "Choose files", files);
     await expect(page.getByText("Nothing new")).toBeVisible();
     await expect(figure(page, "Already here")).toContainText("2");
     await press(page, "Done");
@@ -62,7 +45,7 @@ test("offline, a file without a date waits through a restart for one, and is sen
     await openAs(page, athlete, "/import");
     await expect(page.getByText("Bring your history along")).toBeVisible();
     await setAirplaneMode(page, true);
-    await chooseFiles(page, { "treadmill.fit": runFit({ from: 5000 - T0 }) });
+    await chooseFiles(page, "Choose files", { "treadmill.fit": runFit({ from: 5000 - T0 }) });
     await expect(page.getByText("One more step")).toBeVisible();
     await page.reload();
     await expect(page.getByRole("region", { name: "Needs a date" })).toBeVisible();
@@ -71,7 +54,7 @@ test("offline, a file without a date waits through a restart for one, and is sen
     await press(page, "Import activity");
     await expect(page.getByText("Choose the day.")).toBeVisible();
     await shoot(page, "import-date");
-    await page.getByLabel("Date", { exact: true }).fill("2019-03-02");
+    await field(page, "Date").fill("2019-03-02");
     await press(page, "Import activity");
     await expect(page.getByText("Added 1 activity.")).toBeVisible();
     await setAirplaneMode(page, false);
@@ -88,7 +71,9 @@ test("offline, a long archive waits for a connection, and can be stopped and und
     await openAs(page, athlete, "/import");
     await expect(page.getByText("Bring your history along")).toBeVisible();
     await setAirplaneMode(page, true);
-    await chooseFiles(page, { "export.zip": zipSync({ "part1.zip": zipSync(Object.fromEntries(runs)) }) });
+    await chooseFiles(page, "Choose files", {
+        "export.zip": zipSync({ "part1.zip": zipSync(Object.fromEntries(runs)) }),
+    });
     await expect(page.getByText("Waiting for a connection")).toBeVisible({ timeout: 90_000 });
     await expect(figure(page, "Activities")).toContainText("100");
     await shoot(page, "import-running");
@@ -106,7 +91,7 @@ test("offline, a long archive waits for a connection, and can be stopped and und
 
 test("a run from two devices counts once, and exports alone or with everything", async ({ page, athlete }) => {
     await openAs(page, athlete, "/import");
-    await chooseFiles(page, {
+    await chooseFiles(page, "Choose files", {
         "watch.fit": runFit(),
         "phone.gpx": runGpx({ from: 2, seconds: 590, name: "Phone run" }),
     });

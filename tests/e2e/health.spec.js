@@ -3,13 +3,11 @@ import readDocument from "../../functions/src/common/readDocument.js";
 import storeHealthReadings from "../../functions/src/health/storeHealthReadings.js";
 import { addDays, dayAtOffset } from "../../shared/time/days.js";
 import { expect, openAs, setAirplaneMode, shoot, test } from "../support/browser.js";
+import { field, figure, pick, press, textbox, type } from "../support/controls.js";
 import { T0, fitFile, message, sleepFit, u16, u32 } from "../support/fitFiles.js";
-import { pick, press } from "../support/recording.js";
 import { liveContext, newAthlete } from "../support/server.js";
 
 const today = dayAtOffset(Date.now(), 0);
-const card = (page, name) => page.getByRole("group", { name, exact: true });
-const field = (page, name) => page.getByRole("textbox", { name, exact: true });
 const readiness = (page) => page.getByRole("region", { name: "Readiness" });
 
 test("readings typed offline outlast a restart and a watch's import, and set the profile's weight", async ({
@@ -22,43 +20,43 @@ test("readings typed offline outlast a restart and a watch's import, and set the
     await setAirplaneMode(page, true);
 
     await press(page, "Add readings");
-    await field(page, "Sleep").fill("7:30");
-    await field(page, "Weight").fill("160,5");
-    await field(page, "Resting heart rate").fill("480");
+    await type(page, "Sleep", "7:30");
+    await type(page, "Weight", "160,5");
+    await type(page, "Resting heart rate", "480");
     await press(page, "Save");
     await expect(page.getByText("Enter a value from 25 to 150 bpm.")).toBeVisible();
     await shoot(page, "health-form");
-    await field(page, "Resting heart rate").fill("48");
+    await type(page, "Resting heart rate", "48");
     await press(page, "Save");
-    await expect(card(page, "Sleep")).toContainText("7 h 30 min");
+    await expect(figure(page, "Sleep")).toContainText("7 h 30 min");
 
     await page.reload();
-    await expect(card(page, "Weight")).toContainText("160.5 lb");
-    await expect(card(page, "Body energy")).toContainText(/91.*Estimated/s);
+    await expect(figure(page, "Weight")).toContainText("160.5 lb");
+    await expect(figure(page, "Body energy")).toContainText(/91.*Estimated/s);
     await expect(page.getByText("Waiting to sync")).toBeVisible();
     expect(await readDocument(liveContext.db, `users/${athlete.id}/healthDays/${today}`)).toBeNull();
     await storeHealthReadings(liveContext, { uid: athlete.id, readings: [{ date: today, sleepMin: 400, hrvMs: 61 }] });
     await setAirplaneMode(page, false);
-    await expect(card(page, "HRV")).toContainText(/61 ms.*Watch/s);
+    await expect(figure(page, "HRV")).toContainText(/61 ms.*Watch/s);
     await expect(page.getByText("Waiting to sync")).toBeHidden();
-    await expect(card(page, "Sleep")).toContainText(/7 h 30 min.*Typed/s);
+    await expect(figure(page, "Sleep")).toContainText(/7 h 30 min.*Typed/s);
     await expect
         .poll(async () => (await readDocument(liveContext.db, `users/${athlete.id}`)).weightKg)
         .toBeCloseTo(72.8);
 
     await press(page, "Add readings");
-    await field(page, "Sleep").clear();
+    await textbox(page, "Sleep").clear();
     await press(page, "Save");
-    await expect(card(page, "Sleep")).toContainText(/6 h 40 min.*Watch/s);
+    await expect(figure(page, "Sleep")).toContainText(/6 h 40 min.*Watch/s);
 
     await press(page, "Add readings");
-    await field(page, "Stress").fill("33");
-    await page.getByLabel("Day", { exact: true }).fill(addDays(today, -1));
-    await expect(field(page, "Weight")).toHaveValue("");
+    await type(page, "Stress", "33");
+    await field(page, "Day").fill(addDays(today, -1));
+    await expect(textbox(page, "Weight")).toHaveValue("");
     await press(page, "Save");
     await press(page, "Previous day");
-    await expect(card(page, "Stress")).toContainText("33");
-    await expect(card(page, "Resting heart rate")).toContainText("No reading");
+    await expect(figure(page, "Stress")).toContainText("33");
+    await expect(figure(page, "Resting heart rate")).toContainText("No reading");
 });
 
 test("readiness shows what moved it, cards stand against the normal range, and earlier days are a swipe away", async ({
@@ -72,8 +70,8 @@ test("readiness shows what moved it, cards stand against the normal range, and e
 
     await expect(readiness(page).getByRole("listitem", { name: "HRV lowered readiness by 30" })).toBeVisible();
     await expect(readiness(page).getByRole("listitem", { name: "Sleep raised readiness" })).toBeVisible();
-    await expect(card(page, "HRV")).toContainText(/48 ms.*Low.*Your normal/s);
-    await expect(card(page, "Body energy")).toContainText(/44.*Watch/s);
+    await expect(figure(page, "HRV")).toContainText(/48 ms.*Low.*Your normal/s);
+    await expect(figure(page, "Body energy")).toContainText(/44.*Watch/s);
     for (const name of ["Weight", "Body fat", "Resting heart rate", "HRV", "Sleep"]) {
         await expect(page.getByRole("img", { name: `${name} trend` })).toBeVisible();
     }
@@ -84,7 +82,7 @@ test("readiness shows what moved it, cards stand against the normal range, and e
     await page.mouse.move(300, 252, { steps: 8 });
     await page.mouse.up();
     await expect(page.getByRole("button", { name: "Yesterday, choose a day" })).toBeVisible();
-    await expect(card(page, "HRV")).toContainText(`${Math.round(history.at(-1).hrvMs)} ms`);
+    await expect(figure(page, "HRV")).toContainText(`${Math.round(history.at(-1).hrvMs)} ms`);
 });
 
 test("a sleep file and a scale's file fill the cards of the day on which the night ended", async ({
@@ -103,10 +101,10 @@ test("a sleep file and a scale's file fill the cards of the day on which the nig
 
     await page.goto("/health");
     await press(page, "Today, choose a day");
-    await page.getByLabel("Day", { exact: true }).fill("2024-05-04");
-    await expect(card(page, "Sleep")).toContainText(/7 h.*File · 08:00/s);
-    await expect(card(page, "Weight")).toContainText("71.5 kg");
-    await expect(card(page, "Body fat")).toContainText("14.2 %");
+    await field(page, "Day").fill("2024-05-04");
+    await expect(figure(page, "Sleep")).toContainText(/7 h.*File · 08:00/s);
+    await expect(figure(page, "Weight")).toContainText("71.5 kg");
+    await expect(figure(page, "Body fat")).toContainText("14.2 %");
     await pick(page, "All");
     await expect(page.getByRole("region", { name: "Weight trend" })).toContainText("71.5 kg");
     await shoot(page, "recovery-imported", { tall: true });

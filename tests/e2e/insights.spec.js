@@ -1,13 +1,12 @@
 import runCoach from "../../functions/src/insights/runCoach.js";
 import { addDays, localDay } from "../../shared/time/days.js";
 import { expect, openAs, openTab, setAirplaneMode, shoot, test } from "../support/browser.js";
+import { named, press } from "../support/controls.js";
 import { importRuns, USUAL_RUNS } from "../support/insights.js";
 import { raceOf } from "../support/progress.js";
 import { liveContext, newAthlete, uniqueName } from "../support/server.js";
 
 const { db } = liveContext;
-const named = (scope, role, name) => scope.getByRole(role, { name, exact: true });
-const press = (scope, name, role = "button") => named(scope, role, name).click();
 const statuses = async ({ id }) =>
     (await db.collection(`users/${id}/insights`).get()).docs.map((card) => card.get("status"));
 

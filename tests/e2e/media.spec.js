@@ -7,16 +7,16 @@ import { asJpeg, drawLandscape } from "../../dev/seed/pictures/landscape.js";
 import readDocument from "../../functions/src/common/readDocument.js";
 import { zonesPath } from "../../shared/privacy/zones.js";
 import { expect, openAs, openTab, setAirplaneMode, shoot, test } from "../support/browser.js";
+import { button, pick, press, type } from "../support/controls.js";
+import { chooseFiles } from "../support/fileDialogs.js";
 import { corners, runAlong, zoneAt } from "../support/ground.js";
-import chooseFiles from "../support/chooseFiles.js";
-import { pick, play, press, saveRecording, startRecording } from "../support/recording.js";
+import { play, saveRecording, startRecording } from "../support/recording.js";
 import { dumpDatabase, liveContext, newAthlete } from "../support/server.js";
 import { follow } from "../support/social.js";
 import { locationsIn, taggedPhoto, taggedVideo } from "../support/taggedMedia.js";
 
 const { db } = liveContext;
 const ADD = "Add photos or videos";
-const button = (scope, name) => scope.getByRole("button", { name, exact: true });
 
 async function storedMedia(activityId) {
     const documents = Object.entries(await dumpDatabase(db.doc(`activities/${activityId}`)));
@@ -48,8 +48,8 @@ test("photos and videos saved offline upload without their location, and a secon
     const follower = await newAthlete(liveContext);
     await follow(liveContext, follower, athlete);
     await openAs(page, athlete, "/manual-entry");
-    await page.getByRole("textbox", { name: "Time", exact: true }).fill("25:00");
-    await page.getByRole("textbox", { name: "Distance", exact: true }).fill("5");
+    await type(page, "Time", "25:00");
+    await type(page, "Distance", "5");
     await page.getByRole("textbox", { name: "Title" }).fill("Lakeside");
     await setAirplaneMode(page, true);
     await chooseFiles(page, ADD, {

@@ -3,15 +3,14 @@ import readRows from "../../functions/src/common/readRows.js";
 import { latestBurns, latestFood, latestFoodMonths } from "../../shared/queries/nutrition.js";
 import { DAY_MS, dayAtOffset } from "../../shared/time/days.js";
 import { expect, openAs, openTab, setAirplaneMode, shoot, test } from "../support/browser.js";
+import { figure, named, pick, press, type } from "../support/controls.js";
 import unreliableAcknowledgements from "../support/lostAcknowledgement.js";
-import { pick, press, recordWalk } from "../support/recording.js";
+import { recordWalk } from "../support/recording.js";
 import { liveContext } from "../support/server.js";
 
-const band = (page, name) => page.getByRole("region", { name, exact: true });
-const field = (page, name) => page.getByRole("textbox", { name, exact: true });
-const part = (page, name) => page.getByRole("group", { name, exact: true });
-const figure = async (page, name) =>
-    Number((await part(page, name).innerText()).replace("−", "-").replace(/[^\d-]/g, ""));
+const band = (page, name) => named(page, "region", name);
+const amountOf = async (page, name) =>
+    Number((await figure(page, name).innerText()).replace("−", "-").replace(/[^\d-]/g, ""));
 
 test("acceptance 7: food and a walk logged in airplane mode sync once, through a restart and lost acknowledgements", async ({
     page,
@@ -30,8 +29,8 @@ test("acceptance 7: food and a walk logged in airplane mode sync once, through a
 
     await openTab(page, "Health", "Nutrition");
     await press(band(page, "Lunch"), "Add food");
-    await field(page, "Name").fill("Lentil soup");
-    await field(page, "Calories").fill("1 200");
+    await type(page, "Name", "Lentil soup");
+    await type(page, "Calories", "1 200");
     await press(page, "Save");
     await expect(band(page, "Lunch")).toContainText("Lentil soup");
     await recordWalk(page, "Walk in airplane mode");
@@ -41,9 +40,9 @@ test("acceptance 7: food and a walk logged in airplane mode sync once, through a
         await expect(page.getByRole("article", { name: "Walk in airplane mode" })).toBeVisible();
         await openTab(page, "Health", "Nutrition");
         await expect(band(page, "Lunch")).toContainText("Waiting to sync");
-        await expect.poll(() => figure(page, "Activity")).toBeGreaterThan(0);
-        expect(await figure(page, "Balance")).toBe(
-            1200 - (await figure(page, "Basal")) - (await figure(page, "Activity")),
+        await expect.poll(() => amountOf(page, "Activity")).toBeGreaterThan(0);
+        expect(await amountOf(page, "Balance")).toBe(
+            1200 - (await amountOf(page, "Basal")) - (await amountOf(page, "Activity")),
         );
         expect(await onServer()).toEqual([0, 0]);
         await shoot(page, "nutrition-offline");
@@ -78,17 +77,17 @@ test("food is copied, re-added in two taps, entered, edited, and deleted with un
     await shoot(page, "nutrition", { tall: true });
     await dinner.getByRole("button", { name: "Copy yesterday" }).click();
     await expect(entries).toHaveCount(1);
-    const eatenBefore = await figure(page, "Eaten");
+    const eatenBefore = await amountOf(page, "Eaten");
 
     await press(dinner, "Add food");
     await press(page, "New food");
-    await field(page, "Name").fill("Crème brûlée");
-    await field(page, "Carbohydrate").fill("30,5");
-    await field(page, "Fat").fill("2000");
+    await type(page, "Name", "Crème brûlée");
+    await type(page, "Carbohydrate", "30,5");
+    await type(page, "Fat", "2000");
     await press(page, "Save");
     await expect(page.getByText("Enter a value from 0 to 1000 g.")).toBeVisible();
     await shoot(page, "food-form");
-    await field(page, "Fat").fill("20 g");
+    await type(page, "Fat", "20 g");
     await expect(page.getByText("302 kcal from the macros")).toBeVisible();
     await press(page, "Save");
 
@@ -101,9 +100,9 @@ test("food is copied, re-added in two taps, entered, edited, and deleted with un
     await press(page, "Add Crème brûlée");
     await press(page, "Done");
     await press(dinner, "Edit Crème brûlée, 151 kcal");
-    await field(page, "Portions").fill("2");
+    await type(page, "Portions", "2");
     await press(page, "Save");
-    await expect.poll(() => figure(page, "Eaten")).toBe(eatenBefore + 4 * 302);
+    await expect.poll(() => amountOf(page, "Eaten")).toBe(eatenBefore + 4 * 302);
 
     await dinner.getByRole("button", { name: "Delete Crème brûlée" }).last().click();
     await expect(entries).toHaveCount(3);
@@ -120,8 +119,8 @@ test("what was sent behind another screen is still there offline the next mornin
     await openTab(page, "Health", "Nutrition");
     await press(band(page, "Lunch"), "Add food");
     await setAirplaneMode(page, true);
-    await field(page, "Name").fill("Lentil soup");
-    await field(page, "Calories").fill("600");
+    await type(page, "Name", "Lentil soup");
+    await type(page, "Calories", "600");
     await press(page, "Save");
     await expect(band(page, "Lunch")).toContainText("Waiting to sync");
 
@@ -135,10 +134,10 @@ test("what was sent behind another screen is still there offline the next mornin
     await page.evaluate((ms) => globalThis.standIns.clock.advance(ms), DAY_MS);
     await page.goto("/health/nutrition");
     await press(band(page, "Lunch"), "Copy yesterday · 600 kcal");
-    await expect.poll(() => figure(page, "Eaten")).toBe(600);
+    await expect.poll(() => amountOf(page, "Eaten")).toBe(600);
     await openTab(page, "Health", "Recovery");
     await press(page, "Add readings");
-    await field(page, "Sleep").fill("7:30");
+    await type(page, "Sleep", "7:30");
     await press(page, "Save");
-    await expect(part(page, "Sleep")).toContainText("7 h 30 min");
+    await expect(figure(page, "Sleep")).toContainText("7 h 30 min");
 });

@@ -5,8 +5,8 @@ import { decodeTrack } from "../../shared/geo/track.js";
 import { sharedCopyPath } from "../../shared/privacy/sharedCopies.js";
 import { zonesPath } from "../../shared/privacy/zones.js";
 import { expect, openAs, shoot, test } from "../support/browser.js";
+import { figure, named, pick, press } from "../support/controls.js";
 import { closestApproachM, corners, placeAt, runAlong, zoneAt } from "../support/ground.js";
-import { pick, press } from "../support/recording.js";
 import { liveContext, newAthlete } from "../support/server.js";
 import { follow } from "../support/social.js";
 
@@ -36,7 +36,7 @@ test("acceptance 5: a second account sees no track point inside a privacy zone",
     await expect(page.getByText("No privacy zones yet")).toBeVisible();
     await shoot(page, "zones-empty");
     await press(page, "Add a zone");
-    const picker = page.getByRole("group", { name: "Map", exact: true });
+    const picker = named(page, "group", "Map");
     await expect(picker.getByTestId("map-line")).toHaveCount(1);
     await picker.click();
     await press(page, "Smaller radius");
@@ -100,7 +100,7 @@ test("a refused track reads as not ready and recovers, and a hidden map shows a 
     await liveContext.db.doc(`activities/${id}`).update({ hideMap: true });
     await expect(page.getByText("Map hidden").last()).toBeVisible();
     await expect(page.getByTestId("map-line")).toHaveCount(0);
-    await expect(page.getByRole("group", { name: "Distance", exact: true })).toContainText("12.00");
+    await expect(figure(page, "Distance")).toContainText("12.00");
 });
 
 test("a zone changed offline says that it is not in force yet, and removing one asks first", async ({

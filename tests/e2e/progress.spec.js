@@ -2,13 +2,11 @@ import storeActivity from "../../functions/src/activities/storeActivity.js";
 import readRows from "../../functions/src/common/readRows.js";
 import { addDays, DAY_MS, localDay } from "../../shared/time/days.js";
 import { expect, openAs, openTab, setAirplaneMode, shoot, test } from "../support/browser.js";
+import { field, named, press, type } from "../support/controls.js";
 import { raceOf, typedRun } from "../support/progress.js";
 import { liveContext } from "../support/server.js";
 
 const today = () => localDay(Date.now(), "UTC");
-const named = (page, role, name) => page.getByRole(role, { name, exact: typeof name === "string" });
-const press = (page, name) => named(page, "button", name).click();
-const type = (page, name, text) => named(page, "textbox", name).fill(text);
 
 function addRun(athlete, { distanceM = 5000, timeSec, daysAgo }) {
     const draft = typedRun(distanceM, timeSec, { startAt: Date.now() - daysAgo * DAY_MS });
@@ -69,7 +67,7 @@ test("a race and its routine are made and ticked offline, and the next race star
 
     await press(page, "Add race");
     await type(page, "Name", "Town Half");
-    await page.getByLabel("Date", { exact: true }).fill(today());
+    await field(page, "Date").fill(today());
     await named(page, "radio", "Half marathon").click();
     await type(page, "Target time", "1:45");
     await press(page, "Save race");
@@ -129,8 +127,8 @@ test("gear added while saving becomes the default, and its total and the week's 
     await shoot(page, "gear-quick");
     await press(page, "Save gear");
     await expect(named(page, "radio", "Blue trainers")).toBeChecked();
-    await page.getByLabel("Date", { exact: true }).fill(today());
-    await page.getByLabel("Start", { exact: true }).fill("00:00");
+    await field(page, "Date").fill(today());
+    await field(page, "Start").fill("00:00");
     await enterRun(page, "8,5", "45:00");
 
     await page.goto("/gear");

@@ -2,12 +2,10 @@ import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
 import { expect, openAs, openTab, setAirplaneMode, shoot, test } from "../support/browser.js";
+import { button, figure, pick, press } from "../support/controls.js";
 import {
-    figure,
     followGpx,
-    pick,
     play,
-    press,
     recordWalk,
     savedActivities,
     saveRecording,
@@ -78,7 +76,7 @@ test("case: a recording outlives a full disk and a kill, and discarding asks fir
     await press(page, "Discard");
     await expect(page.getByText("Recording discarded")).toBeVisible();
     await page.reload();
-    await expect(page.getByRole("button", { name: "Start", exact: true })).toBeVisible();
+    await expect(button(page, "Start")).toBeVisible();
 });
 
 test("case: a walk queued offline survives a restart, waits for its own athlete, and is sent once", async ({
@@ -110,12 +108,12 @@ test("case: a walk queued offline survives a restart, waits for its own athlete,
 });
 
 test("double taps neither pause nor save a treadmill run, whose distance is typed", async ({ page, athlete }) => {
-    const doubleTap = (name) => page.getByRole("button", { name, exact: true }).dblclick({ delay: 50 });
+    const doubleTap = (name) => button(page, name).dblclick({ delay: 50 });
     await openAs(page, athlete, "/record");
     await pick(page, "Run");
     await pick(page, "Indoor");
     await doubleTap("Start");
-    await expect(page.getByRole("button", { name: "Pause", exact: true })).toBeVisible();
+    await expect(button(page, "Pause")).toBeVisible();
     await play(page, 1800);
     await doubleTap("Finish");
     await page.getByRole("textbox", { name: "Distance" }).fill("62");
@@ -127,7 +125,7 @@ test("double taps neither pause nor save a treadmill run, whose distance is type
 });
 
 test("each state of the location permission says what to do before the start", async ({ page, athlete }) => {
-    const start = page.getByRole("button", { name: "Start", exact: true });
+    const start = button(page, "Start");
     await openAs(page, athlete, "/record");
     await pick(page, "Ride");
     await setOutdoors(page, { access: "unasked" });

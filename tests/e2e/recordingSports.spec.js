@@ -1,20 +1,16 @@
 import { expect, openAs, openTab, shoot, test } from "../support/browser.js";
-import chooseFiles from "../support/chooseFiles.js";
+import { figure, pick, press, type } from "../support/controls.js";
+import { chooseFiles } from "../support/fileDialogs.js";
 import phoneHolds from "../support/phoneHolds.js";
 import {
-    figure,
     phoneOutputs,
-    pick,
     play,
-    press,
     savedActivities,
     saveRecording,
     setOutdoors,
     startRecording,
 } from "../support/recording.js";
 import { taggedPhoto } from "../support/taggedMedia.js";
-
-const type = (scope, name, text) => scope.getByRole("textbox", { name, exact: true }).fill(text);
 
 async function finishAs(page, title) {
     await press(page, "Finish");

@@ -4,8 +4,9 @@ import { demoDraft } from "../../dev/seed/demoDrafts.js";
 import seedRoutes, { addRoute } from "../../dev/seed/routes.js";
 import readGpx from "../../shared/files/gpx/readGpx.js";
 import { expect, openAs, setAirplaneMode, shoot, test } from "../support/browser.js";
+import { figure, named, pick, press } from "../support/controls.js";
 import { corners, placeAt } from "../support/ground.js";
-import { figure, followPoints, phoneOutputs, pick, play, press, startRecording } from "../support/recording.js";
+import { followPoints, phoneOutputs, play, startRecording } from "../support/recording.js";
 import { liveContext } from "../support/server.js";
 
 async function choose(page, menu, action) {
@@ -28,7 +29,7 @@ test("a route is drawn, reversed and renamed offline, then synced, exported and 
     await setAirplaneMode(page, true);
     await choose(page, "New route", "Draw on the map");
     await press(page, "Use my location");
-    const map = page.getByRole("group", { name: "Map", exact: true });
+    const map = named(page, "group", "Map");
     await expect(map.getByText("500 m")).toBeVisible();
     for (const [x, y] of corners("80,420 80,200 280,200 300,300")) await map.click({ position: { x, y } });
     await press(page, "Undo");

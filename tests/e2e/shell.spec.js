@@ -1,6 +1,7 @@
 import { DEMO_PASSWORD } from "../../dev/logins.js";
 import { expect, followLink, openAs, openTab, setAirplaneMode, shoot, test } from "../support/browser.js";
-import { pick, play, startRecording } from "../support/recording.js";
+import { field, figure, pick, press } from "../support/controls.js";
+import { play, startRecording } from "../support/recording.js";
 import { liveContext, newAthlete } from "../support/server.js";
 import { addRun } from "../support/social.js";
 
@@ -40,7 +41,7 @@ test("a screen that crashes shows a way back, and the recording carries on", asy
     await play(page, 60);
     await page.getByRole("button", { name: "Go back" }).click();
     await followLink(page, "/record");
-    await expect(page.getByRole("group", { name: "Time", exact: true })).toContainText("2:00");
+    await expect(figure(page, "Time")).toContainText("2:00");
 });
 
 test("a refused entry shows a toast, stays on the phone, and goes out on retry", async ({ page, athlete }) => {
@@ -68,9 +69,9 @@ test("after signing out, the phone holds nothing of the athlete for the next use
     await followLink(page, "/settings");
     await page.getByRole("button", { name: "Sign out" }).click();
     await page.getByRole("alertdialog").getByRole("button", { name: "Sign out" }).click();
-    await page.getByLabel("E-mail", { exact: true }).fill((await newAthlete(liveContext)).email);
-    await page.getByLabel("Password", { exact: true }).fill(DEMO_PASSWORD);
-    await page.getByRole("button", { name: "Sign in", exact: true }).click();
+    await field(page, "E-mail").fill((await newAthlete(liveContext)).email);
+    await field(page, "Password").fill(DEMO_PASSWORD);
+    await press(page, "Sign in");
     await expect(page.getByText("Follow athletes or record your first activity.")).toBeVisible();
     expect(await everythingStored(page)).not.toMatch(new RegExp(`Secret loop|${athlete.email}`));
 });

@@ -1,8 +1,8 @@
 import { expect, openAs, shoot, test } from "../support/browser.js";
+import { button, press } from "../support/controls.js";
 import { liveContext as server, newAthlete, uniqueName } from "../support/server.js";
 import { addRun, follow } from "../support/social.js";
 
-const button = (within, name) => within.getByRole("button", { name, exact: true });
 const agree = (page, label) => button(page.getByRole("alertdialog"), label).click();
 
 test("an athlete is found, asked, approves, and later blocks their follower", async ({ page, otherPage, athlete }) => {
@@ -14,23 +14,23 @@ test("an athlete is found, asked, approves, and later blocks their follower", as
     await otherPage.evaluate(() => globalThis.standIns.relayInbox());
     await shoot(page, "feed-empty");
 
-    await button(page, "Find athletes").click();
+    await press(page, "Find athletes");
     await page.getByRole("searchbox").fill(`@${friend.handle.toUpperCase()}`);
     await expect(page.getByText("Most followed")).toBeHidden();
-    await button(page, "Follow").click();
+    await press(page, "Follow");
     await expect(button(page, "Requested")).toBeVisible();
 
     await expect(otherPage.getByRole("status")).toHaveText("Test Athlete asked to follow you");
-    await button(otherPage, "Dismiss").click();
-    await button(otherPage, "Inbox, 1 new").click();
-    await button(otherPage, "Approve").click();
+    await press(otherPage, "Dismiss");
+    await press(otherPage, "Inbox, 1 new");
+    await press(otherPage, "Approve");
     await expect(button(page, "Following")).toBeVisible();
-    await button(page, "Back").click();
+    await press(page, "Back");
     await expect(page.getByRole("article", { name: "Harbour run" })).toBeVisible();
 
     await otherPage.getByRole("listitem").getByText("started following you").click();
-    await button(otherPage, "Options").click();
-    await button(otherPage, "Block").click();
+    await press(otherPage, "Options");
+    await press(otherPage, "Block");
     await agree(otherPage, "Block");
     await expect(otherPage.getByText("You blocked Test Athlete")).toBeVisible();
     await expect(page.getByRole("article")).toHaveCount(0);
@@ -47,28 +47,28 @@ test("a comment with a mention arrives live, is liked, and is removed by the own
     await addRun(server, friend, { title: "Harbour run" });
     await Promise.all([openAs(page, athlete), openAs(otherPage, friend, "/inbox")]);
 
-    await button(page, "0 comments").click();
+    await press(page, "0 comments");
     const [sheet, otherSheet] = [page, otherPage].map((phone) => phone.getByRole("dialog", { name: "Comments" }));
     await sheet.getByRole("textbox").fill("a".repeat(1001));
     await expect(sheet.getByRole("alert")).toHaveText("A comment can have at most 1,000 characters.");
     await sheet.getByRole("textbox").fill("Strong finish @fri");
     await sheet.getByRole("button", { name: `@${friend.handle}` }).click();
-    await button(sheet, "Post comment").click();
+    await press(sheet, "Post comment");
     await expect(sheet.getByRole("link", { name: `@${friend.handle}` })).toBeVisible();
 
     await otherPage.getByText("mentioned you on Harbour run").click();
-    await button(otherSheet, "Like").click();
-    await button(sheet, "1 like").click();
+    await press(otherSheet, "Like");
+    await press(sheet, "1 like");
     const likers = page.getByRole("dialog", { name: "Liked by" });
     await expect(likers.getByRole("listitem")).toHaveText([/Test Friend/]);
-    await button(likers, "Close").click();
+    await press(likers, "Close");
 
     await sheet.getByRole("link", { name: `@${friend.handle}` }).click();
     await expect(page.getByRole("heading", { name: "Test Friend" })).toBeVisible();
     await expect(button(page, "1 comment")).toBeVisible();
 
-    await button(otherSheet, "Comment options").click();
-    await button(otherPage, "Delete comment").click();
+    await press(otherSheet, "Comment options");
+    await press(otherPage, "Delete comment");
     await agree(otherPage, "Delete");
     await expect(otherSheet).toContainText("No comments yet");
     await expect(button(page, "0 comments")).toBeVisible();
@@ -84,15 +84,15 @@ test("a club is created, found and joined, and a new challenge counts an earlier
     await Promise.all([openAs(page, athlete, "/clubs"), openAs(otherPage, friend, "/clubs")]);
     const name = `Harriers ${uniqueName()}`;
 
-    await button(page, "New club").click();
+    await press(page, "New club");
     await page.getByRole("textbox", { name: "Name" }).fill(name);
-    await button(page, "Create club").click();
+    await press(page, "Create club");
 
     await otherPage.getByRole("searchbox").fill(name);
     await expect(otherPage.getByText("Your clubs")).toBeHidden();
     await otherPage.getByRole("button", { name }).click();
     await expect(otherPage.getByText("Join to see the ranking")).toBeVisible();
-    await button(otherPage, "Join club").click();
+    await press(otherPage, "Join club");
     await expect(otherPage.getByRole("listitem")).toHaveText([/1 h 21 min/, /25 min/]);
     await otherPage.getByRole("radio", { name: "Distance" }).click();
     await expect(otherPage.getByRole("listitem")).toHaveText([
@@ -100,15 +100,15 @@ test("a club is created, found and joined, and a new challenge counts an earlier
         /^2.*Test Athlete.*3\.1 mi/,
     ]);
 
-    await button(page, "Options").click();
-    await button(page, "Leave club").click();
+    await press(page, "Options");
+    await press(page, "Leave club");
     await agree(page, "Leave");
     await expect(otherPage.getByRole("button", { name: /1 member.*Run by Test Friend/ })).toBeVisible();
 
     await page.getByRole("tab", { name: "Challenges" }).click();
-    await button(page, "New challenge").click();
+    await press(page, "New challenge");
     await page.getByRole("textbox", { name: "Name" }).fill("Twelve and a half");
     await page.getByRole("textbox", { name: "Target" }).fill("12,5");
-    await button(page, "Create challenge").click();
+    await press(page, "Create challenge");
     await expect(page.getByRole("region", { name: "Your progress" })).toHaveText(/40 %.*5\.0 km.*7\.5 km/);
 });

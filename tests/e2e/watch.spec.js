@@ -5,8 +5,9 @@ import readDayTotals from "../../functions/src/progress/readDayTotals.js";
 import { activitiesOwnedBy } from "../../shared/queries/account.js";
 import { loadYears, volumeYears } from "../../shared/queries/progress.js";
 import { expect, openAs, openTab, setAirplaneMode, shoot, test } from "../support/browser.js";
+import { figure, press } from "../support/controls.js";
+import { chooseFiles } from "../support/fileDialogs.js";
 import { START_AT, runFit } from "../support/fitFiles.js";
-import { figure, press } from "../support/recording.js";
 import { liveContext } from "../support/server.js";
 import { connectWatch, watchOf } from "../support/watch.js";
 
@@ -132,12 +133,8 @@ test("watch sync: a workout that arrives in four ways counts once in the Feed, l
     await watchOf(uid).finishWorkout(run);
     await writeToStore(page, "workout", run);
     await page.goto("/import");
-    const choosing = page.waitForEvent("filechooser");
-    await press(page, "Choose files");
     const bytes = runFit({ from: (draft.startAt - START_AT) / 1000 - 9, seconds: draft.totals.elapsedSec });
-    await (
-        await choosing
-    ).setFiles({ name: "run.fit", mimeType: "application/octet-stream", buffer: Buffer.from(bytes) });
+    await chooseFiles(page, "Choose files", { "run.fit": bytes });
 
     const stored = () => readRows(liveContext.db, activitiesOwnedBy({ uid }));
     const verdicts = async () =>

@@ -1,5 +1,6 @@
 // Drives Record in the browser.
 import { expect, openTab } from "./browser.js";
+import { button, pick, press } from "./controls.js";
 import { liveContext } from "./server.js";
 
 const control = (page, name, argument) =>
@@ -18,15 +19,11 @@ export const play = (page, seconds) => control(page, "play", seconds);
 /** `{ said, buzzes, awake }` */
 export const phoneOutputs = (page) => page.evaluate(() => globalThis.standIns.outputs());
 
-export const press = (scope, name) => scope.getByRole("button", { name, exact: true }).click();
-
-export const pick = (scope, name) => scope.getByRole("radio", { name, exact: true }).click();
-
 /** Presses Start on the Record screen. Outdoors, time then passes only through `play`. */
 export async function startRecording(page, outdoors) {
     await setOutdoors(page, { playback: 0, ...outdoors });
     await press(page, "Start");
-    await expect(page.getByRole("button", { name: "Finish", exact: true })).toBeVisible();
+    await expect(button(page, "Finish")).toBeVisible();
 }
 
 /** Saves from the Save screen, and returns the activity's card in the Feed. */
@@ -47,8 +44,6 @@ export async function recordWalk(page, title) {
     await press(page, "Finish");
     return saveRecording(page, title);
 }
-
-export const figure = (scope, name) => scope.getByRole("group", { name, exact: true });
 
 /** The athlete's activities on the server, once there are `count` of them. */
 export async function savedActivities(athlete, count = 1) {

@@ -11,6 +11,10 @@ setLogLevel("silent");
 /** Everyone in their relation to "owner". Each name but "signedOut" is also a uid. */
 export const PEOPLE = ["owner", "follower", "coach", "endedCoach", "blocked", "stranger", "signedOut"];
 export const SIGNED_IN = PEOPLE.filter((person) => person !== "signedOut");
+export const VIEWERS = ["owner", "follower", "coach"];
+export const OWNER = ["owner"];
+
+export const readBy = (people) => ({ get: people, list: people });
 
 const link = (coachId, status) => ({ coachId, athleteId: "owner", status, sharesHealth: true });
 

@@ -1,9 +1,8 @@
 import activityDocuments from "../../../shared/activities/activityDocuments.js";
 import { ATHLETE, triathlonDraft } from "../../support/drafts.js";
+import { OWNER, VIEWERS } from "../../support/rules.js";
 
 const PATH = "activities/owner_race";
-const OWNER = ["owner"];
-const VIEWERS = ["owner", "follower", "coach"];
 
 const draft = triathlonDraft({ laps: [{ startSec: 0, durationSec: 600, zone: null }] });
 const documents = activityDocuments({ id: "owner_race", draft, athlete: ATHLETE, now: 5 });

@@ -1,4 +1,5 @@
-const OWNER = ["owner"];
+import { OWNER } from "../../support/rules.js";
+
 const ADDED = { activities: 3, routes: 0, workouts: 0, healthDays: 0 };
 
 export default [

@@ -1,4 +1,4 @@
-const OWNER = ["owner"];
+import { OWNER } from "../../support/rules.js";
 
 export default [
     {

@@ -1,6 +1,6 @@
 import { foodEntry } from "../../../shared/nutrition/foods.js";
+import { OWNER } from "../../support/rules.js";
 
-const OWNER = ["owner"];
 const BANANA = foodEntry(
     { name: "Banana", perPortion: { kcal: 105, carbsG: 27 }, portions: 1 },
     { date: "2027-01-07", meal: "snack", loggedAt: 1 },

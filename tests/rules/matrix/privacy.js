@@ -1,8 +1,8 @@
 import { MAX_ZONES } from "../../../shared/privacy/zones.js";
 import { zoneAt } from "../../support/ground.js";
+import { VIEWERS } from "../../support/rules.js";
 
 const ZONES = "users/owner/settings/privacyZones";
-const VIEWERS = ["owner", "follower", "coach"];
 
 const zones = (count, last) => [...Array(count - 1).fill(zoneAt([0, 0])), { ...zoneAt([0, 0]), ...last }];
 const FORGED_ZONES = [{ radiusM: 199 }, { radiusM: 1001 }, { lat: 91 }, { lng: "8" }, { name: "" }, { offset: 0 }];

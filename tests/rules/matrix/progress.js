@@ -1,16 +1,16 @@
 import { gearItem, raceOf } from "../../support/progress.js";
+import { OWNER, readBy } from "../../support/rules.js";
 
-const readBy = (...people) => ({ get: people, list: people });
-const OWNERS_OWN = { ...readBy("owner"), create: ["owner"], update: ["owner"], delete: ["owner"] };
+const OWNERS_OWN = { ...readBy(OWNER), create: OWNER, update: OWNER, delete: OWNER };
 const YEAR = { year: "2026", months: {} };
 
 export default [
-    { path: "users/owner/ledgerMonths/2026-06", data: { month: "2026-06", entries: {} }, ...readBy("owner") },
-    { path: "users/owner/progressTotals/records", data: { byYear: {} }, ...readBy("owner") },
-    { path: "users/owner/progressTotals/gear", data: { byGear: {} }, ...readBy("owner") },
-    { path: "users/owner/volumeYears/2026", data: YEAR, ...readBy("owner") },
-    { path: "users/owner/loadYears/2026", data: YEAR, ...readBy("owner") },
-    { path: "users/owner/sharedLoadYears/2026", data: YEAR, ...readBy("owner", "coach") },
+    { path: "users/owner/ledgerMonths/2026-06", data: { month: "2026-06", entries: {} }, ...readBy(OWNER) },
+    { path: "users/owner/progressTotals/records", data: { byYear: {} }, ...readBy(OWNER) },
+    { path: "users/owner/progressTotals/gear", data: { byGear: {} }, ...readBy(OWNER) },
+    { path: "users/owner/volumeYears/2026", data: YEAR, ...readBy(OWNER) },
+    { path: "users/owner/loadYears/2026", data: YEAR, ...readBy(OWNER) },
+    { path: "users/owner/sharedLoadYears/2026", data: YEAR, ...readBy(["owner", "coach"]) },
     {
         path: "users/owner/races/spring",
         data: raceOf(),

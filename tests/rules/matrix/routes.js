@@ -1,7 +1,7 @@
 import { routeShape } from "../../../shared/routes/routeShape.js";
 import { corners, placeAt } from "../../support/ground.js";
+import { OWNER } from "../../support/rules.js";
 
-const OWNER = ["owner"];
 const names = { name: "Loop", sport: null, source: "drawn", importId: null, createdAt: 1, editedAt: 5 };
 
 export default [

@@ -1,9 +1,8 @@
-import { SIGNED_IN } from "../../support/rules.js";
+import { readBy, SIGNED_IN, VIEWERS } from "../../support/rules.js";
 
 const NOW = Date.now();
 const RUN = "activities/owner_run";
 const COMMENT = `${RUN}/comments/follower_hello`;
-const VIEWERS = ["owner", "follower", "coach"];
 
 export const SHARED_RUN = { [RUN]: { ownerId: "owner", visibility: "followers", listed: true } };
 
@@ -31,7 +30,6 @@ const CHALLENGE_DATA = {
 export const memberOf = (userId) => ({ userId, clubId: "dawn", joinedAt: NOW });
 const entryOf = (userId) => ({ userId, challengeId: "month", joinedAt: NOW, endDate: "2027-01-31", progress: 0 });
 
-const readBy = (people) => ({ get: people, list: people });
 const writtenBy = (person) => ({ create: [person], update: [person], delete: [person] });
 const FORGED_REACTION = [{ userId: "stranger" }, { recipientId: "stranger" }, { createdAt: 2 * NOW }];
 const FORGED_GROUP = [{ ownerId: "stranger" }, { memberCount: 9 }, { sport: "chess" }, { editedAt: 4 }];
