@@ -58,7 +58,8 @@ async function addCompanion(context, athlete, { bio, usual, activities }, today)
     function add(daysAgo, hour, kind, fields) {
         const startAt = instantAt(addDays(today, -daysAgo), hour * 60 + ((7 * daysAgo) % 60), athlete.timeZone);
         const fitness = 1 - daysAgo / 4000;
-        const draft = demoDraft(kind, { startAt, fitness, seed: hour + daysAgo + bio.length, home: MEETING_POINT });
+        const seed = daysAgo * bio.length;
+        const draft = demoDraft(kind, { startAt, fitness, seed, home: MEETING_POINT, inTown: true });
         return addActivity(context, { draft, athlete, fields });
     }
 

@@ -10,9 +10,12 @@ export const DEMO_KINDS = Object.keys(SESSIONS);
 /**
  * A believable draft of one of `DEMO_KINDS`, for an athlete with heart-rate limits of 50 and 190. The same options
  * give the same draft. `fitness` scales speed, power and weights; `distanceM` sets the length of a steady session;
- * any other option (`title`, `source`, `externalId`, …) is copied onto the draft.
+ * `inTown` keeps a run to streets; any other option (`title`, `source`, `externalId`, …) is copied onto the draft.
  */
-export function demoDraft(kind, { startAt, seed = 1, fitness = 1, distanceM, stepSec = 5, home = DEMO_HOME, ...rest }) {
+export function demoDraft(
+    kind,
+    { startAt, seed = 1, fitness = 1, distanceM, stepSec = 5, home = DEMO_HOME, inTown, ...rest },
+) {
     const random = seededRandom(seed);
     const {
         sport,
@@ -22,7 +25,7 @@ export function demoDraft(kind, { startAt, seed = 1, fitness = 1, distanceM, ste
         totals,
         details = null,
     } = SESSIONS[kind]({ random, fitness, distanceM });
-    const done = perform(legs ?? [{ sport, blocks }], { home, indoor, fitness, stepSec, random });
+    const done = perform(legs ?? [{ sport, blocks }], { home, inTown, indoor, fitness, stepSec, random });
     const segments = (legs ?? []).map((leg, index) => {
         const { startSec, durationSec } = done.legs[index];
         return { kind: leg.kind, sport: leg.sport, startSec, durationSec };

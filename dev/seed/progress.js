@@ -67,7 +67,14 @@ function addSession(context, athlete, session) {
         random.pick(MORNING_KINDS.includes(kind) ? [8, 9] : [7, 8, 17]) * 60 + random.whole(0, 55),
         athlete.timeZone,
     );
-    const recorded = demoDraft(kind, { title: TITLES[kind], home: PLACES[kind], ...options, startAt, seed: daysAgo });
+    const recorded = demoDraft(kind, {
+        title: TITLES[kind],
+        home: PLACES[kind],
+        inTown: true,
+        ...options,
+        startAt,
+        seed: daysAgo,
+    });
     // Swims are typed in afterwards, so their load is estimated from the effort.
     const isTyped = kind === "poolSwim";
     const draft = isTyped ? { ...recorded, source: "manual", samples: null } : recorded;

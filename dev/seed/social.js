@@ -79,7 +79,7 @@ export default async function seedSocial(context, demo) {
     await addFollows(context, circle, swimmer);
 
     const liked = [...own, ...theirs.flat().filter(({ ownerId }) => ownerId !== swimmer.id)];
-    await Promise.all(liked.map((activity, index) => addKudos(context, circle, activity, [2, 1, 3, 1, 4][index % 5])));
+    await Promise.all(liked.map((activity, index) => addKudos(context, circle, activity, [4, 2, 1, 3, 2][index % 5])));
     await addTalk(context, theirs[0][0], [
         [triathlete, "Those splits are so even. What was the recovery?", runner],
         [runner, `Two minutes of jogging. @${athlete.handle} are you in next week?`, triathlete, cyclist],

@@ -12,7 +12,7 @@ for (const role of ["athlete", "coach"]) {
         page,
     }) => {
         const viewer = demoDatabase.demo[role];
-        const screens = Object.entries(deepLinks(demoDatabase, viewer));
+        const screens = Object.entries({ ...deepLinks(demoDatabase, viewer), Outbox: "/outbox" });
         await openAs(page, viewer, "/settings");
         await expect(page.getByRole("heading", { name: "Settings" })).toBeVisible();
 

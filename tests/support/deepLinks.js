@@ -4,7 +4,7 @@ import visitsOf from "./demoScreens.js";
 
 const FOLDER = "frontend/navigation/features";
 const BEFORE_SIGN_IN = ["SignIn", "SignUp", "ResetPassword", "Onboarding"];
-const SHELL_LINKS = {
+const FOOTER_PAGES = {
     Feed: "/",
     Progress: "/progress",
     Log: "/progress/log",
@@ -14,7 +14,6 @@ const SHELL_LINKS = {
     Insights: "/coach",
     Workouts: "/coach/workouts",
     Athletes: "/coach/athletes",
-    Outbox: "/outbox",
 };
 
 // The registries import React Native, which Node cannot load, so they are read as text.
@@ -30,5 +29,5 @@ export default function deepLinks(database, viewer) {
         const [params] = visitsOf(route, database, viewer);
         return `/${route.path.replace(/:(\w+)\??/g, (_, key) => params[key])}`;
     };
-    return { ...SHELL_LINKS, ...Object.fromEntries(routes.map((route) => [route.name, linkOf(route)])) };
+    return { ...FOOTER_PAGES, ...Object.fromEntries(routes.map((route) => [route.name, linkOf(route)])) };
 }

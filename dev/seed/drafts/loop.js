@@ -31,9 +31,23 @@ const withBends = (points, push, random) =>
         return [{ x: from.x + east * along - north * aside, y: from.y + north * along + east * aside }, to];
     });
 
+/** Goes from each point to the next along two streets of a grid. */
+function alongStreets(points, random) {
+    const turn = random.between(0, Math.PI);
+    return points.flatMap((to, index) => {
+        if (index === 0 || random.chance(0.25)) return [to];
+        const from = points[index - 1];
+        const [east, north] = [Math.cos(turn), Math.sin(turn)];
+        const run = (to.x - from.x) * east + (to.y - from.y) * north;
+        return [{ x: from.x + run * east, y: from.y + run * north }, to];
+    });
+}
+
 /** A closed course of the given length, as a function from metres covered to `{ lat, lng, altitudeM }`. */
-export default function loopFrom(home, lengthM, random) {
-    const points = [0.38, 0.14, 0.06].reduce((line, push) => withBends(line, push, random), cornersAroundHome(random));
+export default function loopFrom(home, lengthM, random, inTown = false) {
+    const junctions = withBends(cornersAroundHome(random), 0.38, random);
+    const roads = inTown ? alongStreets(junctions, random) : withBends(junctions, 0.14, random);
+    const points = withBends(roads, 0.06, random);
     const reached = [0];
     points.slice(1).forEach(({ x, y }, index) => {
         reached.push(reached[index] + Math.hypot(x - points[index].x, y - points[index].y));

@@ -18,7 +18,7 @@ const toColumns = (rows) =>
  * Plays legs (`{ sport, blocks }`) through the sensors of an imagined athlete. A block is `{ effort, zone? }` with
  * a `distanceM` or a `durationSec`. Gives the samples, and the span that each leg and each block took.
  */
-export default function perform(legs, { home, indoor, fitness, stepSec, random }) {
+export default function perform(legs, { home, inTown, indoor, fitness, stepSec, random }) {
     const rows = [{ timeSec: 0, hr: 88 }];
     let [timeSec, distanceM, hr, wobble] = [0, 0, 88, 0];
 
@@ -62,7 +62,8 @@ export default function perform(legs, { home, indoor, fitness, stepSec, random }
     const performLeg = ({ sport, blocks }) =>
         span((_, startM) => {
             const lengthM = blocks.reduce((sum, block) => sum + (block.distanceM ?? 0), 0);
-            const course = indoor || lengthM === 0 ? null : loopFrom(home, lengthM, random);
+            const course =
+                indoor || lengthM === 0 ? null : loopFrom(home, lengthM, random, inTown && sport === "running");
             return { blocks: blocks.map((block) => performBlock({ sport, course, startM }, block)) };
         });
 

@@ -1,5 +1,6 @@
 import { LineChart as KitLineChart } from "react-native-chart-kit/v2";
 import { Circle } from "react-native-svg";
+import { mean } from "../../../shared/arithmetic.js";
 import { formatNumber } from "../../../shared/units/format.js";
 import { colorOf } from "../../theme/index.js";
 import { formatDay } from "../../utils/formatDates.js";
@@ -48,8 +49,7 @@ export default function LineChart({
         ? dayAxis(data[0].x, data.at(-1).x, { format: formatX })
         : numberAxis(data[0].x, data.at(-1).x, { format: formatX ?? formatNumber, isClock: clockX, ticks: xTicks });
     const values = series.flatMap(({ key }) => data.map((row) => row[key])).filter(Number.isFinite);
-    const mean = values.reduce((sum, value) => sum + value / values.length, 0);
-    const margins = leastSpan && values.length ? [mean - leastSpan / 2, mean + leastSpan / 2] : [];
+    const margins = leastSpan > 0 ? [-0.5, 0.5].map((side) => mean(values) + side * leastSpan) : [];
     const spanned = values.concat(margins, band?.low, band?.high, fromZero ? 0 : null).filter(Number.isFinite);
     const yAxis = valueAxis(spanned, { format: formatY, isClock: clockY, inverted });
 

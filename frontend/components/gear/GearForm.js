@@ -72,6 +72,7 @@ export default function GearForm({ subject: item, quick = false, onSaved, onDirt
                     control={control}
                     name="defaultFor"
                     label="Default for"
+                    wrap={false}
                     hint="New activities in these sports get this item, also those from your watch."
                     options={SPORT_OPTIONS.filter(({ value }) => sportsForGear(values.type).includes(value))}
                     multiple

@@ -39,7 +39,7 @@ export default function TopThree({ places: [first, second, third] }) {
 }
 
 const styles = StyleSheet.create({
-    stand: { flexDirection: "row", alignItems: "flex-end", gap: space.md },
+    stand: { flexDirection: "row", alignItems: "flex-end", gap: space.md, paddingTop: space.sm },
     place: { flex: 1, alignItems: "center", gap: space.xs },
     step: {
         alignSelf: "stretch",
