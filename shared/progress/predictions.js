@@ -15,8 +15,9 @@ export const PREDICTED_RACES = [
 /** Riegel's formula. */
 export const riegelSec = (effort, distanceM) => effort.timeSec * (distanceM / effort.distanceM) ** FATIGUE_EXPONENT;
 
-/** Rounded up to a whole second, as road-race times are. */
-export const predictedSec = (effort, distanceM) => Math.ceil(riegelSec(effort, distanceM));
+/** From the effort's time as it is shown, rounded up to a whole second as road-race times are. */
+export const predictedSec = (effort, distanceM) =>
+    Math.ceil(riegelSec({ ...effort, timeSec: Math.round(effort.timeSec) }, distanceM));
 
 /** Of the efforts that are long enough to predict from, the one that predicts the fastest times, or null. */
 export function strongestEffort(efforts) {

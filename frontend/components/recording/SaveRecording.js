@@ -11,7 +11,7 @@ import abandonRecording from "../../logic/recording/abandonRecording.js";
 import { logEvent } from "../../logic/recording/recorder.js";
 import saveRecording from "../../logic/recording/saveRecording.js";
 import { openPage } from "../../navigation/navigationRef.js";
-import { confirm, confirmDiscard } from "../../state/overlayStore.js";
+import { confirm } from "../../state/overlayStore.js";
 import { notifyDone, notifyError } from "../../utils/notify.js";
 import ActivityForm from "../activities/ActivityForm.js";
 import ActionPill from "../common/ActionPill.js";
@@ -27,6 +27,12 @@ const DISCARD = {
     confirmLabel: "Discard",
     cancelLabel: "Keep it",
     destructive: true,
+};
+
+const RESUME = {
+    title: "Resume recording?",
+    message: "The figures that you corrected here go back to those recorded. All else that you entered is kept.",
+    confirmLabel: "Resume recording",
 };
 
 const withTyped = (draft, details, typedM) => ({
@@ -58,7 +64,7 @@ export default function SaveRecording({ recording }) {
     }
 
     async function resume() {
-        if (edited && !(await confirmDiscard())) return;
+        if (edited && !(await confirm(RESUME))) return;
         dropCorrections();
         logEvent("resume");
     }

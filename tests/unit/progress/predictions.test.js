@@ -59,3 +59,8 @@ test("an effort leaves the window after 90 days, with nothing saved meanwhile", 
         predictRaces(recentEntries([{ entries: { five: FIVE_KM } }], addDays(FIVE_KM.day, days))) !== null;
     assert.deepEqual([-2, -1, 0, 89, 90].map(isUsedAfter), [false, true, true, true, false]);
 });
+
+test("an effort predicts its own time for its own distance", () => {
+    const { times } = predictRaces([{ runEffort: { distanceM: 5000, timeSec: 1161.3 } }]);
+    assert.equal(times[0].timeSec, 1161);
+});
