@@ -8,6 +8,7 @@ import StartingScreen from "../screens/shell/StartingScreen.js";
 import { PHASE, useSessionStore } from "../state/sessionStore.js";
 import { colors } from "../theme/index.js";
 import features from "./features/index.js";
+import linkingFor from "./linkingFor.js";
 import { navigationRef } from "./navigationRef.js";
 import routesByPhase from "./routes.js";
 
@@ -15,14 +16,6 @@ const Stack = createNativeStackNavigator();
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page, card: colors.page } };
 const TITLE = { formatter: () => "Tercet" };
 const SIGNED_IN_OVERLAYS = features.flatMap((feature) => feature.overlays ?? []);
-
-const linkingFor = (routes) => ({
-    prefixes: ["tercet://"],
-    config: {
-        initialRouteName: routes[0].name,
-        screens: Object.fromEntries(routes.map(({ name, path, screens }) => [name, screens ? { screens } : path])),
-    },
-});
 
 const guardScreen = ({ children, navigation }) => (
     <CrashBoundary onBack={navigation.canGoBack() ? () => navigation.goBack() : null}>{children}</CrashBoundary>

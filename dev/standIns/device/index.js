@@ -1,4 +1,9 @@
+import { getActionFromState, getStateFromPath } from "@react-navigation/native";
 import { untilCopiesStored } from "../../../backend/data/storedCopies.js";
+import linkingFor from "../../../frontend/navigation/linkingFor.js";
+import { navigationRef } from "../../../frontend/navigation/navigationRef.js";
+import routesByPhase from "../../../frontend/navigation/routes.js";
+import { PHASE } from "../../../frontend/state/sessionStore.js";
 import clock from "./clock.js";
 import DevicePanel from "./DevicePanel.js";
 import { useDeviceState } from "./deviceState.js";
@@ -15,6 +20,10 @@ export default {
             await untilCopiesStored();
         },
         setDiskFull: (diskFull) => void useDeviceState.setState({ diskFull }),
+        openLink(path) {
+            const { config } = linkingFor(routesByPhase[PHASE.ready]);
+            navigationRef.dispatch(getActionFromState(getStateFromPath(path, config), config));
+        },
         clock,
     },
     Panel: DevicePanel,
