@@ -47,12 +47,19 @@ const STAGES = {
     },
 };
 
-await runScript(async () => {
-    for (const stage of onlyStage ? [onlyStage] : Object.keys(STAGES)) {
+async function runStages(...stages) {
+    for (const stage of stages) {
         if (!STAGES[stage])
             throw new Error(`There is no stage "${stage}". Choose from: ${Object.keys(STAGES).join(", ")}.`);
         const startedAt = Date.now();
         await STAGES[stage]();
         console.log(`✔ ${stage} passed in ${Math.round((Date.now() - startedAt) / 1000)} s`);
     }
+}
+
+await runScript(async () => {
+    if (onlyStage) return runStages(onlyStage);
+    // The emulators' stages spend much of their time waiting, so the others run beside them.
+    await Promise.all([runStages("lint", "unit", "release"), runStages("rules", "functions", "native")]);
+    await runStages("e2e");
 });
