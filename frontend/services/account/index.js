@@ -1,4 +1,0 @@
-import DatePicker from "./DatePicker.js";
-import providerSignIn from "./providerSignIn.js";
-
-export default { DatePicker, providerSignIn };

@@ -1,4 +1,0 @@
-import documents from "./documents.js";
-import sharing from "./sharing.js";
-
-export default { documents, sharing };

@@ -1,3 +1,0 @@
-import createInboxPushGateway from "../../../backend/social/createInboxPushGateway.js";
-
-export default { push: createInboxPushGateway() };
