@@ -1,4 +1,4 @@
-import { clipped } from "../../shared/activities/ownerFields.js";
+import { clipped } from "../../shared/text/clipped.js";
 import { saveLogEntry } from "../outbox/logEntries.js";
 
 /** What the list of earlier imports shows, and what undoing one needs. */

@@ -1,5 +1,5 @@
-import { clipped } from "../../shared/activities/ownerFields.js";
 import { MAX_ROUTE_NAME_LENGTH, routeShape } from "../../shared/routes/routeShape.js";
+import { clipped } from "../../shared/text/clipped.js";
 import { connection } from "../connection.js";
 import { saveLogEntry } from "../outbox/logEntries.js";
 

@@ -1,5 +1,6 @@
 import readRows from "../../functions/src/common/readRows.js";
 import { startFollow } from "../../functions/src/social/ties/follows.js";
+import { profilePath } from "../../shared/account/paths.js";
 import { followedActivitiesByStart } from "../../shared/queries/social.js";
 import { CHALLENGE, CLUB } from "../../shared/social/groups.js";
 import { addDays, DAY_MS, MINUTE_MS } from "../../shared/time/days.js";
@@ -75,7 +76,7 @@ export default async function seedSocial(context, demo) {
 
     const theirs = await addCompanions(context, demo);
     const own = await readRows(context.db, followedActivitiesByStart({ ownerIds: [athlete.id], sinceAt: 0, limit: 5 }));
-    await context.db.doc(`profiles/${athlete.id}`).update({ bio: "A runner, slowly turning into a triathlete." });
+    await context.db.doc(profilePath(athlete.id)).update({ bio: "A runner, slowly turning into a triathlete." });
     await addFollows(context, circle, swimmer);
 
     const liked = [...own, ...theirs.flat().filter(({ ownerId }) => ownerId !== swimmer.id)];

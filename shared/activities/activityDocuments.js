@@ -1,9 +1,10 @@
 import { draftTrackPolyline } from "../geo/track.js";
 import { packSamples } from "../samples/packing.js";
+import { clipped } from "../text/clipped.js";
 import { utcOffsetMin } from "../time/days.js";
 import analyseDraft from "./analyseDraft.js";
 import defaultTitle from "./defaultTitle.js";
-import { clipped, isListed, LONGEST_NOTES, titled, UNCHOSEN } from "./ownerFields.js";
+import { isListed, LONGEST_NOTES, titled, UNCHOSEN } from "./ownerFields.js";
 import { activityPath, lapPath, ownAnalysisPath, ownTrackPath, samplesPath, segmentPath } from "./paths.js";
 import storedFigures from "./storedFigures.js";
 

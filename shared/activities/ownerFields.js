@@ -1,3 +1,4 @@
+import { clipped } from "../text/clipped.js";
 import { searchTerms } from "../text/searchTerms.js";
 
 export const LONGEST_TITLE = 100;
@@ -16,13 +17,6 @@ export const UNCHOSEN = Object.freeze({
     preferredAt: null,
     standsAlone: false,
 });
-
-// Files bring text of any length. The cut must not leave half of an emoji.
-export const clipped = (text, longest) =>
-    text
-        .trim()
-        .slice(0, longest)
-        .replace(/[\ud800-\udbff]$/, "");
 
 export function titled(text) {
     const title = clipped(text, LONGEST_TITLE);

@@ -1,5 +1,5 @@
-import { clipped } from "../activities/ownerFields.js";
 import FileError from "../files/FileError.js";
+import { clipped } from "../text/clipped.js";
 import { WORKOUT_LIMITS, WORKOUT_SPORTS, workoutSchema } from "./workoutSchema.js";
 
 /** A file's workout as a template's. Throws a FileError if it is past the builder's limits. */

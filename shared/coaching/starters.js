@@ -1,4 +1,4 @@
-const NO_TARGET = { targetType: "none", targetLow: null, targetHigh: null };
+import { NO_TARGET } from "./targets.js";
 
 const inZone = (zone) => ({ targetType: "heartRateZone", targetLow: zone, targetHigh: zone });
 

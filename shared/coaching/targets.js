@@ -4,6 +4,8 @@ import { mapSteps } from "./steps.js";
 // Nobody holds a figure exactly, least of all a target that is one number.
 const LEEWAY = 0.02;
 
+export const NO_TARGET = { targetType: "none", targetLow: null, targetHigh: null };
+
 /** The step with a zone or a share of FTP turned into this athlete's beats or watts. */
 export function withOwnTarget(step, limits) {
     const { targetType, targetLow, targetHigh } = step;

@@ -1,10 +1,9 @@
 // A day's document has a map for each source, { [measure]: { value, at, method?, importId? } }, and a source writes only its own.
-import { DAY_MS, dayAtOffset } from "../time/days.js";
+import { DAY_MS, dayAtOffset, FURTHEST_OFFSET_MIN } from "../time/days.js";
 import { roundTo } from "../units/conversions.js";
 import { isLoggableDay } from "./loggableDay.js";
 import { MEASURES, MEASURE_NAMES } from "./measures.js";
 
-const FURTHEST_OFFSET_MIN = 14 * 60;
 const NEWS_MS = 2 * DAY_MS;
 const DAYS_PER_TRANSACTION = 50;
 

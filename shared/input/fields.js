@@ -1,5 +1,5 @@
 // A field is { schema, parse(text) → { value } | { error }, toText(value), unit, keyboardType }.
-// People type in their own units; values, `min` and `max` are SI. Every field takes `required`.
+// People type in their own units; values, `min` and `max` are SI. A field is optional unless `required`.
 import {
     CM_PER_INCH,
     UNITS,
@@ -70,8 +70,7 @@ export function distanceField(units, { sport, min = 1, max = 1_000_000, required
 }
 
 /** Metres, typed in metres or feet. */
-export const elevationField = (units, { min = 0, max = 30_000, required } = {}) =>
-    amountField(elevationUnit(units), LENGTH_WORDS, { min, max, required });
+export const elevationField = (units) => amountField(elevationUnit(units), LENGTH_WORDS, { min: 0, max: 30_000 });
 
 /** Kilograms. The default range is a person's; a barbell needs its own, and `digits: 2` for its small plates. */
 export const weightField = (units, { min = 20, max = 350, digits, required } = {}) =>

@@ -1,6 +1,7 @@
 import { z } from "zod/v3";
 import { pickedDay } from "../input/picked.js";
 import { numberField } from "../input/fields.js";
+import requiredText from "../input/requiredText.js";
 import { typedForm } from "../input/typedForm.js";
 import { formatQuantity } from "../units/format.js";
 import { MEALS, NUTRIENTS, kcalFromMacros, timesPortions } from "./foods.js";
@@ -32,7 +33,7 @@ export function foodForm({ name = "", perPortion, portions = 1, meal, date }) {
     const { shape, defaultValues } = typedForm(FOOD_FIELDS, { ...perPortion, portions });
     const schema = z.object({
         ...shape,
-        name: z.string().trim().min(1, "Name the food.").max(80, "Use at most 80 characters."),
+        name: requiredText(80, "Name the food."),
         meal: z.enum(Object.keys(MEALS)),
         date: pickedDay("Choose a day."),
     });

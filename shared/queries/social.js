@@ -66,20 +66,18 @@ export const mostFollowedAthletes = ({ limit }) => ({ from: "profiles", orderBy:
 
 export const athletesWithHandles = ({ handles }) => ({ from: "profiles", where: [["handle", "in", handles]] });
 
-export const followsOfAthlete = ({ uid, status, limit }) => ({
+export const followsOfAthlete = ({ uid, status }) => ({
     from: "follows",
     where: [
         ["followeeId", "==", uid],
         ["status", "==", status],
     ],
     orderBy: LATEST_CREATED_FIRST,
-    limit,
 });
 
-export const kudosOn = ({ activityId, limit }) => ({
+export const kudosOn = ({ activityId }) => ({
     from: `activities/${activityId}/kudos`,
     orderBy: LATEST_CREATED_FIRST,
-    limit,
 });
 
 export const commentsOn = ({ activityId, limit }) => ({
@@ -88,10 +86,9 @@ export const commentsOn = ({ activityId, limit }) => ({
     limit,
 });
 
-export const likesOn = ({ activityId, commentId, limit }) => ({
+export const likesOn = ({ activityId, commentId }) => ({
     from: `activities/${activityId}/comments/${commentId}/likes`,
     orderBy: LATEST_CREATED_FIRST,
-    limit,
 });
 
 export const inboxItems = ({ uid, limit }) => ({ from: `users/${uid}/inbox`, orderBy: LATEST_CREATED_FIRST, limit });
@@ -215,10 +212,9 @@ export const challengeMembers = ({ groupId, limit }) => ({
     limit,
 });
 
-export const challengeRanking = ({ challengeId, limit }) => ({
+export const challengeRanking = ({ challengeId }) => ({
     from: `challenges/${challengeId}/entries`,
     orderBy: [["progress", "desc"]],
-    limit,
 });
 
 const clubRankingBy =

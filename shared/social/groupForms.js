@@ -1,11 +1,12 @@
 import { z } from "zod/v3";
 import { distanceField, durationField, numberField } from "../input/fields.js";
+import requiredText from "../input/requiredText.js";
 import { daysBetween } from "../time/days.js";
 
 const LONGEST_CHALLENGE_DAYS = 366;
 
 export const groupDescription = z.object({
-    name: z.string().trim().min(1, "Enter a name.").max(60, "Use at most 60 characters."),
+    name: requiredText(60, "Enter a name."),
     description: z.string().trim().max(300, "Use at most 300 characters."),
 });
 

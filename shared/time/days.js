@@ -3,6 +3,7 @@ import moment from "moment";
 
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 86_400_000;
+export const FURTHEST_OFFSET_MIN = 14 * 60;
 
 const wallClocks = new Map();
 

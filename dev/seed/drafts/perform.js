@@ -1,3 +1,4 @@
+import { sum } from "../../../shared/arithmetic.js";
 import loopFrom from "./loop.js";
 import MOTION from "./motion.js";
 
@@ -61,7 +62,7 @@ export default function perform(legs, { home, inTown, indoor, fitness, stepSec, 
 
     const performLeg = ({ sport, blocks }) =>
         span((_, startM) => {
-            const lengthM = blocks.reduce((sum, block) => sum + (block.distanceM ?? 0), 0);
+            const lengthM = sum(blocks, (block) => block.distanceM ?? 0);
             const course =
                 indoor || lengthM === 0 ? null : loopFrom(home, lengthM, random, inTown && sport === "running");
             return { blocks: blocks.map((block) => performBlock({ sport, course, startM }, block)) };

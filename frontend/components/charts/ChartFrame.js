@@ -1,5 +1,5 @@
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import useSize from "../../hooks/useSize.js";
 import { space } from "../../theme/index.js";
 import ChartGrid, { LABEL_GAP, LETTER_WIDTH } from "./ChartGrid.js";
 import ChartLegend from "./ChartLegend.js";
@@ -27,16 +27,14 @@ const MARKS_ONLY = {
  */
 export default function ChartFrame({ height = 200, legend, kitPadding, children, ...chart }) {
     const { series, xAxis, yAxis } = chart;
-    const [width, setWidth] = useState(0);
+    const [size, onLayout] = useSize();
+    const width = size?.width ?? 0;
     const left = LABEL_GAP + LETTER_WIDTH * Math.max(...yAxis.ticks.map(({ text }) => text.length), 3);
     const plot = { left, top: INSET.top, width: width - left - INSET.right, height: height - INSET.top - INSET.bottom };
 
-    // A hidden page reports no width; keeping the last one spares a redraw when it comes back.
-    const measure = ({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width);
-
     return (
         <View style={styles.chart}>
-            <View accessible role="img" aria-label={chartSummary(chart)} style={{ height }} onLayout={measure}>
+            <View accessible role="img" aria-label={chartSummary(chart)} style={{ height }} onLayout={onLayout}>
                 {plot.width > 0 && (
                     <View aria-hidden>
                         <ChartGrid width={width} height={height} plot={plot} xAxis={xAxis} yAxis={yAxis} />

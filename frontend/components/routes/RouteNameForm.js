@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod/v3";
 
+import requiredText from "../../../shared/input/requiredText.js";
 import { MAX_ROUTE_NAME_LENGTH } from "../../../shared/routes/routeShape.js";
 import { SPORTS } from "../../../shared/sports.js";
 import useAction from "../../hooks/useAction.js";
@@ -12,11 +13,7 @@ import ChoiceField from "../forms/ChoiceField.js";
 import TextField from "../forms/TextField.js";
 
 const SCHEMA = z.object({
-    name: z
-        .string()
-        .trim()
-        .min(1, "Give the route a name.")
-        .max(MAX_ROUTE_NAME_LENGTH, `Use at most ${MAX_ROUTE_NAME_LENGTH} characters.`),
+    name: requiredText(MAX_ROUTE_NAME_LENGTH, "Give the route a name."),
     sport: z.string().nullable(),
 });
 const ROUTE_SPORTS = [{ value: null, label: "Any" }, ...SPORT_OPTIONS.filter(({ value }) => SPORTS[value].tempo)];

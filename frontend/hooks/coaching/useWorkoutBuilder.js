@@ -1,7 +1,7 @@
 import { z } from "zod/v3";
-import { clipped } from "../../../shared/activities/ownerFields.js";
 import { usualName } from "../../../shared/coaching/describe.js";
 import { WORKOUT_LIMITS, workoutOf, workoutSchema } from "../../../shared/coaching/workoutSchema.js";
+import { clipped } from "../../../shared/text/clipped.js";
 import useUnits from "../session/useUnits.js";
 import useScreenForm from "../useScreenForm.js";
 

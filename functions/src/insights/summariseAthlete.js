@@ -1,4 +1,3 @@
-import { clipped } from "../../../shared/activities/ownerFields.js";
 import { normalRange } from "../../../shared/health/baseline.js";
 import { readinessOn } from "../../../shared/health/readiness.js";
 import { dayInWords, figureText } from "../../../shared/insights/figures.js";
@@ -8,6 +7,7 @@ import { racesAhead } from "../../../shared/insights/raceCalendar.js";
 import todaysAdvice from "../../../shared/insights/todaysAdvice.js";
 import { energyBalance } from "../../../shared/nutrition/balance.js";
 import { racePredictionSec } from "../../../shared/races/races.js";
+import { clipped } from "../../../shared/text/clipped.js";
 import { addDays, ageOn } from "../../../shared/time/days.js";
 import describeCard from "./describeCard.js";
 

@@ -1,7 +1,7 @@
+import { FURTHEST_OFFSET_MIN } from "../../time/days.js";
+
 export const FIT_EPOCH_SEC = 631_065_600;
 export const SEMICIRCLES_A_DEGREE = 2 ** 31 / 180;
-
-const FURTHEST_OFFSET_MIN = 14 * 60;
 
 /** Seconds since 1970 of a decoded time; NaN if the message had none. */
 export const secondsOf = (date) => date / 1000;

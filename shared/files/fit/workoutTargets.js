@@ -13,6 +13,7 @@
 //     "power"           watts
 //     "powerPctFtp"     per cent of FTP
 import { clamp } from "../../arithmetic.js";
+import { NO_TARGET } from "../../coaching/targets.js";
 import { roundTo } from "../../units/conversions.js";
 
 // In FIT, a custom target above its offset is absolute; up to it, it is a percentage.
@@ -21,7 +22,6 @@ const FIT_TARGET = { speed: 0, heartRate: 1, open: 2, power: 4 };
 // The usual seven power zones, by their edges in per cent of FTP.
 const POWER_ZONE_EDGES = [40, 55, 75, 90, 105, 120, 150, 200];
 
-const NO_TARGET = { targetType: "none", targetLow: null, targetHigh: null };
 const target = (targetType, a, b) => ({ targetType, targetLow: Math.min(a, b), targetHigh: Math.max(a, b) });
 
 // Millimetres a second and seconds a kilometre convert the same way in both directions.
