@@ -63,6 +63,6 @@ export default defineConfig([
             "no-restricted-properties": ["error", { object: "Date", property: "now" }],
         },
     },
-    { files: ["{functions,scripts,tests,dev}/**", "*.config.js"], languageOptions: { globals: globals.node } },
+    { files: ["{functions,scripts,tests,dev}/**", "*.config.{js,cjs}"], languageOptions: { globals: globals.node } },
     { files: ["tests/native/**"], languageOptions: { globals: globals.jest } },
 ]);
