@@ -11,8 +11,10 @@ const PAGE_ROWS = 200;
 export const planExport = {
     input: z.strictObject({}),
     async run({ db }, { uid }) {
-        const countOf = async ({ query }) =>
-            query ? (await buildQuery(db, query({ uid })).count().get()).data().count : 1;
+        const countOf = async ({ path, query }) =>
+            query
+                ? (await buildQuery(db, query({ uid })).count().get()).data().count
+                : Number((await db.doc(path(uid)).get()).exists);
         const names = Object.keys(SECTIONS);
         const counts = await Promise.all(Object.values(SECTIONS).map(countOf));
         return {
