@@ -17,14 +17,19 @@ export const USUAL_ATHLETE = {
 
 const WOMAN = { sex: "female", birthDate: "1996-05-20", heightCm: 165, weightKg: 60, ftpW: 205 };
 
-const login = (role, displayName, handle, body) => ({ email: `${role}@tercet.example`, displayName, handle, ...body });
+const login = (name, body) => ({
+    email: `${name.toLowerCase()}@tercet.example`,
+    displayName: `Demo ${name}`,
+    handle: `demo_${name.toLowerCase()}`,
+    ...body,
+});
 
-/** The demo athlete, the demo coach, and four athletes for them to follow and coach. All are invented. */
+/** The demo athlete, the demo coach, and four athletes for them to follow and coach. */
 export const DEMO_LOGINS = [
-    login("athlete", "Jonas Reiter", "jonas"),
-    login("coach", "Maya Okafor", "coach_maya", WOMAN),
-    login("runner", "Lena Vogt", "lena_runs", WOMAN),
-    login("cyclist", "Tomás Ferreira", "tomas_rides"),
-    login("swimmer", "Priya Nair", "priya_swims", WOMAN),
-    login("triathlete", "Noah Ekström", "noah_tri"),
+    login("Athlete"),
+    login("Coach", WOMAN),
+    login("Runner", WOMAN),
+    login("Cyclist"),
+    login("Swimmer", WOMAN),
+    login("Triathlete"),
 ];
