@@ -2,6 +2,7 @@ import ListOrdered from "lucide-react-native/icons/list-ordered";
 import { useState } from "react";
 
 import { RACE_PRESET } from "../../../../shared/recording/details.js";
+import { countOf } from "../../../../shared/text/plurals.js";
 import { confirm } from "../../../state/overlayStore.js";
 import Button from "../../common/Button.js";
 import LinkRow from "../../common/LinkRow.js";
@@ -15,17 +16,14 @@ const RESET = {
 
 export default function CourseRow({ stations, onChange }) {
     const [editing, setEditing] = useState(false);
-    const countOf = (kind) => {
-        const count = stations.filter((row) => row.kind === kind).length;
-        return countOf(count, kind);
-    };
+    const howMany = (kind) => countOf(stations.filter((row) => row.kind === kind).length, kind);
     const reset = async () => (await confirm(RESET)) && onChange(RACE_PRESET);
     return (
         <>
             <LinkRow
                 icon={ListOrdered}
                 title="Course"
-                subtitle={`${countOf("run")} and ${countOf("station")}`}
+                subtitle={`${howMany("run")} and ${howMany("station")}`}
                 onPress={() => setEditing(true)}
             />
             <CourseSheet open={editing} onClose={() => setEditing(false)} stations={stations} onChange={onChange}>
