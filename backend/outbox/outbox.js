@@ -7,7 +7,8 @@ import createQueue from "./createQueue.js";
 import entryStorage from "./entryStorage.js";
 import sendDocuments from "./sendDocuments.js";
 
-// Listeners hear of a transaction a moment after it commits, so its writes stay on screen that much longer.
+// Listeners hear of a transaction, or of what is sent while they reconnect, a moment after it commits.
+// Its writes stay on screen that much longer.
 const SETTLE_MS = 2000;
 const EMPTY = { entries: [], settling: [], writes: [] };
 
@@ -30,10 +31,11 @@ function publish(changes) {
 }
 
 function settle(entry) {
+    const lingers = entry.kind || !isOnline(connectivity.getState());
     const without = (matches) => outbox.getState().settling.filter((other) => !matches(other));
-    const sent = entry.kind ? [{ ...entry, writes: entry.writes.map((write) => ({ ...write, sent: true })) }] : [];
-    publish({ settling: [...without(({ subject }) => !entry.kind && subject === entry.subject), ...sent] });
-    if (entry.kind) setTimeout(() => publish({ settling: without(({ id }) => id === entry.id) }), SETTLE_MS);
+    const sent = lingers ? [{ ...entry, writes: entry.writes.map((write) => ({ ...write, sent: true })) }] : [];
+    publish({ settling: [...without(({ subject }) => !lingers && subject === entry.subject), ...sent] });
+    if (lingers) setTimeout(() => publish({ settling: without(({ id }) => id === entry.id) }), SETTLE_MS);
 }
 
 async function sendAs(uid, entry) {
