@@ -1,3 +1,4 @@
+import { planPath } from "../../shared/coaching/plans.js";
 import addActivity from "../../dev/seed/addActivity.js";
 import { thresholdRide } from "../../dev/seed/demoWorkouts.js";
 import { endLink } from "../../functions/src/coaching/links.js";
@@ -135,8 +136,11 @@ test("Record leads through a workout, outlives a kill, and both people see plann
     await expect(page.getByText("Workout complete", { exact: true })).toBeVisible();
     await press(page, "Finish");
     await press(page, "Save activity");
-    await page.getByRole("article", { name: "Track 800s" }).getByText("Track 800s").click();
 
+    await expect
+        .poll(async () => (await liveContext.db.doc(planPath(athlete.id, plan.id)).get()).get("result"))
+        .toBeTruthy();
+    await page.getByRole("article", { name: "Track 800s" }).getByText("Track 800s").click();
     await openAs(coachPage, coach, `/workouts/${athlete.id}/${plan.id}`);
     for (const viewer of [page, coachPage]) {
         const result = viewer.getByRole("region", { name: "Planned against done" });

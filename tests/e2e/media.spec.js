@@ -68,6 +68,7 @@ test("photos and videos saved offline upload without their location, and a secon
     await page.reload();
     await expect(button(page, "Video 1")).toBeVisible();
     await setAirplaneMode(page, false);
+    await expect.poll(() => storedMedia(activityId)).toHaveLength(5);
     await expect(page.getByRole("progressbar", { name: /^Upload/ })).toBeHidden();
     const files = (await storedMedia(activityId)).map(({ data, poster }) => data ?? poster.split(",")[1]);
     expect(files.map((text) => locationsIn(Buffer.from(text, "base64")))).toEqual([0, 0, 0, 0, 0]);
