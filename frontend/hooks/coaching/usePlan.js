@@ -3,7 +3,7 @@ import { planPath, privateResultPath, readablePlans } from "../../../shared/coac
 import { isDocumentId } from "../../../shared/input/documentId.js";
 import useDocument from "../data/useDocument.js";
 import useAthlete from "../session/useAthlete.js";
-import useListedDocument from "./useListedDocument.js";
+import useListedDocument from "../data/useListedDocument.js";
 import useOwnPlans from "./useOwnPlans.js";
 
 export default function usePlan(uid, planId) {

@@ -3,7 +3,7 @@ import { isDocumentId } from "../../../shared/input/documentId.js";
 import { ownTemplates } from "../../../shared/queries/coaching.js";
 import useQuery from "../data/useQuery.js";
 import useAthlete from "../session/useAthlete.js";
-import useListedDocument from "./useListedDocument.js";
+import useListedDocument from "../data/useListedDocument.js";
 
 export default function useTemplate(templateId) {
     const uid = useAthlete().id;

@@ -1,4 +1,4 @@
-import useDocument from "../data/useDocument.js";
+import useDocument from "./useDocument.js";
 
 /** A document, or its `row` from a list that is kept on the phone: offline, its own copy may be missing or older. */
 export default function useListedDocument(path, row) {
