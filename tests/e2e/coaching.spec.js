@@ -1,7 +1,7 @@
-import { planPath } from "../../shared/coaching/plans.js";
 import addActivity from "../../dev/seed/addActivity.js";
 import { thresholdRide } from "../../dev/seed/demoWorkouts.js";
 import { endLink } from "../../functions/src/coaching/links.js";
+import { planPath } from "../../shared/coaching/plans.js";
 import writeFitWorkout from "../../shared/files/fit/writeFitWorkout.js";
 import readWorkoutFile from "../../shared/files/readWorkoutFile.js";
 import { addDays, DAY_MS, dayAtOffset } from "../../shared/time/days.js";

@@ -1,4 +1,5 @@
 // What an export holds beside the FIT files. It lists what goes in, so a collection of secrets never gets in by default.
+import { athletePath, profilePath } from "../../../shared/account/paths.js";
 import { activitiesOwnedBy } from "../../../shared/queries/account.js";
 import { linksAsAthlete } from "../../../shared/queries/coaching.js";
 import { allChallengeEntriesOf, ownRecords } from "../../../shared/queries/files.js";
@@ -23,8 +24,8 @@ const OWN_COLLECTIONS = [
 
 /** By the name of its JSON file: a document's `path(uid)`, or a `query({ uid })` with equality filters alone. */
 export default {
-    account: { path: (uid) => `users/${uid}` },
-    profile: { path: (uid) => `profiles/${uid}` },
+    account: { path: athletePath },
+    profile: { path: profilePath },
     activities: { query: activitiesOwnedBy },
     ...Object.fromEntries(
         OWN_COLLECTIONS.map((collection) => [collection, { query: ({ uid }) => ownRecords({ uid, collection }) }]),
