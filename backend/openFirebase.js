@@ -1,6 +1,6 @@
 import { initializeApp } from "firebase/app";
 import { initializeAuth } from "firebase/auth";
-import { getFirestore } from "firebase/firestore";
+import { initializeFirestore, memoryEagerGarbageCollector, memoryLocalCache } from "firebase/firestore";
 import { getFirestore as getUncachedFirestore } from "firebase/firestore/lite";
 import { getFunctions } from "firebase/functions";
 
@@ -9,8 +9,11 @@ export default function openFirebase({ settings, persistence, name }) {
     return {
         app,
         auth: initializeAuth(app, { persistence }),
-        db: getFirestore(app),
-        // The full client would keep every chunk of a video in its memory cache.
+        // The app keeps its own stored copies, so the client need hold only what is being listened to.
+        db: initializeFirestore(app, {
+            localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
+        }),
+        // Chunks go as plain requests, past the full client's cache and its one queue of writes.
         mediaDb: getUncachedFirestore(app),
         functions: getFunctions(app),
     };

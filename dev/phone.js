@@ -3,6 +3,7 @@ import Constants from "expo-constants";
 import { getReactNativePersistence } from "firebase/auth";
 import phoneServices from "../frontend/services/index.js";
 import askConsent from "../frontend/services/watch/askConsent.js";
+import catchMissedDocuments from "./catchMissedDocuments.js";
 import launch from "./launch.js";
 import openEmulators from "./openEmulators.js";
 import { DEV_PORTS } from "./project.js";
@@ -16,3 +17,4 @@ launch({
     watchPlatform: standInPlatform(host, askConsent),
     firebase: openEmulators({ host, ports: DEV_PORTS, persistence }),
 });
+catchMissedDocuments({ host, ports: DEV_PORTS });

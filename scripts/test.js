@@ -17,6 +17,15 @@ async function seededEnv() {
     return env;
 }
 
+/** The emulator slows down as it fills, so tests that need no demo data get a set without it. */
+async function emptyEnv() {
+    if (seeded) {
+        await (await emulators).stop();
+        emulators = seeded = undefined;
+    }
+    return emulatorEnv();
+}
+
 function runNodeTests(folder, env) {
     const flags = args.filter((arg) => arg.startsWith("--"));
     const named = args.filter((arg) => !arg.startsWith("--"));
@@ -42,8 +51,16 @@ const STAGES = {
     native: async () => run("jest", ["--forceExit", ...args], { env: await seededEnv() }),
     async e2e() {
         findChromium();
-        const [env, app] = await Promise.all([seededEnv(), serveWebBuild({ development: true })]);
-        await run("playwright", ["test", ...args], { env: { ...env, ...app } });
+        const [env, app] = await Promise.all([emulatorEnv(), serveWebBuild({ development: true })]);
+        const play = (project, stack, ...flags) =>
+            run("playwright", ["test", ...args, `--project=${project}`, ...flags], {
+                env: { ...stack, ...app },
+                ...(flags.includes("--list") && { stdio: "ignore" }),
+            });
+        const [demo, empty] = await Promise.allSettled(["demo", "empty"].map((name) => play(name, env, "--list")));
+        if (!demo.reason) await play("demo", await seededEnv());
+        // With no test in either, Playwright says so itself.
+        if (!empty.reason || demo.reason) await play("empty", await emptyEnv());
     },
 };
 

@@ -3,6 +3,7 @@ import { loadAsync } from "expo-font";
 import { browserLocalPersistence } from "firebase/auth";
 import { createRoot } from "react-dom/client";
 import fonts from "../../frontend/theme/fonts.js";
+import catchMissedDocuments from "../catchMissedDocuments.js";
 import launch from "../launch.js";
 import openEmulators from "../openEmulators.js";
 import { groundDatabase, groundRequests } from "../standIns/device/network.js";
@@ -32,6 +33,7 @@ function startApp() {
     groundRequests();
     const firebase = openEmulators({ host: location.hostname, ports, persistence: browserLocalPersistence });
     groundDatabase(firebase.db);
+    catchMissedDocuments({ host: location.hostname, ports });
     globalThis.standIns = merged("controls");
     launch({ ...merged("services"), firebase });
     showControls();

@@ -1,4 +1,7 @@
-import createFunctions from "../../functions/src/createFunctions.js";
+import createFunctions, { TRIGGERS } from "../../functions/src/createFunctions.js";
 import createDevContext from "./createDevContext.js";
+import withSecondTry from "./withSecondTry.js";
 
-export const tercet = createFunctions(createDevContext());
+const triggers = Object.entries(TRIGGERS).map(([name, row]) => [name, { ...row, run: withSecondTry(row.run) }]);
+
+export const tercet = createFunctions(createDevContext(), Object.fromEntries(triggers));

@@ -18,12 +18,12 @@ function markPlain(error) {
 }
 
 /** Every Cloud Function, by name. `context` is `{ db, auth, clock, gateways }`, built by an entry point. */
-export default function createFunctions(context) {
+export default function createFunctions(context, triggers = TRIGGERS) {
     return {
         ...mapValues(CALLABLES, (callable) =>
             onCall({ ...callable.options }, (request) => runCallable(context, callable, request).catch(markPlain)),
         ),
-        ...mapValues(TRIGGERS, ({ document, options, run }) =>
+        ...mapValues(triggers, ({ document, options, run }) =>
             onDocumentWritten({ document, retry: true, ...options }, async ({ params, data }) => {
                 const [before, after] = [data.before.data() ?? null, data.after.data() ?? null];
                 if (before || after) await run(context, { params, before, after });

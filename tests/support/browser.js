@@ -1,5 +1,5 @@
 import { test as base, expect } from "@playwright/test";
-import { PHONE, pointAtEmulators } from "./phone.js";
+import { PHONE, openBlankPage, pointAtEmulators } from "./phone.js";
 import { liveContext, newAthlete } from "./server.js";
 
 export { expect };
@@ -12,6 +12,9 @@ const isRetriedCommit = (message) =>
     message.location().url.includes("/documents:commit") && /status of 40[09]/.test(message.text());
 
 const isAppError = (message) => message.type() === "error" && !isRetriedCommit(message);
+
+/** A page that is simply closed has no time to end its listeners. */
+const leaveApp = (context) => Promise.allSettled(context.pages().map(openBlankPage));
 
 export const test = base.extend({
     /** Any console error fails the test, unless `consoleErrors.allow(pattern)` says that the test provokes it. */
@@ -33,6 +36,7 @@ export const test = base.extend({
         consoleErrors.watch(context);
         await pointAtEmulators(context);
         await provide(context);
+        await leaveApp(context);
     },
 
     /** A new onboarded account; open the app with `openAs(page, athlete, path)`. */
@@ -44,6 +48,7 @@ export const test = base.extend({
         consoleErrors.watch(context);
         await pointAtEmulators(context);
         await provide(await context.newPage());
+        await leaveApp(context);
         await context.close();
     },
 });

@@ -29,17 +29,21 @@ export async function pointAtEmulators(context) {
     await context.routeWebSocket(/\/(hot|message)$/, () => null);
 }
 
-/** Opens a deep link on a phone on which the athlete is already signed in. */
-export async function openAs(page, athlete, path = "/") {
-    const { app, auth } = await signedInClient(athlete);
-    const stored = [`firebase:authUser:${DEMO_SETTINGS.apiKey}:[DEFAULT]`, JSON.stringify(auth.currentUser)];
-    await deleteApp(app);
+export async function openBlankPage(page) {
     await page.route(
         "**/blank",
         (route) => route.fulfill({ contentType: "text/html", body: '<link rel="icon" href="data:,">' }),
         { times: 1 },
     );
     await page.goto("/blank");
+}
+
+/** Opens a deep link on a phone on which the athlete is already signed in. */
+export async function openAs(page, athlete, path = "/") {
+    const { app, auth } = await signedInClient(athlete);
+    const stored = [`firebase:authUser:${DEMO_SETTINGS.apiKey}:[DEFAULT]`, JSON.stringify(auth.currentUser)];
+    await deleteApp(app);
+    await openBlankPage(page);
     await page.evaluate((entry) => localStorage.setItem(...entry), stored);
     await page.goto(path);
 }

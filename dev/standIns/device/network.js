@@ -32,6 +32,8 @@ export function groundRequests() {
 export function groundDatabase(db) {
     if (useDeviceState.getState().airplaneMode) disableNetwork(db);
     useDeviceState.subscribe((now, before) => now.airplaneMode && !before.airplaneMode && disableNetwork(db));
+    // The emulator goes on serving the listeners of a page that left without a word, and slows down with each.
+    addEventListener("pagehide", ({ persisted }) => persisted || disableNetwork(db));
 }
 
 export default {
