@@ -23,14 +23,14 @@ const rangeOf = (level, typicalLoad) =>
 const loadsOver = (movingSec, efforts, athlete) =>
     movingSec ? toFives(efforts.map((effort) => loadOf({ movingSec, effort }, [], athlete).load)) : null;
 
-/** What the body or the calendar has against a hard day, as `{ level, reason }`, or null. */
+/** What the body or the calendar has against a hard day, as `{ level, reason, inShort? }`, or null. */
 function caution(history, readiness, showsRestCard) {
     const findings = findPatterns(history, "rest");
     const serious = findings.find(({ pattern }) => CALLS_FOR_FULL_REST.includes(pattern));
     const [race] = racesAhead(history, 1, 3);
     const reasonOf = ({ title, body }) => `${title}. ${body}`;
 
-    if (serious) return { level: "rest", reason: reasonOf(serious) };
+    if (serious) return { level: "rest", reason: reasonOf(serious), inShort: `${serious.title}.` };
     if (readiness.level === "low") return { level: "rest", reason: `Your readiness is only ${readiness.score}.` };
     if (race)
         return { level: race.daysToGo === 1 ? "rest" : "easy", reason: `Save your legs for ${raceInWords(race)}.` };
@@ -110,7 +110,10 @@ export default function todaysAdvice(history, showsRestCard) {
         const warning = caution(history, readiness, showsRestCard);
         if (race) {
             const seconds = race.targetSec ?? racePredictionSec(race, predictions);
-            const advice = warning?.level === "rest" ? warning.reason : "Warm up well, and don't start too fast.";
+            const advice =
+                warning?.level === "rest"
+                    ? `${warning.inShort ?? warning.reason} Start carefully, and ease off if it feels wrong.`
+                    : "Warm up well, and don't start too fast.";
             return {
                 level: "hard",
                 reason: `${race.name} is today. ${advice}`,
