@@ -15,6 +15,7 @@ test("an athlete is found, asked, approves, and later blocks their follower", as
     await shoot(page, "feed-empty");
 
     await press(page, "Find athletes");
+    await expect(page.getByText("Most followed")).toBeVisible();
     await page.getByRole("searchbox").fill(`@${friend.handle.toUpperCase()}`);
     await expect(page.getByText("Most followed")).toBeHidden();
     await press(page, "Follow");
