@@ -8,6 +8,7 @@ import { bestsOf, mergeBests } from "../../shared/progress/records.js";
 import { addDays } from "../../shared/time/days.js";
 import { monthOf, yearOf } from "../../shared/time/months.js";
 import { activityOf, noonOf } from "./progress.js";
+import writeAll from "./writeAll.js";
 
 const DAYS_BETWEEN = 365 / 500;
 
@@ -16,16 +17,16 @@ export default async function addHistory(db, athlete, count, today) {
     const samples = demoSeason(today).map(({ kind, fitness }, seed) =>
         activityOf(demoDraft(kind, { startAt: noonOf(today), seed, fitness, stepSec: 10 }), {}, athlete),
     );
-    const writer = db.bulkWriter({ throttling: false });
+    const activities = [];
     const months = {};
     for (let index = 0; index < count; index++) {
         const day = addDays(today, -Math.floor(index * DAYS_BETWEEN));
         const activity = { ...samples[index % samples.length], day, startAt: noonOf(day) - index };
         const id = `${athlete.id}_${crypto.randomUUID()}`;
-        writer.set(db.doc(`activities/${id}`), activity);
+        activities.push([`activities/${id}`, activity]);
         (months[monthOf(day)] ??= {})[id] = ledgerEntry(activity);
     }
-    await writer.close();
+    await writeAll(db, activities);
 
     const byYear = {};
     for (const [month, entries] of Object.entries(months)) {
