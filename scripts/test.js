@@ -77,6 +77,5 @@ async function runStages(...stages) {
 await runScript(async () => {
     if (onlyStage) return runStages(onlyStage);
     // The emulators' stages spend much of their time waiting, so the others run beside them.
-    await Promise.all([runStages("lint", "unit", "release"), runStages("rules", "functions", "native")]);
-    await runStages("e2e");
+    await Promise.all([runStages("lint", "unit", "release"), runStages("rules", "functions", "native", "e2e")]);
 });
