@@ -16,12 +16,17 @@ const garminRow = z.object({
 });
 const garminSchema = z.array(z.object({ summarizedActivitiesExport: z.array(garminRow) }));
 
-/** The headings are in the athlete's language, so what goes with a file is found by its place. */
+// The headings are in the athlete's language, so unless they are English a column is found by its usual place.
+const STRAVA_COLUMNS = { "Activity Name": 2, "Activity Type": 3, "Activity Description": 4 };
+
 function addStravaRows(text, { byName, typed }) {
     const options = { skipEmptyLines: "greedy", transform: (cell) => cell.trim() };
     const [headings, ...rows] = Papa.parse(text.replace(/\r\n/g, "\n"), options).data;
+    const isEnglish = headings.some((heading) => Object.hasOwn(STRAVA_COLUMNS, heading));
+    const columns = Object.entries(STRAVA_COLUMNS).map(([name, usual]) => (isEnglish ? headings.indexOf(name) : usual));
     for (const cells of rows) {
-        const [, , title, type, notes, ...rest] = cells;
+        const [title, type, notes] = columns.map((column) => cells[column] ?? "");
+        const rest = cells.filter((_, column) => !columns.includes(column));
         const path = rest.find((cell) => cell.startsWith("activities/"));
         const headed = () => Object.fromEntries(headings.map((heading, column) => [heading, cells[column]]));
         if (path) byName.set(baseName(path), { title, type, notes });

@@ -31,6 +31,13 @@ test("a Strava archive gives its titles, descriptions and sports, in any languag
     );
 });
 
+test("Strava's English list is read by its headings, with columns moved or missing", async () => {
+    const csv = "Filename,Activity Type,Activity ID,Activity Name,Distance\nactivities/7.fit,Ride,7,To work,12";
+    const archive = zipSync({ "activities/7.fit": RUN, "activities.csv": strToU8(csv) });
+    const [{ contents, listed }] = await readPicked({ "export.zip": archive });
+    assert.deepEqual(listed(contents.activities[0]), { title: "To work", type: "Ride", notes: "" });
+});
+
 test("what was typed in at Strava comes from its row, or is listed with the reason", async () => {
     const csv = [
         "Activity ID,Activity Date,Activity Name,Activity Type,Activity Description,Elapsed Time,Distance,Filename,Elapsed Time,Moving Time,Distance",
