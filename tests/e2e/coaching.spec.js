@@ -126,6 +126,8 @@ test("Record leads through a workout, outlives a kill, and both people see plann
     await expect(step).toContainText("On target");
     expect((await phoneOutputs(page)).said.at(-1)).toMatch(/^Interval 1 of 2. 800 metres. 3 minutes 55 seconds to/);
     await shoot(page, "workout-live");
+    // Nine minutes were played in an instant, and a browser takes a moment to store the log's lines.
+    await expect.poll(() => phoneHolds(page, "\n[535,")).toBe(true);
     await page.reload();
     await expect(step).toContainText("Interval 1 of 2");
     await play(page, 170);
