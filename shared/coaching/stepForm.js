@@ -31,8 +31,10 @@ export function targetField(targetType, { sport, units }, required) {
     return numberField({ unit: TARGET_UNITS[targetType], whole: true, min, max, required });
 }
 
+export const hasDistanceSteps = (sport) => SPORTS[sport].tempo !== null || sport === "fitnessRacing";
+
 export function measuresFor(step, { sport }) {
-    const hasDistance = SPORTS[sport].tempo !== null || sport === "fitnessRacing" || Boolean(step.distanceM);
+    const hasDistance = hasDistanceSteps(sport) || Boolean(step.distanceM);
     return ["time", hasDistance && "short", hasDistance && sport !== "swimming" && "long", "open"].filter(Boolean);
 }
 

@@ -11,6 +11,7 @@ import { plannedTotals } from "../../../shared/coaching/profile.js";
 import { NEW_REPEAT, NEW_STEP } from "../../../shared/coaching/starters.js";
 import { stepFormSchema, typedStep } from "../../../shared/coaching/stepForm.js";
 import { unroll } from "../../../shared/coaching/steps.js";
+import stepsInSport from "../../../shared/coaching/stepsInSport.js";
 import { withOwnTargets } from "../../../shared/coaching/targets.js";
 import writeFitWorkout from "../../../shared/files/fit/writeFitWorkout.js";
 import readWorkoutFile from "../../../shared/files/readWorkoutFile.js";
@@ -25,6 +26,17 @@ function typeStep(changes, { step = NEW_STEP, sport = "running", units = "metric
     const { data, error } = stepFormSchema(typed, step, { sport, units }).safeParse(typed);
     return data ?? error.issues.map(({ path, message }) => `${path}: ${message}`);
 }
+
+test("in another sport a workout keeps only its heart-rate targets, and its distances where there are any", () => {
+    const targetsOf = (steps) => unroll(steps).map(({ targetType }) => targetType);
+    const withoutPace = targetsOf(TWO_REPEATS.steps).map((type) => (type === "pace" ? "none" : type));
+    const [swum, lifted] = ["swimming", "strength"].map((sport) => stepsInSport(TWO_REPEATS, sport));
+    assert.ok(withoutPace.includes("heartRateZone"));
+    assert.deepEqual(targetsOf(swum), withoutPace);
+    assert.equal(mainSetText({ sport: "swimming", steps: swum }, "metric"), "2 × 800 m");
+    assert.deepEqual([unroll(lifted)[1].durationSec, unroll(lifted)[1].distanceM], [192, null]);
+    assert.ok(!targetsOf(stepsInSport(thresholdRide(), "running")).includes("powerPctFtp"));
+});
 
 test("an unnamed workout's name holds no pace, which an athlete may read in other units than the coach", () => {
     assert.equal(usualName(trackRepeats(), "imperial"), "6 × 800 m");

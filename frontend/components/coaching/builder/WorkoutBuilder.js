@@ -1,21 +1,18 @@
 import { StyleSheet, View } from "react-native";
 import { usualName } from "../../../../shared/coaching/describe.js";
-import { WORKOUT_SPORTS } from "../../../../shared/coaching/workoutSchema.js";
 import useUnits from "../../../hooks/session/useUnits.js";
 import { space } from "../../../theme/index.js";
 import Band from "../../common/Band.js";
 import Screen from "../../common/Screen.js";
 import ScreenHeader from "../../common/ScreenHeader.js";
-import { SPORT_OPTIONS } from "../../common/sportIcons.js";
-import ChoiceField from "../../forms/ChoiceField.js";
 import TextField from "../../forms/TextField.js";
 import WorkoutShape from "../workouts/WorkoutShape.js";
+import SportField from "./SportField.js";
 import StepsField from "./StepsField.js";
 
-const SPORTS_OFFERED = SPORT_OPTIONS.filter(({ value }) => WORKOUT_SPORTS.includes(value));
-
 /** The screen of a `form` from useWorkoutBuilder. The profile stays in sight above the fields. */
-export default function WorkoutBuilder({ title, form: { control, values }, footer, children }) {
+export default function WorkoutBuilder({ title, form, footer, children }) {
+    const { control, values } = form;
     const name = usualName(values, useUnits());
     const header = (
         <View>
@@ -30,7 +27,7 @@ export default function WorkoutBuilder({ title, form: { control, values }, foote
     return (
         <Screen padded header={header} footer={footer}>
             <TextField control={control} name="name" label="Name" placeholder={name || "Track Tuesday"} />
-            <ChoiceField control={control} name="sport" label="Sport" options={SPORTS_OFFERED} wrap={false} />
+            <SportField form={form} />
             <StepsField control={control} sport={values.sport} />
             <TextField control={control} name="notes" label="Notes" placeholder="What to focus on" multiline />
             {children}
