@@ -22,6 +22,12 @@ const accept = (athlete, coach, sharesHealth = false) =>
     change(athlete, { action: "accept", coachId: coach.id, sharesHealth });
 const inboxOf = async ({ id: uid }) => (await readRows(db, inboxItems({ uid }))).map(({ text }) => text);
 
+async function endEvent(coach, athlete, status = "active") {
+    const link = await linkOf(coach, athlete);
+    const event = { before: { ...link, status }, after: { ...link, status: "ended" } };
+    await coaching.triggers.coachLinkWritten.run(context, event);
+}
+
 test("a link needs coach mode, an invitation and the athlete's own consent", async () => {
     const [coach, athlete] = await people(2);
     await assert.rejects(invite(coach, athlete), /coach mode/);
@@ -63,6 +69,22 @@ test("either side, a block, or turning coach mode off ends a link and leaves not
     await assert.rejects(accept(last, coach), /no longer open/);
 });
 
+test("the other end hears once that a link has ended, but not of a block or a declined invitation", async () => {
+    const [coach, ...athletes] = await people(5);
+    const [leaver, dismissed, blocker, decliner] = athletes;
+    for (const athlete of [leaver, dismissed, blocker]) await linkCoach(context, coach, athlete);
+    await invite(coach, decliner);
+
+    for (const athlete of [leaver, decliner]) await change(athlete, { action: "leave", coachId: coach.id });
+    await change(coach, { action: "dismiss", athleteId: dismissed.id });
+    await callAs(context, blocker.id, "blockAthlete", { athleteId: coach.id });
+    for (const athlete of [leaver, leaver, dismissed, blocker]) await endEvent(coach, athlete);
+    await endEvent(coach, decliner, "invited");
+
+    assert.deepEqual(await inboxOf(coach), ["is no longer your athlete"]);
+    assert.deepEqual(await Promise.all(athletes.map(inboxOf)), [[], ["is no longer your coach"], [], []]);
+});
+
 test("past the limit of athletes an invitation is refused", async () => {
     const [coach, athlete] = await people(2);
     await setMode(coach, true);
@@ -83,15 +105,10 @@ test("the athlete keeps a coach's plans when the link ends or the coach's accoun
     }
     const coachesOfPlans = () =>
         Promise.all(plans.map(async ({ athleteId, id }) => (await readDocument(db, planPath(athleteId, id))).coachId));
-    const endEvent = async (athlete) => {
-        const link = await linkOf(coach, athlete);
-        const event = { before: { ...link, status: "active" }, after: { ...link, status: "ended" } };
-        await coaching.triggers.coachLinkWritten.run(context, event);
-    };
 
     await change(leaver, { action: "leave", coachId: coach.id });
     // The second is a late event, of a link that is active again.
-    await Promise.all([endEvent(leaver), endEvent(stayer)]);
+    await Promise.all([endEvent(coach, leaver), endEvent(coach, stayer)]);
     assert.deepEqual(await coachesOfPlans(), [null, coach.id]);
 
     await eraseAccount(context, coach.id, coaching.accountData);

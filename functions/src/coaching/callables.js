@@ -12,9 +12,9 @@ const linkChange = z.discriminatedUnion("action", [
 // The caller is always one end of the link, so nobody can act for another.
 const LINK_CHANGES = {
     invite: (context, uid, { athleteId }) => inviteAthlete(context, uid, athleteId),
-    dismiss: (context, uid, { athleteId }) => endLink(context, uid, athleteId),
+    dismiss: (context, uid, { athleteId }) => endLink(context, uid, athleteId, uid),
     accept: (context, uid, { coachId, sharesHealth }) => acceptCoach(context, coachId, uid, sharesHealth),
-    leave: (context, uid, { coachId }) => endLink(context, coachId, uid),
+    leave: (context, uid, { coachId }) => endLink(context, coachId, uid, uid),
 };
 
 export default {

@@ -15,7 +15,8 @@ import { readSummary } from "./summaries.js";
 export function setCoachMode(context, uid, isCoach) {
     const { db } = context;
     return db.runTransaction(async (transaction) => {
-        if (!isCoach) closeLinks(context, transaction, await readRows(db, openLinksAsCoach({ uid }), transaction));
+        const ending = isCoach ? [] : await readRows(db, openLinksAsCoach({ uid }), transaction);
+        closeLinks(context, transaction, ending, uid);
         transaction.update(db.doc(athletePath(uid)), { isCoach });
     });
 }
@@ -77,9 +78,10 @@ export async function acceptCoach(context, coachId, athleteId, sharesHealth) {
     });
 }
 
-export function endLink(context, coachId, athleteId) {
+export function endLink(context, coachId, athleteId, endedBy) {
     const { db } = context;
     return db.runTransaction(async (transaction) => {
-        closeLinks(context, transaction, [await readDocument(db, linkPath(coachId, athleteId), transaction)]);
+        const link = await readDocument(db, linkPath(coachId, athleteId), transaction);
+        closeLinks(context, transaction, [link], endedBy);
     });
 }

@@ -1,8 +1,5 @@
-import { isOpen, linkPath } from "../../../shared/coaching/links.js";
 import { planPath, privateResultPath } from "../../../shared/coaching/plans.js";
-import readDocument from "../common/readDocument.js";
-import removeFromInbox from "../social/removeFromInbox.js";
-import handOverPlans from "./handOverPlans.js";
+import followLink from "./followLink.js";
 import { settleResults } from "./settleResults.js";
 import { summarisePlan } from "./summaries.js";
 import syncPlan from "./syncPlan.js";
@@ -20,13 +17,6 @@ async function followPlan(context, { params: { uid, planId }, before, after }) {
     if (plan.coachId) await tellAthlete(context, planId, before, after);
     // A cancelled plan has no Retry button, so the trigger fails, and is run again.
     if (!after && failure === "platform") throw new Error(`Workout ${planId} is still on the watch.`);
-}
-
-async function followLink(context, { before, after }) {
-    if (!isOpen(before) || after?.status !== "ended") return;
-    await handOverPlans(context, after);
-    const path = linkPath(after.coachId, after.athleteId);
-    if (!isOpen(await readDocument(context.db, path))) await removeFromInbox(context, path);
 }
 
 export default {

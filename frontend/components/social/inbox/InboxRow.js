@@ -8,6 +8,7 @@ import Heart from "lucide-react-native/icons/heart";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import UserCheck from "lucide-react-native/icons/user-check";
 import UserPlus from "lucide-react-native/icons/user-plus";
+import UserX from "lucide-react-native/icons/user-x";
 import { StyleSheet, View } from "react-native";
 import useProfile from "../../../hooks/session/useProfile.js";
 import useTimeAgo from "../../../hooks/social/useTimeAgo.js";
@@ -28,6 +29,7 @@ const MARKS = {
     followApproved: [UserCheck, colors.success],
     coachInvitation: [ClipboardList, colors.accent],
     coachAccepted: [UserCheck, colors.success],
+    coachingEnded: [UserX, colors.amber],
     workoutPlanned: [CalendarPlus, colors.pink],
     workoutCancelled: [CalendarX, colors.amber],
 };
