@@ -6,11 +6,13 @@ import { connection } from "../connection.js";
 
 // The athlete's own records have their own allowance, so that scrolling the Feed never evicts a route.
 const COPIES_PER_POOL = 600;
-const isOwnRecord = (key, uid) => key.includes(athletePath(uid));
 
 const folderOf = (uid) => `users/${uid}/copies`;
-const fileOf = (uid, key) => `${folderOf(uid)}/${uuid.v5(encodeURIComponent(key), uuid.URL)}.json`;
-const indexFileOf = (uid) => `${folderOf(uid)}/index.json`;
+const ownPool = (uid) => `${folderOf(uid)}/own`;
+const otherPool = (uid) => `${folderOf(uid)}/other`;
+const poolOf = (uid, key) => (key.includes(athletePath(uid)) ? ownPool(uid) : otherPool(uid));
+const fileOf = (pool, key) => `${pool}/${uuid.v5(encodeURIComponent(key), uuid.URL)}.json`;
+const indexFileOf = (pool) => `${pool}/index.json`;
 
 const absent = () => undefined;
 const readJson = (file) =>
@@ -18,66 +20,102 @@ const readJson = (file) =>
         .read(file)
         .then((text) => (text === null ? undefined : JSON.parse(text)))
         .catch(absent);
+const writeJson = (file, value) => connection.files.write(file, JSON.stringify(value));
 
-let index = null;
-let lastChange = Promise.resolve();
+/** Pool → its keys, from oldest to newest. */
+const indexes = new Map();
 const unwritten = new Map();
+const beingForgotten = new Set();
+let lastChange = Promise.resolve();
 
-/** Changes run one at a time, each with the stored keys from oldest to newest. */
-function change(work) {
-    const { uid } = connection;
-    lastChange = lastChange
-        .then(async () => {
-            if (!uid) return;
-            if (index?.uid !== uid) index = { uid, keys: new Set(await readJson(indexFileOf(uid))) };
-            await work(index);
-        })
-        .catch(absent);
+async function keysIn(uid, pool) {
+    if (!indexes.has(pool)) {
+        const keys = await readJson(indexFileOf(pool));
+        // Without their keys, copies of what others share could never be forgotten.
+        if (!keys && pool === otherPool(uid)) await connection.files.remove(pool);
+        indexes.set(pool, new Set(keys));
+    }
+    return indexes.get(pool);
+}
+
+/** Changes run one at a time. */
+function change(uid, pool, work) {
+    if (uid) lastChange = lastChange.then(async () => work(pool, await keysIn(uid, pool))).catch(absent);
     return lastChange;
 }
 
-async function dropKeys({ uid, keys }, dropped) {
+function changeBothPools(work) {
+    const { uid } = connection;
+    change(uid, otherPool(uid), work);
+    return change(uid, ownPool(uid), work);
+}
+
+// The app can be killed between any two writes, so a key is listed before its file exists and until it is gone.
+async function relist(pool, keys, { dropped, added = [] }) {
+    const listed = new Set([...keys, ...added]);
     for (const key of dropped) {
-        keys.delete(key);
-        await connection.files.remove(fileOf(uid, key));
+        await connection.files.remove(fileOf(pool, key));
+        listed.delete(key);
     }
-    await connection.files.write(indexFileOf(uid), JSON.stringify([...keys]));
+    await writeJson(indexFileOf(pool), [...listed]);
+    indexes.set(pool, listed);
 }
 
 /** The stored value, or undefined. */
 export async function readCopy(key) {
-    const file = fileOf(connection.uid, key);
-    return unwritten.has(file) ? unwritten.get(file) : readJson(file);
+    const file = fileOf(poolOf(connection.uid, key), key);
+    if (unwritten.has(file)) return unwritten.get(file).value;
+    return [...beingForgotten].some((matches) => matches(key)) ? undefined : readJson(file);
 }
 
 export function storeCopy(key, value) {
-    const file = fileOf(connection.uid, key);
-    const alreadyQueued = unwritten.has(file);
-    unwritten.set(file, value);
-    if (alreadyQueued) return lastChange;
-    return change(async ({ uid, keys }) => {
-        const latest = unwritten.get(file);
-        unwritten.delete(file);
-        const isNew = !keys.delete(key);
-        keys.add(key);
-        await connection.files.write(file, JSON.stringify(latest));
-        if (!isNew) return;
-        const pool = [...keys].filter((other) => isOwnRecord(other, uid) === isOwnRecord(key, uid));
-        await dropKeys({ uid, keys }, pool.slice(0, -COPIES_PER_POOL));
-    });
+    const { uid } = connection;
+    const file = fileOf(poolOf(uid, key), key);
+    if (unwritten.has(file)) {
+        unwritten.get(file).value = value;
+        return lastChange;
+    }
+    const copy = { key, value };
+    unwritten.set(file, copy);
+    const takeFromQueue = () => unwritten.get(file) === copy && unwritten.delete(file);
+    return change(uid, poolOf(uid, key), async (pool, keys) => {
+        if (unwritten.get(file) !== copy) return;
+        if (keys.delete(key)) keys.add(key);
+        else await relist(pool, keys, { dropped: [...keys].slice(0, 1 - COPIES_PER_POOL), added: [key] });
+        if (takeFromQueue()) await writeJson(file, copy.value);
+    }).finally(takeFromQueue);
 }
 
-export const forgetCopies = (matches) =>
-    change(async (current) => {
-        const matching = [...current.keys].filter(matches);
-        if (matching.length > 0) await dropKeys(current, matching);
+/** The copies cannot be read from this call on, though their files go a moment later. */
+export async function forgetCopies(matches) {
+    for (const [file, { key }] of unwritten) if (matches(key)) unwritten.delete(file);
+    beingForgotten.add(matches);
+    await changeBothPools(async (pool, keys) => {
+        const dropped = [...keys].filter(matches);
+        if (dropped.length > 0) await relist(pool, keys, { dropped });
+    });
+    beingForgotten.delete(matches);
+}
+
+/** Takes rows out of the stored lists whose keys match. */
+export const forgetRows = (matches, isForgotten) =>
+    changeBothPools(async (pool, keys) => {
+        for (const file of [...keys].filter(matches).map((key) => fileOf(pool, key))) {
+            const rows = (await readJson(file)) ?? [];
+            const kept = rows.filter((row) => !isForgotten(row));
+            if (kept.length < rows.length) await writeJson(file, kept);
+        }
     });
 
 export const untilCopiesStored = () => lastChange;
 
 export async function forgetAllCopies(uid) {
     await untilCopiesStored();
-    index = null;
-    unwritten.clear();
+    for (const pool of [ownPool(uid), otherPool(uid)]) indexes.delete(pool);
     await connection.files.remove(folderOf(uid));
+}
+
+/** A sign-in can also end elsewhere, or while the app is closed. */
+export async function forgetCopiesOfSignedOut() {
+    for (const uid of await connection.files.list("users")) if (uid !== connection.uid) await forgetAllCopies(uid);
 }

@@ -39,5 +39,11 @@ export default function localMedia() {
             }
         },
         removeDownloads: () => mediaFiles.remove(downloads),
+        async removeDownloadsOf(isOwner) {
+            for (const { name } of await mediaFiles.list(downloads)) {
+                const [ownerId] = name.split("_");
+                if (isOwner(ownerId)) await mediaFiles.remove(`${downloads}/${name}`);
+            }
+        },
     };
 }

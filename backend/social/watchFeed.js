@@ -1,8 +1,20 @@
 import { cursorOf } from "../../shared/data/querySpec.js";
 import feedQueries from "../../shared/social/feedQueries.js";
 import watchMerged, { comparePlaces, PAGE_SIZE } from "../../shared/social/watchMerged.js";
-import { readCopy, storeCopy } from "../data/storedCopies.js";
+import { connection } from "../connection.js";
+import { forgetRows, readCopy, storeCopy } from "../data/storedCopies.js";
 import watchSource from "../data/watchSource.js";
+
+const copyKeyOf = (uid, view) => `users/${uid}/feed/${view}`;
+
+/** Takes some athletes' activities out of the Feed's stored pages. */
+export function forgetFeedRows(isOwner) {
+    const anyView = copyKeyOf(connection.uid, "");
+    return forgetRows(
+        (key) => key.startsWith(anyView),
+        ({ ownerId }) => isOwner(ownerId),
+    );
+}
 
 /** Sorts by the kudos that each activity had when first seen, so that a card never jumps from under a thumb. */
 function steadyOrder(spec) {
@@ -19,7 +31,7 @@ function steadyOrder(spec) {
  * a `problem`, "offline" or "error". `view` names the sort and period, which have a copy each.
  */
 export default function watchFeed({ view, ...selection }, { onCopy, onAnswer }) {
-    const copyKey = `users/${selection.uid}/feed/${view}`;
+    const copyKey = copyKeyOf(selection.uid, view);
     const queries = feedQueries(selection);
     const inSteadyOrder = steadyOrder(queries[0]);
     let isStopped = false;

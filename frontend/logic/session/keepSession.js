@@ -3,6 +3,7 @@ import { connection } from "../../../backend/connection.js";
 import { setConnected, watchReachability } from "../../../backend/data/connectivity.js";
 import { closeAllSources, liveSources, openSource } from "../../../backend/data/liveSources.js";
 import withPendingWrites from "../../../backend/data/pendingWrites.js";
+import { forgetCopiesOfSignedOut } from "../../../backend/data/storedCopies.js";
 import { openOutbox, outbox } from "../../../backend/outbox/outbox.js";
 import { athletePath } from "../../../shared/account/paths.js";
 import { navigationRef } from "../../navigation/navigationRef.js";
@@ -66,6 +67,7 @@ export default function keepSession(workers) {
             endSession?.();
             endSession = uid ? beginSession(uid, workers) : null;
             if (!uid) useSessionStore.setState({ phase: PHASE.signedOut, athlete: null });
+            forgetCopiesOfSignedOut();
         }),
     ];
     return () => {

@@ -1,6 +1,5 @@
 import keepOnPhone from "../../../backend/offline/keepOnPhone.js";
 import { latestPlans, ownTemplates } from "../../../shared/queries/coaching.js";
-import recheckOnLinkChange from "../../logic/coaching/recheckOnLinkChange.js";
 import AthletesPage from "../../screens/coaching/AthletesPage.js";
 import CoachAccessScreen from "../../screens/coaching/CoachAccessScreen.js";
 import CoachedAthleteScreen from "../../screens/coaching/CoachedAthleteScreen.js";
@@ -35,5 +34,5 @@ export default {
             visible: ({ isCoach }) => isCoach,
         },
     ],
-    whileSignedIn: [keepOnPhone(latestPlans, ownTemplates), recheckOnLinkChange],
+    whileSignedIn: [keepOnPhone(latestPlans, ownTemplates)],
 };

@@ -1,3 +1,4 @@
+import followAccess from "../../../backend/offline/followAccess.js";
 import ActivityFullMap from "../../screens/privacy/ActivityFullMap.js";
 import PrivacyZoneEditor from "../../screens/privacy/PrivacyZoneEditor.js";
 import PrivacyZones from "../../screens/privacy/PrivacyZones.js";
@@ -13,4 +14,5 @@ export default {
         },
         { name: "ActivityFullMap", component: ActivityFullMap, path: "activities/:activityId/map", composer: true },
     ],
+    whileSignedIn: [followAccess],
 };

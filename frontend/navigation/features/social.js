@@ -1,5 +1,4 @@
 import PushBanner from "../../components/social/inbox/PushBanner.js";
-import recheckOnCircleChange from "../../logic/social/recheckOnCircleChange.js";
 import AthleteProfile from "../../screens/social/AthleteProfile.js";
 import BlockedAthletes from "../../screens/social/BlockedAthletes.js";
 import Challenge from "../../screens/social/Challenge.js";
@@ -26,6 +25,5 @@ export default {
         { name: "Challenge", component: Challenge, path: "challenges/:challengeId" },
     ],
     pages: [{ tab: "Feed", name: "Feed", label: "Feed", component: FeedPage }],
-    whileSignedIn: [recheckOnCircleChange],
     overlays: [PushBanner],
 };
