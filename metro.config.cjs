@@ -6,4 +6,6 @@ config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: false, inlineRequires: false },
 });
 
+// Without "module", the CommonJS build of @hookform/resolvers brings in a second copy of react-hook-form.
+config.resolver.resolverMainFields = ["react-native", "browser", "module", "main"];
 module.exports = config;

@@ -8,9 +8,11 @@ import exportPhoneBundles from "../support/exportPhoneBundles.js";
 let bundles;
 before(async () => (bundles = await exportPhoneBundles()));
 
+const sourcesOf = (platform) => JSON.parse(readFileSync(`${bundles[platform]}.map`, "utf8")).sources;
+
 for (const platform of ["ios", "android"]) {
     test(`the ${platform} bundle holds the real adapters and nothing from dev/`, () => {
-        const { sources } = JSON.parse(readFileSync(`${bundles[platform]}.map`, "utf8"));
+        const sources = sourcesOf(platform);
         assert.ok(sources.includes("/frontend/services/recording/location.js"));
         assert.deepEqual(
             sources.filter((source) => /^\/(dev|tests|scripts|functions)\//.test(source)),
@@ -20,5 +22,9 @@ for (const platform of ["ios", "android"]) {
         const bytecode = readFileSync(bundles[platform]);
         assert.ok(bytecode.includes("EXPO_PUBLIC_FIREBASE_API_KEY"));
         for (const secret of [DEMO_PASSWORD, DEMO_SETTINGS.projectId]) assert.ok(!bytecode.includes(secret), secret);
+    });
+
+    test(`the ${platform} bundle holds react-hook-form once`, () => {
+        assert.equal(sourcesOf(platform).filter((source) => source.includes("/react-hook-form/")).length, 1);
     });
 }
