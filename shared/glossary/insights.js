@@ -33,7 +33,7 @@ export default {
     },
     sleepDebt: {
         title: "Sleep debt",
-        text: "What your recent nights fall short of your need, added up. Your need is taken to be your usual sleep, but at least 7 and at most 9 hours.",
+        text: "What your recent nights fall short of your need, added up. Your need is set each Monday to your usual night of the four weeks before last week, but to at least 7 and at most 9 hours.",
     },
     easyRuns: {
         title: "Easier runs",

@@ -2,11 +2,13 @@ import { addDays, dayRange } from "../time/days.js";
 import { BASELINE_DAYS, hrvWeek, normalRange, standing } from "./baseline.js";
 import { bodyEnergyOf } from "./bodyEnergy.js";
 import { LOAD_DAYS, readinessOn } from "./readiness.js";
+import { SLEEP_NEED_DAYS } from "./sleepNeed.js";
 
 const RANGED_MEASURES = ["readiness", "sleepMin", "hrvMs", "restingHr", "bodyEnergy", "stress"];
 const CARD_MEASURES = [...RANGED_MEASURES, "weightKg", "bodyFatPct"];
 
-/** How far back a report looks for loads: its normal range needs four weeks of earlier readiness scores. */
+// How far back a report looks: its normal range needs four weeks of earlier readiness scores.
+export const REPORT_HEALTH_DAYS = BASELINE_DAYS + SLEEP_NEED_DAYS;
 export const REPORT_LOAD_DAYS = BASELINE_DAYS + LOAD_DAYS;
 
 function cardOf(days, measure, day) {
@@ -21,7 +23,7 @@ function cardOf(days, measure, day) {
 
 /** All that the daily cards show for one day. */
 export function dayReport({ days, loads, day: date }) {
-    const firstNeeded = addDays(date, -2 * BASELINE_DAYS);
+    const firstNeeded = addDays(date, -REPORT_HEALTH_DAYS);
     const near = days.filter((row) => row.date >= firstNeeded && row.date <= date);
     const scored = dayRange(addDays(date, -BASELINE_DAYS), date).map((day) => {
         const row = near.find((candidate) => candidate.date === day) ?? { date: day };

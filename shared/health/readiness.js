@@ -1,12 +1,12 @@
 // The method is in docs/health.md.
 import { clamp, mean, sum } from "../arithmetic.js";
 import { addDays } from "../time/days.js";
-import { BASELINE_DAYS, daysBefore, deviationOf, FEWEST_BASELINE_READINGS, normalRange } from "./baseline.js";
+import { BASELINE_DAYS, daysBefore, deviationOf, FEWEST_BASELINE_READINGS } from "./baseline.js";
+import { sleepNeedMin } from "./sleepNeed.js";
 
 export const ORDINARY_SCORE = 70;
 export const LOAD_DAYS = 42;
 
-const SLEEP_NEED_MIN = { least: 420, assumed: 450, most: 540 };
 const RECENT_LOAD_WEIGHTS = [0.5, 0.3, 0.2];
 // Without a floor, a beginner's first jog would be many times their usual load.
 const LEAST_USUAL_LOAD = 30;
@@ -34,14 +34,9 @@ function restingHrFactor(days, day) {
     return restingHr && factor("restingHr", -5 * restingHr.deviations, -20, 5, restingHr);
 }
 
-export function sleepNeedMin(days, day) {
-    const { least, assumed, most } = SLEEP_NEED_MIN;
-    return clamp(normalRange(days, "sleepMin", day)?.usual ?? assumed, least, most);
-}
-
 function sleepFactor(days, day) {
     if (!Number.isFinite(day.sleepMin)) return null;
-    const need = sleepNeedMin(days, day);
+    const need = sleepNeedMin(days, day.date);
     return factor("sleepMin", (8 * (day.sleepMin - need)) / 60, -30, 8, { value: day.sleepMin, usual: need });
 }
 

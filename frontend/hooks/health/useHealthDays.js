@@ -3,8 +3,8 @@ import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { outbox } from "../../../backend/outbox/outbox.js";
 import { overlayRows } from "../../../shared/data/overlayWrites.js";
-import { BASELINE_DAYS } from "../../../shared/health/baseline.js";
 import { currentDays } from "../../../shared/health/currentDays.js";
+import { REPORT_HEALTH_DAYS } from "../../../shared/health/dayReport.js";
 import { summaryDays } from "../../../shared/health/summary.js";
 import { latestHealthDays, latestHealthYears } from "../../../shared/queries/health.js";
 import { addDays } from "../../../shared/time/days.js";
@@ -31,7 +31,7 @@ export default function useHealthDays(day, { allYears = false } = {}) {
     const usualYears = latestHealthYears({ uid });
     const recentYears = useQuery(usualYears);
     const oldestLoaded = recentYears.data[usualYears.limit - 1]?.year;
-    const needsOlder = oldestLoaded && (allYears || addDays(day, -2 * BASELINE_DAYS) < `${oldestLoaded}-01-01`);
+    const needsOlder = oldestLoaded && (allYears || addDays(day, -REPORT_HEALTH_DAYS) < `${oldestLoaded}-01-01`);
     const everyYear = useQuery(needsOlder ? latestHealthYears({ uid, count: ALL_YEARS }) : null);
     const years = everyYear.data.length > 0 ? everyYear.data : recentYears.data;
 

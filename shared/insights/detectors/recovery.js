@@ -1,6 +1,6 @@
 import { mean, median } from "../../arithmetic.js";
 import { BASELINE_DAYS, daysBefore, normalRange } from "../../health/baseline.js";
-import { sleepNeedMin } from "../../health/readiness.js";
+import { sleepNeedMin } from "../../health/sleepNeed.js";
 import { addDays, dayRange } from "../../time/days.js";
 import { formatDurationWords, formatNumber } from "../../units/format.js";
 import { figure, percent } from "../figures.js";
@@ -89,7 +89,7 @@ export function raisedRestingHr(history) {
 export function sleepDebt(history) {
     const nights = lastReadings(history, "sleepMin", SLEEP.days).map(({ sleepMin }) => sleepMin);
     if (nights.length < SLEEP.fewest) return null;
-    const needMin = Math.round(sleepNeedMin(history.healthDays, { date: addDays(history.today, -6) }));
+    const needMin = sleepNeedMin(history.healthDays, history.today);
     const sleptMin = Math.round(mean(nights));
     // The median keeps one lost night from counting as a pattern.
     if (needMin - sleptMin < SLEEP.shortMin || needMin - median(nights) < SLEEP.shortMin / 2) return null;
