@@ -31,7 +31,7 @@ export function underFuelling(history) {
     const [eaten, burned] = ["eaten", "burned"].map((field) => Math.round(mean(short.map((day) => day[field]))));
     return {
         title: "You eat too little on heavy days",
-        body: `On ${short.length} of your last ${days.length} heavy days with food logged, you ate about ${formatQuantity(burned - eaten, "kcal")} less than you burned.`,
+        body: `On ${short.length === days.length ? "each" : short.length} of your last ${days.length} heavy days with food logged, you ate about ${formatQuantity(burned - eaten, "kcal")} less than you burned.`,
         next: inViewOfRace(
             history,
             "Add carbohydrate before and during long sessions, and a meal soon after.",
@@ -95,12 +95,12 @@ export function missedWorkouts(history) {
     const missed = due.filter(({ isDone }) => !isDone);
     if (missed.length < MISSED.fewest || missed.length < MISSED.share * due.length) return null;
     const advice = missed.some(({ isAssigned }) => isAssigned)
-        ? "Don't make them up. Tell your coach, so that the plan can fit your week."
+        ? "Don't make them up. Tell your coach which days really are free."
         : "Don't make them up. Plan fewer sessions, on the days that really are free.";
     return {
         title: "Your plan and your week have drifted apart",
-        body: `${missed.length} of the ${due.length} workouts planned in the last ${WORKOUT_DAYS} days were not done.`,
-        next: inViewOfRace(history, advice, "A plan that you can keep is the surest way to"),
+        body: `You missed ${missed.length === due.length ? "all" : missed.length} of the ${due.length} workouts of the last ${WORKOUT_DAYS} days.`,
+        next: inViewOfRace(history, advice, "Steady training is the surest way to"),
         figures: [
             figure("Planned", due.length, "count", "missedWorkouts"),
             figure("Missed", missed.length, "count", "missedWorkouts"),

@@ -36,7 +36,7 @@ function heavyStart(history) {
     if (loads.filter(Boolean).length < days || sum(loads) < weekLoad || loads.at(-1) < dayLoad) return null;
     return {
         title: "A hard day on top of a heavy week",
-        body: `A day with a load of ${formatNumber(loads.at(-1))} brought the last 7 days to ${formatNumber(sum(loads))}. Your log is too short to show whether you are used to that.`,
+        body: `Its load of ${formatNumber(loads.at(-1))} brought the last 7 days to ${formatNumber(sum(loads))}. Your log is too short to show whether you are used to that.`,
         next: inViewOfRace(history, "Take a rest day before the next hard one.", "That keeps you in one piece for"),
         figures: [
             figure("Hard day", loads.at(-1), "count", "load"),
@@ -53,7 +53,7 @@ export function loadSpike(history) {
     if (week.change < SPIKE.change || week.recent - week.usual < SPIKE.load) return null;
     return {
         title: "Your load has jumped",
-        body: `The last 7 days carried ${percent(week.change)} more load than your usual week. Legs adapt more slowly than that.`,
+        body: `The last 7 days were ${percent(week.change)} above your usual week. Legs adapt more slowly than that.`,
         next: inViewOfRace(history, "Take a rest day, then keep two days easy.", "That keeps you in one piece for"),
         figures: weekFigures(week),
         chart: loadBars(history, 21),
@@ -65,13 +65,18 @@ export function noRestDay(history) {
     const lastDay = lastCountedDay(history);
     const streak = daysWithoutRest(history.loads, lastDay);
     if (streak <= LONGEST_STREAK_DAYS) return null;
+    const lightest = Math.min(...valuesOf(dailyLoads(history.loads, lastDay, streak)));
     return {
         title: `${streak} days without a rest`,
-        body: `You have trained on each of the last ${streak} days. Fitness is built in the pauses between sessions.`,
-        next: inViewOfRace(history, "Take a full day off before your next hard session.", "It costs you nothing for"),
+        body: `Even the lightest of them had a load of ${formatNumber(lightest)}. Your body needs pauses to grow stronger.`,
+        next: inViewOfRace(
+            history,
+            "Take a full day off before your next hard session.",
+            "You will lose no fitness for",
+        ),
         figures: [
             figure("Days in a row", streak, "count", "trainingStreak"),
-            figure("Lightest day", Math.min(...valuesOf(dailyLoads(history.loads, lastDay, streak))), "count", "load"),
+            figure("Lightest day", lightest, "count", "load"),
         ],
         chart: loadBars(history),
         link,
@@ -90,8 +95,12 @@ export function monotony(history) {
     if (Math.min(...loads) < LEAST_TRAINING_LOAD || monotonyOf(loads) < MONOTONY.high) return null;
     return {
         title: "Every day looks the same",
-        body: `Each of the last 7 days had a load near ${formatNumber(mean(loads))}. Without light days, tiredness never clears.`,
-        next: inViewOfRace(history, "Take a day off, then alternate hard and easy days.", "You will gain more before"),
+        body: `Each of the last 7 days had a load near ${formatNumber(mean(loads))}. Tiredness never clears that way.`,
+        next: inViewOfRace(
+            history,
+            "Take a day off, then alternate hard and easy sessions.",
+            "You will gain more before",
+        ),
         figures: [
             figure("Monotony", monotonyOf(loads), "ratio", "monotony"),
             figure("Last 7 days", sum(loads), "count", "weeklyLoad"),

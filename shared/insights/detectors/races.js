@@ -40,7 +40,7 @@ export function neglectedDiscipline(history) {
         ...about(race),
         title: `Your triathlon needs more ${named("label").join(" and ")}`,
         body: `In the last ${NEGLECT.days} days you did little or no ${named("label").join(" or ")}, and ${raceInWords(race)} asks for all three sports.`,
-        next: `Swap in a ${named("noun").join(" and a ")} this week, and keep it up every week until the race.`,
+        next: `Swap in a ${named("noun").join(" and a ")} every week from now until the race.`,
         figures: trained.map(({ sport, legs }) => figure(SPORTS[sport].label, secondsOf(legs), "time", "movingTime")),
     };
 }
@@ -133,7 +133,7 @@ export function raceWeek(history) {
     return {
         ...about(race),
         title: "It is race week",
-        body: `${raceInWords(race)} is almost here. No session can add fitness now, but sleep and routine still help.`,
+        body: `No training can add fitness before ${raceInWords(race)}, but sleep and preparation still help.`,
         next: `Keep sessions short and try nothing new. ${routines.length > 0 ? preparation : "Write a pre-race routine, so that nothing is forgotten."}`,
         figures: [
             raceDay(race),

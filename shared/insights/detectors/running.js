@@ -39,7 +39,7 @@ export function easyTooHard(history) {
         next: inViewOfRace(
             history,
             `Keep most runs under ${high} bpm, even if that means walking the hills.`,
-            "You will have more left for the sessions that count for",
+            "That saves your legs for the hard sessions before",
         ),
         figures: [
             figure("Easier runs", easyHr, "bpm", "easyRuns"),

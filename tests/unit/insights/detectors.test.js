@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import glossary from "../../../shared/glossary/index.js";
+import { dayReport } from "../../../shared/health/dayReport.js";
 import { monotonyOf } from "../../../shared/insights/detectors/load.js";
 import { figureText } from "../../../shared/insights/figures.js";
 import findPatterns from "../../../shared/insights/findPatterns.js";
@@ -14,6 +15,9 @@ import { raceOf } from "../../support/progress.js";
 const patternsIn = (changes) => findPatterns(plainHistory(changes)).map(({ pattern }) => pattern);
 const race = (daysToGo, fields) => ({ ...raceOf({ date: dayAgo(-daysToGo), targetSec: null, ...fields }), id: "race" });
 const everyOtherDay = (changesOn) => (daysAgo) => daysAgo % 2 === 0 && daysAgo > 0 && changesOn(daysAgo);
+const findings = PLANTED_PATTERNS.flatMap((pattern) =>
+    [1, 2, 3, 4].flatMap((seed) => findPatterns(historyOn(plantedLife(pattern, seed)))),
+);
 
 test("of 200 planted patterns at least 90 % are found, and at most 5 % of healthy days get a warning", () => {
     const shares = Object.values(foundShares(500_000, 10));
@@ -23,9 +27,6 @@ test("of 200 planted patterns at least 90 % are found, and at most 5 % of health
 });
 
 test("every finding has whole sentences, evidence with a glossary entry, and nothing that Firestore refuses", () => {
-    const findings = PLANTED_PATTERNS.flatMap((pattern) =>
-        [1, 2, 3, 4].flatMap((seed) => findPatterns(historyOn(plantedLife(pattern, seed)))),
-    );
     assert.equal(new Set(findings.map(({ pattern }) => pattern)).size, PLANTED_PATTERNS.length);
     assert.deepEqual([...new Set(findings.map(({ kind }) => kind))].sort(), ["pattern", "push", "race", "rest"]);
     for (const { title, body, next, figures, chart = null, link } of findings) {
@@ -34,6 +35,27 @@ test("every finding has whole sentences, evidence with a glossary entry, and not
         assert.ok(figures.length > 0 && figures.every(({ term }) => glossary[term]), title);
         assert.deepEqual(JSON.parse(JSON.stringify([figures, chart, link])), [figures, chart, link]);
     }
+});
+
+test("no card states a figure or a phrase twice", () => {
+    for (const { title, body, next } of findings) {
+        for (const number of title.match(/\d+/g) ?? []) assert.doesNotMatch(body, new RegExp(`\\b${number}\\b`));
+        assert.doesNotMatch(body, /\b(\d+) of (your last|the) \1\b/);
+        assert.doesNotMatch(`${title} ${body} ${next}`, /\b(\w+ \w+ \w+)\b.*\b\1\b/i);
+    }
+});
+
+test("readiness and the sleep card show one sleep need, which short nights do not lower while the card is up", () => {
+    const history = plainHistory({ morningOn: (daysAgo) => ({ sleepMin: daysAgo < 9 ? 350 : 500 - daysAgo }) });
+    const needs = [0, 1, 2].map(dayAgo).flatMap((day) => {
+        const card = findPatterns({ ...history, today: day }).find(({ pattern }) => pattern === "sleepDebt");
+        const { factors } = dayReport({ days: history.healthDays, loads: history.loads, day }).readiness;
+        return [
+            card.figures.find(({ label }) => label === "You need").value / 60,
+            factors.find(({ name }) => name === "sleepMin").usual,
+        ];
+    });
+    assert.deepEqual(needs, Array(6).fill(475));
 });
 
 test("a steady athlete, an empty account and a first few days hear nothing", () => {
