@@ -264,6 +264,14 @@ test("no name, e-mail or coordinates go to the AI service, and titles and notes 
     assert.deepEqual([latestActivities[0].title, races[0].name], [order, order]);
 });
 
+test("a figure that the AI service invents is neither answered nor kept", async () => {
+    const user = await coached({ mode: "ai" });
+    await behave("invent");
+    const exchange = await user.ask("Today?");
+    assert.match(exchange.answer, /load of 25 to 50\..*start gently\.\n\nPart of this answer was left out/);
+    assert.deepEqual(await user.chat(), [exchange]);
+});
+
 test("a reply that diagnoses is replaced by a referral", async () => {
     const user = await coached({ mode: "ai" });
     user.context.gateways.ai.complete = async () => "You likely have a stress fracture.";

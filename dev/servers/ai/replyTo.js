@@ -5,28 +5,27 @@ const sentences = (...parts) => parts.flat().filter(Boolean).join(" ");
 
 function aboutRaces({ races }) {
     if (races.length === 0) return "You have no race ahead. Add one, and I will plan toward it.";
-    return races.map(({ name, daysToGo, target, predicted }) =>
+    return races.map(({ name, when, target, predicted }) =>
         sentences(
-            `${name} is ${["today", "tomorrow"][daysToGo] ?? `in ${daysToGo} days`}.`,
+            `${name} is ${when}.`,
             predicted && `Your recent running predicts ${predicted}${target ? `, against a target of ${target}` : ""}.`,
         ),
     );
 }
 
 function aboutRecovery({ recovery: { readinessToday, normal, days } }) {
-    const { sleepMin, hrvMs } = days.at(-1) ?? {};
+    const { sleep, hrv } = days.at(-1) ?? {};
     if (days.length === 0) return "I have no readings from this week. Sync a watch, or add them under Health.";
     return [
         readinessToday ? `Your readiness today is ${readinessToday}.` : "There is no readiness score for today.",
-        hrvMs && normal.hrvMs && `Your latest HRV is ${hrvMs} ms, against a normal ${normal.hrvMs} ms.`,
-        sleepMin && `You last slept ${(sleepMin / 60).toFixed(1)} hours.`,
+        hrv && normal.hrv && `Your latest HRV is ${hrv}, against a normal ${normal.hrv}.`,
+        sleep && `You last slept ${sleep}.`,
     ];
 }
 
 function aboutFood({ loggedFood }) {
-    const [heaviest] = [...loggedFood].sort((a, b) => b.burnedKcal - a.burnedKcal);
-    if (!heaviest) return "You have logged no food this week, so I can't tell.";
-    return `On your heaviest logged day this week you ate ${heaviest.eatenKcal} kcal and burned ${heaviest.burnedKcal} kcal.`;
+    if (loggedFood.length === 0) return "You have logged no food this week, so I can't tell.";
+    return loggedFood.slice(-2).map(({ date, eaten, burned }) => `On ${date} you ate ${eaten} and burned ${burned}.`);
 }
 
 const aboutWeek = ({ load, weeklyGoals }) => [

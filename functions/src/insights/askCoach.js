@@ -11,7 +11,7 @@ import { localDay } from "../../../shared/time/days.js";
 import accountExists from "../common/accountExists.js";
 import readDocument from "../common/readDocument.js";
 import readRows from "../common/readRows.js";
-import { diagnoses } from "./checkWording.js";
+import checkedReply from "./checkedReply.js";
 import { chatMessages } from "./prompts.js";
 import { countQuestion, giveQuestionBack } from "./questionCount.js";
 import readHistory from "./readHistory.js";
@@ -20,8 +20,6 @@ import summariseAthlete from "./summariseAthlete.js";
 
 const REMEMBERED_EXCHANGES = 5;
 const LATEST_ACTIVITIES = 6;
-const REFERRAL =
-    "I can't tell what is causing that: only a doctor can. Until you have seen one, stop anything that hurts or makes you feel worse. For chest pain, fainting or trouble breathing, get urgent help.";
 
 async function readConversation({ db, clock }, athlete, today, insightId) {
     const { id: uid } = athlete;
@@ -63,10 +61,10 @@ async function run(context, { uid, input: { id, text, insightId } }) {
     const today = localDay(clock.now(), athlete.timeZone);
     await countQuestion(db, uid, today);
     try {
-        const { summary, earlier } = await readConversation(context, athlete, today, insightId);
-        const reply = await gateways.ai.complete(chatMessages({ summary, earlier, question: text }, athlete));
-        const answer = diagnoses(reply) ? REFERRAL : reply;
-        const about = summary.cardAskedAbout?.title ?? null;
+        const conversation = { ...(await readConversation(context, athlete, today, insightId)), question: text };
+        const reply = await gateways.ai.complete(chatMessages(conversation, athlete));
+        const answer = checkedReply(reply, conversation);
+        const about = conversation.summary.cardAskedAbout?.title ?? null;
         return await keepExchange(db, uid, { id, question: text, about, answer, createdAt: clock.now() });
     } catch (error) {
         logger.warn("The coach could not answer", { uid, reason: error.message });

@@ -9,7 +9,8 @@ const CARD_TASK = `Reword the finding as a card. Name the pattern, and say what 
 Use only figures that stand in the finding, exactly as they are written there. Do not round, convert or work out any other.
 Reply with one JSON object and nothing else: {"title": "at most 60 characters", "body": "one or two sentences", "next": "one or two sentences"}.`;
 
-const CHAT_TASK = `The first message is a summary of the athlete. Answer their last question in at most 120 words, from that summary, in its units and with their races and goals in mind. Say so when the data does not tell, and invent no figures.
+const CHAT_TASK = `The first message is a summary of the athlete. Answer their last question in at most 120 words, from that summary, in its units and with their races and goals in mind. Say so when the data does not tell.
+Quote the athlete's figures as the summary has them, and work out no others. Give advice as a command in a sentence of its own, such as "Run 30 minutes easy."
 Agree with the summary's advice for today. A workout that a human coach assigned stands: refer to it, and send doubts to that coach.
 Keep to training, recovery, food and racing.`;
 
