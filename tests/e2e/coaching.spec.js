@@ -158,12 +158,15 @@ test("a coach's open screens and stored copies go with the link, also if it ende
 }) => {
     const coach = await newCoach();
     const draft = twoRepeatsRun({ startAt: Date.now() - DAY_MS });
-    await addActivity(liveContext, { athlete, draft, fields: { title: "Secret session" } });
+    await addActivity(liveContext, { athlete, draft, fields: { title: "Secret session", visibility: "followers" } });
     const isOnPhone = () => phoneHolds(page, "Secret session");
 
     async function openActivity() {
         await linkCoach(liveContext, coach, athlete);
         await openAs(page, coach, `/coaching/${athlete.id}`);
+        await named(page, "article", "Test Athlete").getByText("Test Athlete").click();
+        await expect(page.getByRole("article", { name: "Secret session" })).toBeVisible();
+        await press(page, "Back");
         await pick(page, "Activities");
         await page.getByRole("link", { name: "Secret session" }).click();
         await expect(page.getByRole("heading", { name: "Secret session" })).toBeVisible();

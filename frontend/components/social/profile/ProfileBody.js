@@ -3,11 +3,13 @@ import Footprints from "lucide-react-native/icons/footprints";
 import Lock from "lucide-react-native/icons/lock";
 import Pencil from "lucide-react-native/icons/pencil";
 import { StyleSheet, View } from "react-native";
+import { isActive } from "../../../../shared/coaching/links.js";
 import {
     followedActivitiesByStart,
     ownActivitiesByStart,
     publicActivitiesByStart,
 } from "../../../../shared/queries/social.js";
+import useLinks from "../../../hooks/coaching/useLinks.js";
 import usePagedQuery from "../../../hooks/data/usePagedQuery.js";
 import { space } from "../../../theme/index.js";
 import Button from "../../common/Button.js";
@@ -25,9 +27,9 @@ const OWN = {
     query: ownActivitiesByStart,
     empty: { icon: Footprints, title: "No activities yet", message: "Record or import one, and it shows here." },
 };
-const FOLLOWED = {
+const FOLLOWED_OR_COACHED = {
     query: ({ uid, ...range }) => followedActivitiesByStart({ ownerIds: [uid], ...range }),
-    empty: { icon: Footprints, title: "No activities yet", message: "What they share shows here and in your Feed." },
+    empty: { icon: Footprints, title: "No activities yet", message: "What they share shows here." },
 };
 const STRANGER = {
     query: publicActivitiesByStart,
@@ -36,7 +38,8 @@ const STRANGER = {
 
 export default function ProfileBody({ profile, isOwn, isFollowed }) {
     const navigation = useNavigation();
-    const other = isFollowed ? FOLLOWED : STRANGER;
+    const isCoached = useLinks("coach").data.some((link) => link.athleteId === profile.id && isActive(link));
+    const other = isFollowed || isCoached ? FOLLOWED_OR_COACHED : STRANGER;
     const { query, empty } = isOwn ? OWN : other;
     const queryFrom = (range) => query({ uid: profile.id, ...range });
     const paged = usePagedQuery(queryFrom({ sinceAt: 0, limit: PAGE_SIZE }));
@@ -56,7 +59,7 @@ export default function ProfileBody({ profile, isOwn, isFollowed }) {
                 ) : (
                     <TieControls uid={profile.id} />
                 )}
-                {(isOwn || isFollowed || activities.length > 0) && <RecentTotals queryFrom={queryFrom} />}
+                {(isOwn || other !== STRANGER || activities.length > 0) && <RecentTotals queryFrom={queryFrom} />}
             </View>
             {isOwn && <OwnLinks />}
             <Heading inset title="Activities" />
