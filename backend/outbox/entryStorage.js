@@ -6,9 +6,16 @@ const LARGEST_INLINE = 2000;
 export default function entryStorage({ storage, files, uid }) {
     const prefix = `outbox/${uid}/`;
     const fileOf = (id, part) => `users/${uid}/outbox/${id}.${part}.json`;
-    const readPart = async (id, part) => JSON.parse(await files.read(fileOf(id, part)));
+    // A power cut can leave a file empty or cut short, though its write had returned.
+    const readPart = (id, part) =>
+        files
+            .read(fileOf(id, part))
+            .then(JSON.parse)
+            .catch(() => null);
+    const removeParts = (id) => Promise.all(["body", "bulk"].map((part) => files.remove(fileOf(id, part))));
 
-    async function save(entry) {
+    async function save(entry, bulk) {
+        if (bulk.length > 0) await files.write(fileOf(entry.id, "bulk"), JSON.stringify(bulk));
         const { writes, payload, followedBy, ...head } = entry;
         const body = JSON.stringify({ writes, payload, followedBy });
         const inFile = body.length > LARGEST_INLINE;
@@ -19,24 +26,29 @@ export default function entryStorage({ storage, files, uid }) {
 
     async function revive([, text]) {
         const entry = JSON.parse(text);
-        return entry.inFile ? { writes: [], ...entry, ...(await readPart(entry.id, "body")) } : entry;
+        if (!entry.inFile) return entry;
+        return { ...entry, ...((await readPart(entry.id, "body")) ?? { writes: [], isLost: true }) };
     }
 
     return {
         /** Stores a new entry, and returns it without its bulk writes, which stay on disk until they are needed. */
         async add({ writes, ...rest }) {
             const bulk = writes.filter((write) => write.bulk);
-            if (bulk.length > 0) await files.write(fileOf(rest.id, "bulk"), JSON.stringify(bulk));
             const entry = {
                 ...rest,
                 writes: writes.map((write) => (write.bulk ? { path: write.path, bulk: true } : write)),
             };
-            await save(entry);
+            await save(entry, bulk).catch(async (error) => {
+                await removeParts(entry.id);
+                throw error;
+            });
             // What is sent now is then exactly what would be sent after a restart.
             return JSON.parse(JSON.stringify(entry));
         },
 
+        /** The whole entry, or null if a part of it is lost. */
         async withBulk(entry) {
+            if (entry.isLost) return null;
             if (!entry.writes.some((write) => write.bulk)) return entry;
             const bulk = await readPart(entry.id, "bulk");
             return bulk && { ...entry, writes: entry.writes.map((write) => (write.bulk ? bulk.shift() : write)) };
@@ -50,7 +62,7 @@ export default function entryStorage({ storage, files, uid }) {
 
         async remove({ id }) {
             await storage.removeItem(prefix + id);
-            await Promise.all(["body", "bulk"].map((part) => files.remove(fileOf(id, part))));
+            await removeParts(id);
         },
     };
 }

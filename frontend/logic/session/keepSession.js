@@ -6,18 +6,12 @@ import withPendingWrites from "../../../backend/data/pendingWrites.js";
 import { forgetCopiesOfSignedOut } from "../../../backend/data/storedCopies.js";
 import { openOutbox, outbox } from "../../../backend/outbox/outbox.js";
 import { athletePath } from "../../../shared/account/paths.js";
-import { navigationRef } from "../../navigation/navigationRef.js";
 import { keepMinutes } from "../../state/minuteStore.js";
 import { getServices } from "../../state/services.js";
 import { PHASE, useSessionStore } from "../../state/sessionStore.js";
-import { notifyError } from "../../utils/notify.js";
+import announceRefusal from "./announceRefusal.js";
 
 const PHASE_WITHOUT_ATHLETE = { loading: PHASE.loading, ready: PHASE.onboarding };
-
-function announceRefusal({ label }) {
-    const action = { label: "Review", onPress: () => navigationRef.navigate("Outbox") };
-    notifyError(`The server refused "${label}". It is still on this phone.`, { action });
-}
 
 function beginSession(uid, workers) {
     connection.uid = uid;

@@ -23,6 +23,11 @@ async function askToDiscard(entry) {
     }
 }
 
+function stateOf({ refusal }) {
+    if (refusal === "data-loss") return "Damaged on this phone";
+    return refusal ? "Refused by the server" : "Waiting";
+}
+
 function EntryRow({ entry }) {
     const savedAt = formatInstant(entry.queuedAt, useAthlete().timeZone, useToday());
     const discard = useAction(() => askToDiscard(entry));
@@ -31,7 +36,7 @@ function EntryRow({ entry }) {
             icon={entry.refusal ? CircleAlert : CloudUpload}
             color={entry.refusal ? "danger" : "primary"}
             title={entry.label}
-            subtitle={`${entry.refusal ? "Refused by the server" : "Waiting"} · ${savedAt}`}
+            subtitle={`${stateOf(entry)} · ${savedAt}`}
         >
             {Boolean(entry.refusal) && <ActionPill label="Retry" onPress={() => retryEntry(entry.id)} />}
             <IconButton icon={Trash} label={`Discard ${entry.label}`} onPress={discard.run} />
