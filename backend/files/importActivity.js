@@ -3,11 +3,13 @@ import { tombstonePath } from "../../shared/account/paths.js";
 import activityDocuments from "../../shared/activities/activityDocuments.js";
 import { activityPath } from "../../shared/activities/paths.js";
 import { checkClaim, claimPath } from "../../shared/files/claims.js";
+import importedFields from "../../shared/files/importedFields.js";
 import activityEntry from "../activities/activityEntry.js";
 import newActivityId from "../activities/newActivityId.js";
 import { connection } from "../connection.js";
 import { connectivity, isOnline } from "../data/connectivity.js";
 import fetchDocument from "../data/fetchDocument.js";
+import { uploadEntries } from "../media/uploads.js";
 import { defineSender, enqueue, outbox } from "../outbox/outbox.js";
 import { addToBatch } from "../outbox/sendDocuments.js";
 
@@ -15,6 +17,13 @@ const KIND = "importedActivity";
 
 /** The imported activities that still wait in the outbox. */
 export const unsentImports = () => outbox.getState().entries.filter((entry) => entry.kind === KIND);
+
+/** The uploads of imported photos and videos, whether their activity is sent or not. They share its refusal. */
+export const unsentImportUploads = () =>
+    outbox
+        .getState()
+        .entries.flatMap((entry) => entry.followedBy?.map((each) => ({ ...each, refusal: entry.refusal })) ?? entry)
+        .filter((entry) => entry.importId);
 
 const isBeingDeleted = (path) => outbox.getState().writes.some((write) => write.path === path && write.remove);
 
@@ -62,10 +71,11 @@ export default async function importActivity({ draft, athlete, fields = {}, isAu
         id: activityId,
         draft,
         athlete,
-        fields: { ...fields, ...draft.choices },
+        fields: importedFields(fields, draft, athlete),
         now,
     });
-    const payload = { ...claim, activityId, importId: fields.importId };
-    await enqueue({ ...activityEntry(documents), kind: KIND, payload });
+    const { title, media, importId } = documents[0].data;
+    const followedBy = uploadEntries({ id: activityId, title }, media).map((upload) => ({ ...upload, importId }));
+    await enqueue({ ...activityEntry(documents), kind: KIND, payload: { ...claim, activityId, importId }, followedBy });
     return activityId;
 }

@@ -1,5 +1,7 @@
+import forgetMedia from "../media/forgetMedia.js";
 import { deleteLogEntry } from "../outbox/logEntries.js";
 import { discardEntry, outbox } from "../outbox/outbox.js";
+import { unsentImportUploads } from "./importActivity.js";
 
 const carries = (value, importId) =>
     value?.importId === importId ||
@@ -9,9 +11,11 @@ const carries = (value, importId) =>
 export default async function takeBackImport({ id, name }) {
     await deleteLogEntry("imports", id, `Undoing the import of ${name}`);
     const { entries } = outbox.getState();
+    const uploads = unsentImportUploads().filter(({ importId }) => importId === id);
     const unsent = entries.filter(({ writes }) => carries(writes, id));
     const isEdit = (entry) => entry.writes[0]?.update && unsent.some(({ subject }) => subject === entry.subject);
     // Last first, or an edit would be sent as soon as the save before it is gone.
     for (const entry of entries.filter((each) => unsent.includes(each) || isEdit(each)).reverse())
         await discardEntry(entry.id);
+    for (const { payload } of uploads) await forgetMedia(payload.activityId, [payload.mediaId]);
 }

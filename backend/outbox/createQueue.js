@@ -44,9 +44,12 @@ export default function createQueue({ store, send, onChange, onSent, onRefused, 
             return entry.id;
         });
 
-    async function addFollowers({ followedBy = [], queuedAt }) {
+    async function addFollowers({ id, followedBy = [], queuedAt }) {
         const isNew = (follower) => !entries.some(({ subject }) => subject === follower.subject);
-        for (const follower of followedBy.filter(isNew)) await add({ ...follower, queuedAt });
+        for (const follower of followedBy.filter(isNew)) {
+            // An entry that was discarded on its way takes its followers along.
+            if (entries.some((entry) => entry.id === id)) await add({ ...follower, queuedAt });
+        }
     }
 
     const drop = (entry) =>

@@ -5,6 +5,7 @@ const MEGABYTE = 1024 * 1024;
 
 export const MAX_FIT_BYTES = 16 * MEGABYTE;
 export const MAX_XML_BYTES = 64 * MEGABYTE;
+const MAX_MEDIA_BYTES = 250 * MEGABYTE;
 const MAX_ARCHIVE_FILES = 50_000;
 const MAX_ARCHIVE_LEVELS = 3;
 const MAX_INNER_ARCHIVE_BYTES = 4096 * MEGABYTE;
@@ -13,6 +14,10 @@ export function checkSize(bytes, limit) {
     if (bytes <= limit) return;
     const [fit, xml] = [MAX_FIT_BYTES / MEGABYTE, MAX_XML_BYTES / MEGABYTE];
     throw new FileError(`This file is too large. The limit is ${fit} MB for FIT and ${xml} MB for GPX and TCX.`);
+}
+
+export function checkMediaSize(bytes) {
+    if (bytes > MAX_MEDIA_BYTES) throw new FileError(`It is larger than ${MAX_MEDIA_BYTES / MEGABYTE} MB.`);
 }
 
 export function checkFileCount(count) {

@@ -1,4 +1,5 @@
 import { unzipSync, zipSync } from "fflate";
+import writeFitWorkout from "../../shared/files/fit/writeFitWorkout.js";
 import readWorkoutFile from "../../shared/files/readWorkoutFile.js";
 import { expect, openAs, setAirplaneMode, shoot, test } from "../support/browser.js";
 import { field, figure, press } from "../support/controls.js";
@@ -36,6 +37,13 @@ test("case: of four files two import and two are listed with reasons; a second r
     await press(page, "Undo the import of 4 files");
     await press(page.getByRole("alertdialog"), "Undo import");
     await savedActivities(athlete, 0);
+
+    const steps = [{ kind: "interval", durationSec: 1200, distanceM: null, targetType: "none" }];
+    await chooseFiles(page, "Choose files", {
+        "tempo.fit": writeFitWorkout({ name: "Tempo", sport: "running", steps }, Date.now()),
+    });
+    await expect(figure(page, "Workouts")).toContainText("1");
+    await expect(figure(page, "Activities")).toBeHidden();
 });
 
 test("offline, a file without a date waits through a restart for one, and is sent on reconnecting", async ({

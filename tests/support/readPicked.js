@@ -3,13 +3,14 @@ import walkFiles from "../../shared/files/archive/walkFiles.js";
 import readWorkoutFile from "../../shared/files/readWorkoutFile.js";
 import memoryDocuments from "./memoryDocuments.js";
 
-/** Walks `{ name: content }` as an import does. Each file found comes back with its `contents` or its `error`. */
+/** Walks `{ name: content }` as an import does. Each file found comes back with its `contents`, `draft` or `error`. */
 export default async function readPicked(files, { resumeAfter = 0 } = {}) {
     const { offer, documents, stored } = memoryDocuments();
     const found = [];
     async function visit(file) {
         try {
-            found.push(file.draft ? file : { ...file, contents: readWorkoutFile(await file.read()) });
+            if (file.typed) found.push({ ...file, draft: file.typed.toDraft() });
+            else found.push({ ...file, contents: readWorkoutFile(await file.read()) });
         } catch (error) {
             found.push({ ...file, error });
         }

@@ -25,7 +25,7 @@ const SOURCES = [
     },
     {
         icon: Watch,
-        title: "Activities and routes",
+        title: "Activities, routes and workouts",
         subtitle: "FIT, GPX or TCX from any watch, bike computer or planner. FIT keeps the most.",
     },
     {

@@ -26,14 +26,23 @@ function outcomeOf({ added, undated, duplicates }, online) {
     return { icon: CircleAlert, color: "warning", title: "Nothing imported", message: "Try other files." };
 }
 
+/** What an import has come across. One that has met nothing yet shows no row of zeros. */
+function countersOf({ added, health, isFinished, mediaCount, duplicates, failures }) {
+    return [
+        { label: "Activities", count: added.activities },
+        { label: "Media", count: mediaCount },
+        { label: "Routes", count: added.routes },
+        { label: "Workouts", count: added.workouts },
+        { label: "Health days", count: isFinished ? added.healthDays : Object.keys(health).length },
+        { label: "Already here", count: duplicates, term: "alreadyImported" },
+        { label: "Failed", count: failures.length, color: "danger" },
+    ].flatMap(({ count, ...stat }) => (count > 0 ? { ...stat, value: formatNumber(count) } : []));
+}
+
 export default function ImportProgress({ job }) {
     const { isRunning, fileName, waitingFor, fault } = useImportStore();
     const online = useOnline();
-    const stats = [
-        { label: "Activities", value: formatNumber(job.added.activities) },
-        { label: "Already here", value: formatNumber(job.duplicates), term: "alreadyImported" },
-        { label: "Failed", value: formatNumber(job.failures.length), color: job.failures.length ? "danger" : "text" },
-    ];
+    const counters = countersOf(job);
     return (
         <Band>
             {job.isFinished ? (
@@ -56,7 +65,14 @@ export default function ImportProgress({ job }) {
             )}
             {waitingFor in WAITS && <Banner message={WAITS[waitingFor]} />}
             {fault !== null && <Banner tone="danger" message={fault} />}
-            <StatGrid stats={stats} columns={3} size="medium" align="center" />
+            {counters.length > 0 && (
+                <StatGrid
+                    stats={counters}
+                    columns={counters.length === 4 ? 2 : Math.min(3, counters.length)}
+                    size="medium"
+                    align="center"
+                />
+            )}
         </Band>
     );
 }

@@ -4,6 +4,7 @@ import {
     fetchExportPlan,
     fetchRecords,
 } from "../../../backend/files/exportData.js";
+import { exportedMediaPath } from "../../../shared/files/archive/archiveMedia.js";
 import createZipWriter from "../../../shared/files/archive/createZipWriter.js";
 import { MIME_TYPES, safeFileName } from "../../../shared/files/fileNames.js";
 import writeFitActivity from "../../../shared/files/fit/writeFitActivity.js";
@@ -33,7 +34,7 @@ const attachmentsOf = ({ id, title, media }, name) =>
         activityId: id,
         mediaId,
         title,
-        path: `media/${name.replace(/\.fit$/, `-${index + 1}.${extensionOf(mediaId)}`)}`,
+        path: exportedMediaPath(name, index, extensionOf(mediaId)),
     }));
 
 async function addActivities(zip, { isStopped, onDone }) {
@@ -45,7 +46,8 @@ async function addActivities(zip, { isStopped, onDone }) {
         for (const [order, activity] of page.entries()) {
             // The end of the id keeps two Morning Runs of one day apart.
             const name = safeFileName(`${activity.day} ${activity.id.slice(-6)} ${activity.title}`, "fit");
-            if (drafts[order]) await zip.open(`activities/${name}`).end(writeFitActivity(activity, drafts[order]));
+            const bytes = drafts[order] && writeFitActivity(activity, drafts[order], { withLimits: true });
+            if (bytes) await zip.open(`activities/${name}`).end(bytes);
             else leftOut.push(`the FIT file of ${activity.title}`);
             attachments.push(...attachmentsOf(activity, name));
             onDone();

@@ -3,7 +3,7 @@ import readWorkoutFile from "../../../shared/files/readWorkoutFile.js";
 import { NO_IMPORT, useImportStore } from "../../state/importStore.js";
 import { getServices } from "../../state/services.js";
 import { currentAthlete } from "../../state/sessionStore.js";
-import { addActivity } from "./importFile.js";
+import addActivity from "./addActivity.js";
 import { loadJob, newJob, removeJob, showJob, storeJob } from "./importJob.js";
 import runImport, { finishJob } from "./runImport.js";
 

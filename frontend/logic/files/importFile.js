@@ -1,30 +1,18 @@
 import importTemplate from "../../../backend/coaching/importTemplate.js";
 import newId from "../../../backend/data/newId.js";
-import importActivity, { isImported } from "../../../backend/files/importActivity.js";
+import { isImported } from "../../../backend/files/importActivity.js";
 import importRoute from "../../../backend/files/importRoute.js";
 import FileError from "../../../shared/files/FileError.js";
-import withListing from "../../../shared/files/archive/withListing.js";
 import combineReadings from "../../../shared/files/combineReadings.js";
+import withListing from "../../../shared/files/lists/withListing.js";
 import readWorkoutFile from "../../../shared/files/readWorkoutFile.js";
 import { DAY_MS } from "../../../shared/time/days.js";
 import { getServices } from "../../state/services.js";
-
-export async function addActivity(job, draft, athlete) {
-    const fields = { visibility: job.visibility, importId: job.id, isHistory: true };
-    const id = await importActivity({ draft, athlete, fields });
-    count(job, "activities", id);
-    job.lastActivityId = id ?? job.lastActivityId;
-    return id;
-}
-
-function count(job, kind, isNew) {
-    if (isNew) job.added[kind] += 1;
-    else job.duplicates += 1;
-}
+import addActivity from "./addActivity.js";
+import { count } from "./importJob.js";
 
 /** GPX need not name a sport and TCX knows only two, so the file's own name may have to tell. */
-function described(draft, name, listed) {
-    const row = listed?.(draft);
+function described(draft, name, row) {
     if (row) return withListing(draft, row);
     return draft.sport === "other" && /\.(gpx|tcx)/i.test(name) ? withListing(draft, { type: name }) : draft;
 }
@@ -40,10 +28,14 @@ async function setAside(job, { externalId, sport, totals }, { name, bytes }) {
     job.undated.push({ name, uri, size: bytes.length, externalId, sport, elapsedSec: totals.elapsedSec });
 }
 
-async function addContents(job, { name, listed, bytes }, { activities, routes, workouts, health, isWhole }, athlete) {
+async function addContents(job, { name, listed, media, bytes }, contents, athlete) {
+    const { activities, routes, workouts, health, isWhole } = contents;
     const duplicatesBefore = job.duplicates;
     for (const draft of activities) {
-        if (hasDate(draft)) await addActivity(job, described(draft, name, listed), athlete);
+        const row = listed?.(draft);
+        if (row?.toDraft) job.startsWithFile.push(row.startAt);
+        const attached = draft === activities[0] ? media : [];
+        if (hasDate(draft)) await addActivity(job, described(draft, name, row), athlete, attached);
         else await setAside(job, draft, { name, bytes });
     }
     for (const route of routes) {
@@ -68,12 +60,22 @@ async function readContents({ read, inArchive }, { timeZone }) {
     } catch (cause) {
         throw cause instanceof FileError ? cause : new FileError("This file could not be read.", { cause });
     }
-    throw new FileError("This file holds no activity, route or health readings.");
+    throw new FileError("This file holds no activity, route, workout or health readings.");
 }
 
-/** Imports what one file holds and notes the outcome in the job. Rejects only if the phone cannot save. */
+async function addTyped(job, { name, typed: { startAt, toDraft, unknownSport }, media }, athlete) {
+    if (job.startsWithFile.includes(startAt)) return;
+    const draft = toDraft();
+    if (!hasDate(draft)) throw new FileError("Its date is in the future.");
+    if ((await addActivity(job, draft, athlete, media)) && unknownSport && draft.sport === "other") {
+        job.partial.push({ name, reason: `Tercet does not know the sport "${unknownSport}", so it is under Other.` });
+    }
+}
+
+/** Imports what one file or typed row holds and notes the outcome in the job. Rejects only if the phone cannot save. */
 export default async function importFile(job, file, athlete) {
     try {
+        if (file.typed) return await addTyped(job, file, athlete);
         const { bytes, contents } = await readContents(file, athlete);
         await addContents(job, { ...file, bytes }, contents, athlete);
     } catch (error) {

@@ -17,8 +17,11 @@ export const newJob = (files, visibility) => ({
     progress: 0,
     isFinished: false,
     added: { activities: 0, routes: 0, workouts: 0, healthDays: 0 },
+    mediaCount: 0,
     duplicates: 0,
     lastActivityId: null,
+    // Of the rows in Garmin's list that look typed in, but whose file has been met.
+    startsWithFile: [],
     // By day. They are saved at the end, when every file of a day has been seen.
     health: {},
     // Each `{ name, reason }`.
@@ -33,6 +36,11 @@ export const isCurrent = (job) => connection.uid === job.uid;
 
 export const hasAdded = (job) => Object.values(job.added).some(Boolean);
 
+export function count(job, kind, isNew) {
+    if (isNew) job.added[kind] += 1;
+    else job.duplicates += 1;
+}
+
 export function showJob(job, state) {
     if (isCurrent(job)) useImportStore.setState({ job: { ...job }, ...state });
 }
@@ -46,6 +54,8 @@ export const loadJob = (uid) =>
     getServices()
         .files.read(jobFile(uid))
         .then(JSON.parse)
+        // One that was stored before an update may lack a field.
+        .then((job) => job && { ...newJob(job.files), ...job })
         .catch(() => null);
 
 export async function removeJob({ uid, files, undated }) {

@@ -3,7 +3,7 @@ import walkFiles from "../../../shared/files/archive/walkFiles.js";
 import { NOT_RUNNING, useImportStore } from "../../state/importStore.js";
 import { getServices } from "../../state/services.js";
 import { currentAthlete } from "../../state/sessionStore.js";
-import importFile, { addActivity } from "./importFile.js";
+import importFile from "./importFile.js";
 import { hasAdded, isCurrent, showJob, storeJob } from "./importJob.js";
 import waitForTurn from "./waitForTurn.js";
 
@@ -22,7 +22,7 @@ async function importRest(job) {
         await breathe();
         if (isStopped()) return;
         const hadAdded = hasAdded(job);
-        await (file.draft ? addActivity(job, file.draft, athlete) : importFile(job, file, athlete));
+        await importFile(job, file, athlete);
         job.progress = file.progress;
         // The first addition is stored at once, since only an import with a record can be undone.
         if (hadAdded === hasAdded(job) && clock.now() - storedAt < STORE_EVERY_MS) return;

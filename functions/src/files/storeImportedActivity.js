@@ -1,4 +1,5 @@
 import { checkClaim, claimPath } from "../../../shared/files/claims.js";
+import importedFields from "../../../shared/files/importedFields.js";
 import storeActivity from "../activities/storeActivity.js";
 import readDocument from "../common/readDocument.js";
 
@@ -12,7 +13,7 @@ export default function storeImportedActivity(context, { draft, athlete, fields 
     return db.runTransaction(async (transaction) => {
         const { isFree } = await checkClaim((path) => readDocument(db, path, transaction), claim);
         if (!isFree) return null;
-        const chosen = { ...fields, ...draft.choices };
+        const chosen = importedFields(fields, draft, athlete);
         const activityId = await storeActivity(context, { draft, athlete, fields: chosen }, transaction);
         if (activityId) transaction.set(db.doc(claimPath(claim.uid, claim.externalId)), { activityId });
         return activityId;

@@ -2,14 +2,13 @@ import { sum } from "../../arithmetic.js";
 import FileError from "../FileError.js";
 import { baseName } from "../fileNames.js";
 import { MAX_FIT_BYTES, MAX_XML_BYTES, checkFileCount, checkInnerArchive, checkSize } from "../limits.js";
+import readListings, { rowOf } from "../lists/readListings.js";
 import { sizeLimitOf } from "../readWorkoutFile.js";
-import readListings from "./readListings.js";
+import archiveMedia from "./archiveMedia.js";
 import zipDirectory from "./zipDirectory.js";
 import { entryBytes, unpackEntry } from "./zipEntries.js";
 
 const HEAD_BYTES = 12;
-const NO_FILE = "This has no file, and its row in activities.csv could not be read. Request the archive in English.";
-const NO_TITLES = "This list could not be read, so its titles and notes are missing.";
 const isArchive = (entry) => /\.zip$/i.test(entry.path);
 // Photos, JSON and the "._" twins that macOS adds are no failures: an export is full of them.
 const isWanted = (entry) => /^(?!\._).*\.(zip|(fit|gpx|tcx)(\.gz)?)$/i.test(baseName(entry.path));
@@ -28,34 +27,36 @@ async function inTurn(walk, items, [from, to], step) {
 const refused = (name, error) => ({ name, read: () => Promise.reject(error) });
 
 /** The entries worth reading, and then as a ready `file` each thing that only the archive's lists tell of. */
-function itemsOf(entries, { typed, unreadable }) {
+function itemsOf(entries, { typed, unreadable }, media) {
     const files = [
-        ...typed.map(({ title, draft }) => (draft ? { name: title, draft } : refused(title, new FileError(NO_FILE)))),
-        ...unreadable.map((name) => refused(name, new FileError(NO_TITLES))),
+        ...typed.map((row) => ({ name: row.title || "A typed entry", typed: row, media: media.named(row.media) })),
+        ...unreadable.map(({ name, error }) => refused(name, error)),
     ];
     return [...entries.filter(isWanted), ...files.map((file) => ({ file, size: 0 }))];
 }
 
-function fileOf(source, entry, { byName, byStart }) {
+function fileOf(source, entry, listings, media) {
     const name = baseName(entry.path);
     async function read() {
         checkSize(entry.size, /\.fit$/i.test(name) ? MAX_FIT_BYTES : MAX_XML_BYTES);
         return entryBytes(source, entry);
     }
-    return { name, read, inArchive: true, listed: ({ startAt }) => byName.get(name) ?? byStart.get(startAt) };
+    const attached = [...media.named(listings.byName.get(name)?.media), ...media.exportedWith(name)];
+    return { name, read, inArchive: true, media: attached, listed: (draft) => rowOf(listings, name, draft) };
 }
 
 /** An archive that cannot be opened is visited like a file that cannot be read. */
 async function walkArchive(walk, { name, open, level, seen, outerListings }, span) {
-    let source, items, listings;
+    let source, items, listings, media;
     try {
         source = await open();
         const entries = await zipDirectory(source);
         checkFileCount((seen.count += entries.length));
         const own = await readListings(source, entries);
         // Garmin's list lies outside the archive that holds its files.
-        listings = outerListings?.byStart.size > 0 ? outerListings : own;
-        items = itemsOf(entries, own);
+        listings = own.byName.size + own.byStart.size + own.typed.length > 0 ? own : (outerListings ?? own);
+        media = archiveMedia(source, entries);
+        items = itemsOf(entries, own, media);
         if (items.length === 0 && level === 1) throw new FileError("This archive holds no FIT, GPX or TCX files.");
     } catch (error) {
         return walk.visit({ ...refused(name, error), progress: span[1] });
@@ -63,7 +64,7 @@ async function walkArchive(walk, { name, open, level, seen, outerListings }, spa
 
     await inTurn(walk, items, span, (item, itemSpan) => {
         if (!isArchive(item))
-            return walk.visit({ ...(item.file ?? fileOf(source, item, listings)), progress: itemSpan[1] });
+            return walk.visit({ ...(item.file ?? fileOf(source, item, listings, media)), progress: itemSpan[1] });
         const inner = { name: baseName(item.path), level: level + 1, seen, outerListings: listings };
         return walkInner(walk, source, item, inner, itemSpan);
     });
@@ -93,10 +94,11 @@ async function walkInner(walk, outer, entry, archive, span) {
 }
 
 /**
- * Calls `walk.visit({ name, progress, read, inArchive, listed })` for each picked file and each workout file in a
- * picked archive, from the `progress` given as `walk.resumeAfter` until `walk.isStopped()`. Nothing is unpacked before
+ * Calls `walk.visit({ name, progress, read, inArchive, listed, media })` for each picked file and each workout file
+ * in a picked archive, from the `progress` given as `walk.resumeAfter` until `walk.isStopped()`. Nothing is unpacked before
  * `read()`, so only one file is in memory at a time. `walk.breathe()` is awaited during long stretches of unpacking.
- * `listed(draft)` is its row in the archive's list; a row without a file is visited as `{ name, progress, draft }`.
+ * `listed(draft)` is its row in the archive's list, and `media` are its photos and videos. After the files, each row
+ * that was typed in is visited as `{ name, progress, typed, media }`.
  */
 export default function walkFiles(picked, walk) {
     return inTurn(walk, picked, [0, 1], async (file, span) => {

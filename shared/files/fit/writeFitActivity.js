@@ -1,5 +1,6 @@
 import { lapsWithin } from "../../activities/lapsOfLeg.js";
 import { withCadenceInStrides } from "../drafts/cadence.js";
+import { FIT_EPOCH_SEC } from "./fitUnits.js";
 import createFitWriter, { INTENSITIES, fitSportOf } from "./fitWriter.js";
 import { tercetNotePieces } from "./tercetNote.js";
 
@@ -42,7 +43,8 @@ function lapsToWrite(laps, leg) {
 /** The messages that any watch writes, with a session for each leg. */
 export function writeActivityMessages(writer, activity, draft) {
     const { startAt, elapsedSec, movingSec, utcOffsetMin, indoor, assisted, legs } = activity;
-    const start = Math.round(startAt / 1000);
+    // FIT has no times before 1990. The note keeps the true one.
+    const start = Math.max(FIT_EPOCH_SEC, Math.round(startAt / 1000));
     const timed = (stretch) => ({
         ...stretch,
         start: start + stretch.startSec,
@@ -88,10 +90,14 @@ export function writeActivityMessages(writer, activity, draft) {
     });
 }
 
-/** A stored activity and its draft as a FIT activity file. */
-export default function writeFitActivity(activity, draft) {
+/**
+ * A stored activity and its draft as a FIT activity file. `withLimits` adds the athlete's weight, age, heart-rate limits
+ * and FTP of the time, which belong in their own archive but not in a file that they pass on.
+ */
+export default function writeFitActivity(activity, draft, { withLimits = false } = {}) {
     const writer = createFitWriter("activity", activity.startAt);
-    for (const bytes of tercetNotePieces(activity)) writer.write("note", { bytes });
+    const noted = withLimits ? draft : { ...draft, limits: undefined };
+    for (const bytes of tercetNotePieces(activity, noted)) writer.write("note", { bytes });
     writeActivityMessages(writer, activity, draft);
     return writer.close();
 }

@@ -72,3 +72,19 @@ test("a failed entry is sent as soon as the network returns, unless it was disca
     queue.wake();
     assert.deepEqual(await labels("sent"), ["kept"]);
 });
+
+test("an entry that is discarded while it is being sent starts no follower", async (t) => {
+    const answers = [];
+    const queue = createQueue({
+        store: entryStorage({ ...memoryDevice(), uid: "ann" }),
+        send: () => new Promise((resolve) => answers.push(resolve)),
+        onChange() {},
+    });
+    t.after(queue.stop);
+    const id = await queue.add({ subject: "run", followedBy: [{ subject: "photo" }] });
+    await settle();
+    await queue.discard(id);
+    answers[0]();
+    await settle();
+    assert.equal(answers.length, 1);
+});

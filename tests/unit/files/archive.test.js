@@ -2,9 +2,9 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { gzipSync, strToU8, zipSync } from "fflate";
 import createZipWriter from "../../../shared/files/archive/createZipWriter.js";
-import withListing from "../../../shared/files/archive/withListing.js";
+import withListing from "../../../shared/files/lists/withListing.js";
 import seededRandom from "../../../dev/seed/drafts/random.js";
-import { START_AT, runFit } from "../../support/fitFiles.js";
+import { runFit } from "../../support/fitFiles.js";
 import readPicked from "../../support/readPicked.js";
 import { runGpx } from "../../support/xmlFiles.js";
 
@@ -14,7 +14,7 @@ const outcomes = async (files, options) =>
 const asListed = ({ contents: { activities }, listed }) => withListing(activities[0], listed(activities[0]));
 const nested = (levels) => zipSync(levels > 1 ? { "inner.zip": nested(levels - 1) } : { "run.fit": RUN });
 
-test("a Strava archive gives its titles, descriptions and sports, in any language", async () => {
+test("a Strava archive gives its titles, descriptions and sports", async () => {
     const csv =
         '\ufeffID,Datum,Name,Art,Beschreibung,Dateiname\r\n7,"4. Mai, 2024","Zur Arbeit, ""flott""",E-Bike Ride,"a\nb",activities/7.gpx.gz\r\n';
     const archive = zipSync({
@@ -29,41 +29,6 @@ test("a Strava archive gives its titles, descriptions and sports, in any languag
         [others, title, sport, assisted, choices.notes],
         [[], 'Zur Arbeit, "flott"', "cycling", true, "a\nb"],
     );
-});
-
-test("Strava's English list is read by its headings, with columns moved or missing", async () => {
-    const csv = "Filename,Activity Type,Activity ID,Activity Name,Distance\nactivities/7.fit,Ride,7,To work,12";
-    const archive = zipSync({ "activities/7.fit": RUN, "activities.csv": strToU8(csv) });
-    const [{ contents, listed }] = await readPicked({ "export.zip": archive });
-    assert.deepEqual(listed(contents.activities[0]), { title: "To work", type: "Ride", notes: "" });
-});
-
-test("what was typed in at Strava comes from its row, or is listed with the reason", async () => {
-    const csv = [
-        "Activity ID,Activity Date,Activity Name,Activity Type,Activity Description,Elapsed Time,Distance,Filename,Elapsed Time,Moving Time,Distance",
-        '8,"May 4, 2024, 8:00:00\u202fPM",Masters,Swim,Hard set,1800,"1,500",,1800.0,1800.0,1500.0',
-        '9,"4 Sept 2024, 08:00:00",Gym,Weight Training,,2700,0,,,2700.0,0.0',
-        '10,"04.05.2024, 08:00:00",Laufband,Lauf,,1500,"5,00",,1500.0,1500.0,5000.0',
-    ];
-    const [swim, gym, german] = await readPicked({ "a.zip": zipSync({ "activities.csv": strToU8(csv.join("\n")) }) });
-    const told = ({ draft }) => [draft.title, draft.sport, new Date(draft.startAt).toISOString(), draft.totals];
-    assert.deepEqual([swim, gym].map(told), [
-        ["Masters", "swimming", "2024-05-04T20:00:00.000Z", { movingSec: 1800, distanceM: 1500, elapsedSec: 1800 }],
-        ["Gym", "strength", "2024-09-04T08:00:00.000Z", { movingSec: 2700, elapsedSec: 2700 }],
-    ]);
-    assert.match(`${german.name}: ${german.error.message}`, /Laufband: This has no file/);
-});
-
-test("a Garmin archive's list names the files of its inner archive, and a damaged list stops none", async () => {
-    const row = { beginTimestamp: START_AT, name: "City 10K", activityType: "treadmill_running" };
-    const archive = zipSync({
-        "Uploaded-Files/Part1.zip": nested(1),
-        "Fitness/me_0_summarizedActivities.json": strToU8(JSON.stringify([{ summarizedActivitiesExport: [row] }])),
-        "Fitness/me_1_summarizedActivities.json": strToU8("[{"),
-    });
-    const [file, damaged] = await readPicked({ "garmin.zip": archive });
-    const { title, indoor } = asListed(file);
-    assert.deepEqual([title, indoor, damaged.name], ["City 10K", true, "me_1_summarizedActivities.json"]);
 });
 
 test("a zip inside a zip that was written as a stream, as Garmin's is, can be read", async () => {

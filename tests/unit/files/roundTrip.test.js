@@ -2,12 +2,13 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import FitParser from "fit-file-parser";
-import { DEMO_KINDS } from "../../../dev/seed/demoDrafts.js";
+import { DEMO_KINDS, demoDraft } from "../../../dev/seed/demoDrafts.js";
 import { safeFileName } from "../../../shared/files/fileNames.js";
 import writeFitActivity from "../../../shared/files/fit/writeFitActivity.js";
 import writeFitWorkout from "../../../shared/files/fit/writeFitWorkout.js";
 import { writeActivityGpx, writeRouteGpx } from "../../../shared/files/gpx/writeGpx.js";
 import readWorkoutFile from "../../../shared/files/readWorkoutFile.js";
+import { TRIATHLON_SEGMENTS } from "../../../shared/sports.js";
 import exportedDemo, { asStored } from "../../support/exportedDemo.js";
 import { START_AT, choice, fitFile, message, u32 } from "../../support/fitFiles.js";
 
@@ -21,6 +22,8 @@ const KEPT = [
     "utcOffsetMin",
     "elapsedSec",
     "avgPowerW",
+    "elevGainM",
+    "load",
     "details",
     ...Object.keys(CHOSEN),
 ];
@@ -54,14 +57,58 @@ for (const kind of DEMO_KINDS) {
         const [read] = readWorkoutFile(fit).activities;
         const restored = asStored(read, read.choices);
         const legsOf = ({ legs }) =>
-            legs.map((leg) => pick(leg, ["sport", "durationSec", "distanceM", "avgHr", "kcal"]));
+            legs.map((leg) => pick(leg, ["sport", "durationSec", "distanceM", "avgHr", "kcal", "isKcalStated"]));
         assert.deepEqual(pick(restored.activity, KEPT), pick(activity, KEPT));
         assert.deepEqual(legsOf(restored.activity), legsOf(activity));
         assertSameSamples(read.samples, draft.samples ?? {});
-        draft.laps.forEach((lap, order) => assert.equal(restored.draft.laps[order].zone, lap.zone));
+        assert.deepEqual(restored.draft.laps, draft.laps);
         assert.equal((await strictly(fit)).sessions.length, activity.legs.length);
     });
 }
+
+function exportedAndBack(given, options) {
+    const stored = asStored(given);
+    const [read] = readWorkoutFile(writeFitActivity(stored.activity, stored.draft, options)).activities;
+    return [asStored({ ...read, externalId: null }, read.choices), stored];
+}
+
+test("typed entries come back as they were typed, also without transitions or from before FIT's times", () => {
+    const typed = { source: "manual", sport: "running", samples: null, startAt: START_AT };
+    const starts = [0, 900, 900, 3900, 3900, 6000];
+    const segments = TRIATHLON_SEGMENTS.map(({ kind, sport }, order) => ({
+        ...{ kind, sport, startSec: starts[order], durationSec: starts[order + 1] - starts[order] },
+    }));
+    for (const entry of [
+        { totals: { elapsedSec: 1800, distanceM: 5000, elevGainM: 30.48 } },
+        { sport: "triathlon", segments, totals: { elapsedSec: 6000 } },
+        { startAt: Date.UTC(1995, 3, 2, 9), totals: { elapsedSec: 12_000, kcal: 2900 } },
+        { startAt: Date.UTC(1985, 3, 21, 9), totals: { elapsedSec: 11_000 } },
+    ]) {
+        const [restored, stored] = exportedAndBack({ ...typed, ...entry });
+        assert.deepEqual(restored.activity, stored.activity);
+    }
+});
+
+test("laps keep the zones that the athlete gave them", () => {
+    const run = demoDraft("intervalRun", { startAt: START_AT });
+    const laps = run.laps.map((lap, order) => ({ ...lap, zone: order === 2 ? "interval" : null }));
+    const [restored, stored] = exportedAndBack({ ...run, laps });
+    assert.deepEqual(restored.draft.laps, stored.draft.laps);
+});
+
+test("the archive keeps an old load by the limits of its time, which a file for passing on leaves out", () => {
+    const limits = { sex: "female", ageYears: 25, weightKg: 52.5, hrRest: 70, hrMax: 175, ftpW: 140 };
+    const ride = { ...demoDraft("intervalRide", { startAt: START_AT }), limits };
+    const [restored, stored] = exportedAndBack(ride, { withLimits: true });
+    assert.deepEqual([restored.activity.load, restored.draft.limits], [stored.activity.load, limits]);
+    assert.notEqual(exportedAndBack(ride)[0].draft.limits.weightKg, limits.weightKg);
+});
+
+test("an export that was cut short claims only what it holds", () => {
+    const { activity, fit } = exportedDemo("easyRun");
+    const [read] = readWorkoutFile(fit.subarray(0, fit.length >> 1)).activities;
+    assert.ok(asStored(read).activity.distanceM < 0.6 * activity.distanceM);
+});
 
 test("any samples survive FIT and GPX", () => {
     const sometimes = (min, max) => fc.option(whole(min, max), { nil: NaN });
