@@ -27,9 +27,10 @@ export default function fixEvents(recording, delivery, receivedAt) {
     const { startAt, skewMs, gps } = recording;
     const newestAt = fixes[fixes.length - 1].at;
     const lastKeptAt = startAt + (gps.motion?.last.timeSec ?? 0) * 1000;
-    const tooOld = newestAt + skewMs < Math.max(startAt - CLOCK_TOLERANCE_MS, lastKeptAt - REDELIVERY_MS);
+    const isKnown = skewMs !== null;
+    const tooOld = isKnown && newestAt + skewMs < Math.max(startAt - CLOCK_TOLERANCE_MS, lastKeptAt - REDELIVERY_MS);
     const tooNew = newestAt + skewMs > receivedAt + CLOCK_TOLERANCE_MS;
-    if (!tooOld && !tooNew) return fixes.map((fix) => toEvent(fix, skewMs));
+    if (isKnown && !tooOld && !tooNew) return fixes.map((fix) => toEvent(fix, skewMs));
 
     const lagMs = Math.round(receivedAt - newestAt);
     const skew = { type: "skew", at: receivedAt, skewMs: Math.abs(lagMs) > CLOCK_TOLERANCE_MS ? lagMs : 0 };

@@ -35,6 +35,7 @@ export function createRecording({ version, at, setup, options }) {
         startAt: at,
         lastEventAt: at,
         lastPressSec: 0,
+        // What puts a fix's timestamp on the phone's clock; null until a fix has come after that was set forward.
         skewMs: 0,
         finished: false,
         // Spans are { startSec, endSec }, and an open one ends at Infinity. Holds are the pauses made by hand.
@@ -170,11 +171,24 @@ const PRESSES = {
     },
 };
 
-export function applyEvent(recording, event) {
-    if (event.type === "clockSetBack") {
-        recording.startAt += event.at - recording.lastEventAt;
-        recording.lastEventAt = event.at;
+// When the phone's clock is set, the whole recording moves with it.
+const CLOCK_CHANGES = {
+    clockSetBack(recording, { at }) {
+        recording.startAt += at - recording.lastEventAt;
+        recording.lastEventAt = at;
         recording.restUntilAt = null;
+    },
+    clockSetForward(recording, { byMs }) {
+        recording.startAt += byMs;
+        recording.lastEventAt += byMs;
+        recording.restUntilAt &&= recording.restUntilAt + byMs;
+        recording.skewMs = null;
+    },
+};
+
+export function applyEvent(recording, event) {
+    if (event.type in CLOCK_CHANGES) {
+        CLOCK_CHANGES[event.type](recording, event);
         return;
     }
     if (event.at > recording.lastEventAt) recording.lastEventAt = event.at;

@@ -7,6 +7,7 @@ import { recordFixes, shelveRecording } from "./recorder.js";
 import { buzzAfterRests } from "./restTimer.js";
 import { keepSensorsConnected } from "./sensorLinks.js";
 import speakSplits from "./speakSplits.js";
+import watchClock from "./watchClock.js";
 
 function runDevicesWhileRecording() {
     let locating = false;
@@ -28,6 +29,7 @@ function runDevicesWhileRecording() {
 /** Called by an entry point at module scope: a launch in the background mounts no view and has no session. */
 export default function listenForFixes({ location }) {
     runDevicesWhileRecording();
+    watchClock();
     speakSplits();
     guideAlongRoute();
     leadThroughSteps();

@@ -5,6 +5,7 @@ import { applyEvent, createRecording, isHeld, replayLog } from "../../../shared/
 import recoveryEvents from "../../../shared/recording/recoveryEvents.js";
 import { NO_RECORDING, useRecordingStore } from "../../state/recordingStore.js";
 import { getServices } from "../../state/services.js";
+import { takeClockJumpMs } from "./clockJumps.js";
 import createLogWriter from "./createLogWriter.js";
 import { forgetOwner, logAppender, readLog, readOwner, removeLog } from "./logFiles.js";
 
@@ -39,8 +40,10 @@ function add(events) {
     return written;
 }
 
-// Otherwise all that follows would seem older than what is logged, and be dropped until the clock had caught up.
-function noticeClockSetBack() {
+// A clock set forward would add time. After one set back, all would seem older than what is logged, and be dropped.
+function noticeClockSet() {
+    const byMs = takeClockJumpMs();
+    if (byMs > CLOCK_SLACK_MS) add([{ type: "clockSetForward", byMs }]);
     if (now() < open.recording.lastEventAt - CLOCK_SLACK_MS) add([{ type: "clockSetBack", at: now() }]);
 }
 
@@ -61,14 +64,23 @@ function record(events) {
 /** Lets a workout's steps move on when time alone has passed. */
 export function tickRecording() {
     if (!open) return;
+    noticeClockSet();
     addDueSteps();
     publish();
+}
+
+/** Notices that the phone's clock was set, where no fix or reading comes to do so. */
+export function checkClock() {
+    if (!open) return;
+    const { startAt } = open.recording;
+    noticeClockSet();
+    if (open.recording.startAt !== startAt) publish();
 }
 
 /** Logs a press, a reading or an edit as of now. The types are those of shared/recording/recording.js. */
 export function logEvent(type, fields = {}) {
     if (!open) return;
-    noticeClockSetBack();
+    noticeClockSet();
     record([{ type, at: now(), ...fields }]);
 }
 
@@ -94,7 +106,8 @@ async function load(uid, firstFix) {
     hold(recording, nextNumber);
     const wasRunning = !isHeld(recording);
     // The silence ended just before the fix that woke the app, however late that was delivered.
-    record(recoveryEvents(recording, Math.min(now(), firstFix ? firstFix.at + recording.skewMs - 1 : Infinity)));
+    const wokenAt = firstFix && recording.skewMs !== null ? firstFix.at + recording.skewMs - 1 : Infinity;
+    record(recoveryEvents(recording, Math.min(now(), wokenAt)));
     if (wasRunning) useRecordingStore.setState({ recovery: isHeld(recording) ? "paused" : "continued" });
 }
 
@@ -137,7 +150,7 @@ export async function recordFixes(fixes) {
         });
     }
     if (!open || open.recording.finished) return false;
-    noticeClockSetBack();
+    noticeClockSet();
     // Indoors, fixes only keep the app awake, and no position is kept.
     if (open.recording.setup.indoor) tickRecording();
     else await record(fixEvents(open.recording, fixes, now()));

@@ -2,14 +2,17 @@ import assert from "node:assert/strict";
 import { beforeEach, test } from "node:test";
 import { setImmediate as settled } from "node:timers/promises";
 
+import { setOnScreen } from "../../../frontend/logic/recording/clockJumps.js";
 import { NO_RECORDING, useRecordingStore } from "../../../frontend/state/recordingStore.js";
 import { provideServices } from "../../../frontend/state/services.js";
 import liveFigures from "../../../shared/recording/liveFigures.js";
+import toDraft from "../../../shared/recording/toDraft.js";
 import memoryDevice from "../../support/memoryDevice.js";
 import { instantOf, startOf, steadyFixes } from "../../support/recordingRig.js";
 
 let device;
 let second;
+let unseenSec;
 let app;
 let launches = 0;
 
@@ -23,6 +26,7 @@ function shown() {
 /** A new process: nothing is left but the disk. */
 async function relaunch() {
     useRecordingStore.setState(NO_RECORDING);
+    setOnScreen(true);
     app = await import(`../../../frontend/logic/recording/recorder.js?launch=${launches++}`);
 }
 
@@ -37,10 +41,30 @@ function run(fromSec, toSec) {
     return app.recordFixes(steadyFixes(fromSec, toSec, 3));
 }
 
+/** The clock moves on, but not the time awake: it was set forward, or the phone slept. */
+function skip(seconds) {
+    second += seconds;
+    unseenSec += seconds;
+}
+
+async function runFixByFix(fromSec, toSec, stampsAheadSec = 0) {
+    for (const fix of steadyFixes(fromSec, toSec, 3)) {
+        second += 1;
+        await app.recordFixes([{ ...fix, at: fix.at + 1000 * stampsAheadSec }]);
+    }
+}
+
+function savedTotals() {
+    app.logEvent("finish");
+    const { elapsedSec, movingSec, distanceM } = toDraft(store().recording).totals;
+    return [elapsedSec, movingSec, Math.round(distanceM)];
+}
+
 beforeEach(async () => {
     device = memoryDevice();
     second = 0;
-    provideServices({ ...device, clock: { now: () => instantOf(second) } });
+    unseenSec = 0;
+    provideServices({ ...device, clock: { now: () => instantOf(second), awakeMs: () => 1000 * (second - unseenSec) } });
     await relaunch();
     await app.openRecording(startOf({ ownerId: "ana" }));
 });
@@ -115,6 +139,57 @@ for (const [stamps, lagMs] of [
         assert.deepEqual(shown(), ["recording", 699, 2100]);
     });
 }
+
+for (const jumpSec of [30, 3600, 1024 * 7 * 86_400]) {
+    for (const [stamps, aheadSec] of [
+        ["follow it", jumpSec],
+        ["keep satellite time", 0],
+    ]) {
+        test(`a clock set ${jumpSec} s forward on screen adds no time when fixes ${stamps}`, async () => {
+            await runFixByFix(1, 60);
+            skip(jumpSec);
+            await runFixByFix(61, 100, aheadSec);
+            await reopenAt(second);
+            assert.deepEqual([shown()[0], ...savedTotals()], ["recording", 100, 100, 297]);
+        });
+    }
+}
+
+test("with no fixes, the timer and a rest carry on through a clock set forward", () => {
+    app.logEvent("rest", { untilAt: instantOf(90) });
+    second = 1;
+    skip(3600);
+    app.checkClock();
+    assert.deepEqual([shown()[1], store().recording.restUntilAt], [1, instantOf(3690)]);
+});
+
+for (const [when, isOnScreen] of [
+    ["in a pocket", false],
+    ["between two looks at the app", true],
+]) {
+    test(`the time that the phone sleeps ${when} counts`, async () => {
+        setOnScreen(isOnScreen);
+        await runFixByFix(1, 60);
+        if (isOnScreen) setOnScreen(false);
+        skip(120);
+        if (isOnScreen) setOnScreen(true);
+        await runFixByFix(181, 200);
+        assert.deepEqual(savedTotals(), [200, 200, 597]);
+    });
+}
+
+test("a log of version 1 opens", async () => {
+    const setup = '{"sport":"running","indoor":false,"workout":null,"stations":null,"units":"metric","ownerId":"ana"}';
+    const lines = [
+        `[0,{"type":"start","version":1,"at":1777618800000,"setup":${setup},"options":{"autoPause":true}}]`,
+        "[1,1777618801000,47,8,5,400,3]",
+        '[2,{"type":"clockSetBack","at":1777618701000}]',
+        "[3,1777618702000,47.000027,8,5,400,3]",
+    ];
+    await device.files.write("users/ana/recording.log", lines.join("\n"));
+    await reopenAt(-98);
+    assert.deepEqual(shown(), ["recording", 2, 3]);
+});
 
 test("starting again never replaces an unsaved recording", async () => {
     await run(0, 60);
