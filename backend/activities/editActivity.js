@@ -21,12 +21,9 @@ async function queueEdit(activity, edit) {
     return edited;
 }
 
-/**
- * Changes what the owner chose. A change of effort needs the `athlete`; a `draft` (from loadDraft, with another sport
- * or other totals) is analysed again.
- */
+/** Changes what the owner chose. A `draft` (from loadDraft, with another sport or other totals) is analysed again. */
 export default async function editActivity(activity, changes, { athlete, draft } = {}) {
     // Choices merge field by field with another phone's edits. New figures stand or fall with the documents below them.
-    const chosen = Object.keys(changes).length > 0 ? await queueEdit(activity, { changes, athlete }) : activity;
+    const chosen = Object.keys(changes).length > 0 ? await queueEdit(activity, { changes }) : activity;
     if (draft) await queueEdit(chosen, { changes: {}, draft, athlete });
 }

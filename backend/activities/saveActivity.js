@@ -1,5 +1,7 @@
 import activityDocuments from "../../shared/activities/activityDocuments.js";
+import { ownAnalysisPath } from "../../shared/activities/paths.js";
 import { connection } from "../connection.js";
+import { storeCopy } from "../data/storedCopies.js";
 import { uploadEntries } from "../media/uploads.js";
 import { enqueue } from "../outbox/outbox.js";
 import activityEntry from "./activityEntry.js";
@@ -10,5 +12,8 @@ export default async function saveActivity({ draft, athlete, fields, id = newAct
     const documents = activityDocuments({ id, draft, athlete, fields, now: connection.clock.now() });
     const { title, media } = documents[0].data;
     await enqueue({ ...activityEntry(documents), followedBy: uploadEntries({ id, title }, media) });
+    // Its calories and load must still count if the signal goes between the upload and the server's totals.
+    const own = documents.find(({ path }) => path === ownAnalysisPath(id));
+    storeCopy(own.path, own.data);
     return id;
 }

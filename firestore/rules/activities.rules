@@ -33,8 +33,9 @@ match /activities/{activityId} {
             && activity.startAt is int && activity.startAt >= 0 && activity.startAt < 7258118400000
             && isBetween(activity.utcOffsetMin, -1080, 1080) && isDay(activity.day)
             && isSeconds(activity.elapsedSec) && activity.movingSec <= activity.elapsedSec && hasAverages(activity)
-            && isNullOrBetween(activity.elevGainM, 0, 100000) && isBetween(activity.kcal, 0, 200000)
-            && isBetween(activity.load, 0, 30000) && activity.loadSource in ['hr', 'power', 'effort', 'sport']
+            && isNullOrBetween(activity.elevGainM, 0, 100000) && isBetween(activity.get('kcal', 0), 0, 200000)
+            && isBetween(activity.get('load', 0), 0, 30000)
+            && activity.get('loadSource', 'hr') in ['hr', 'power', 'effort', 'sport']
             && isList(activity.legs, 60)
             && (activity.details == null || activity.details.keys().hasOnly(['exercises', 'climbs', 'stations', 'pool']))
             && activity.trackRevision is int;
@@ -62,6 +63,7 @@ match /activities/{activityId} {
             && activity.duplicateOf == null && activity.reactionCount == 0 && activity.commentCount == 0;
     }
 
+    // Only a save that version 0.1.0 queued has kcal, load and loadSource. The server moves them to own/analysis.
     function editableKeys() {
         return ['sport', 'sports', 'indoor', 'assisted', 'isMultisport', 'startAt', 'utcOffsetMin', 'day', 'elapsedSec',
             'movingSec', 'distanceM', 'elevGainM', 'avgHr', 'avgPowerW', 'kcal', 'load', 'loadSource', 'legs', 'details',
@@ -142,9 +144,15 @@ match /activities/{activityId} {
     }
 
     match /own/analysis {
+        function isBody(body) {
+            return body.keys().hasOnly(['sex', 'kcal', 'legs']) && body.sex in ['male', 'female', 'other']
+                && isBetween(body.kcal, 0, 200000) && isList(body.legs, 60);
+        }
+
         allow get: if isUser(ownerOf(activityId));
         allow create, update: if incoming().limits is map && incoming().totals is map && incoming().pauses is list
             && isList(incoming().segments, 60) && isList(incoming().legs, 60)
-            && writesPart(['limits', 'pauses', 'totals', 'segments', 'legs']);
+            && (!('body' in incoming()) || isBody(incoming().body))
+            && writesPart(['limits', 'body', 'pauses', 'totals', 'segments', 'legs']);
     }
 }

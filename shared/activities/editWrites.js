@@ -1,23 +1,8 @@
-import { loadOf, mainLoadSource } from "../analysis/load.js";
-import { sumOf } from "../analysis/numbers.js";
 import analyseDraft from "./analyseDraft.js";
 import defaultTitle from "./defaultTitle.js";
 import { isListed, titled } from "./ownerFields.js";
 import { activityPath, ownAnalysisPath, segmentPath } from "./paths.js";
 import storedFigures from "./storedFigures.js";
-
-const GUESSED_SOURCES = ["effort", "sport"];
-
-/** Only a load that no sensor measured follows the effort, so this needs no samples and works offline. */
-function loadAtEffort({ legs: before, assisted }, effort, { sex }) {
-    const legs = before.map((leg) => {
-        if (!GUESSED_SOURCES.includes(leg.loadSource)) return leg;
-        const guessed = { sport: leg.sport, movingSec: leg.movingSec, assisted: assisted && leg.sport === "cycling" };
-        const { load, loadSource } = loadOf({ ...guessed, effort }, [], { sex });
-        return { ...leg, load: Math.round(load), loadSource };
-    });
-    return { legs, load: sumOf(legs, "load"), loadSource: mainLoadSource(legs) };
-}
 
 function analysedAgain({ id, isMultisport, legs, trackRevision }, draft, athlete) {
     const { figures, segments, own } = storedFigures(draft, analyseDraft({ ...draft, laps: [] }, athlete));
@@ -49,7 +34,7 @@ export default function editWrites({ activity, changes, draft, athlete, editedAt
     const title = titleOf(edited, activity);
     const update = {
         ...changes,
-        ...(figures ?? (effort !== activity.effort && loadAtEffort(activity, effort, athlete))),
+        ...figures,
         ...(("title" in changes || title !== activity.title) && titled(title)),
         ...("visibility" in changes && { listed: isListed(edited) }),
         editedAt,

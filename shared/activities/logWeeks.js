@@ -21,10 +21,14 @@ function totalsOf(activities, sport) {
         .filter(([id]) => id !== "transition")
         .map(([id, own]) => ({ sport: id, movingSec: sumOf(own, "movingSec"), distanceM: sumOf(own, "distanceM") }))
         .sort((a, b) => b.movingSec - a.movingSec);
-    return { sports, movingSec: sumOf(sports, "movingSec") ?? 0, load: sumOf(legs, "load") ?? 0 };
+    const load = legs.every((leg) => "load" in leg) ? (sumOf(legs, "load") ?? 0) : null;
+    return { sports, movingSec: sumOf(sports, "movingSec") ?? 0, load };
 }
 
-/** Activities by week from Monday, newest first: `[{ start, activities, totals: { sports, movingSec, load } }]`. */
+/**
+ * Activities by week from Monday, newest first: `[{ start, activities, totals: { sports, movingSec, load } }]`.
+ * The load is null while that of an activity is unknown.
+ */
 export default function logWeeks(activities, sport = null) {
     const newestFirst = [...activities].sort((a, b) => b.startAt - a.startAt);
     return groupsOf(newestFirst, ({ day }) => weekStart(day)).map(([start, inWeek]) => ({

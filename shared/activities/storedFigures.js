@@ -1,9 +1,10 @@
 // What an analysis leaves in the database. Whoever may see an activity can read its figures, segments and laps,
-// so the athlete's limits and time in zones go into the owner's own document.
-import { rounded, sumOf } from "../analysis/numbers.js";
+// so the athlete's limits, and all that is computed from them, go into the owner's own document.
+import { rounded } from "../analysis/numbers.js";
 import { HIGHEST, statedFigures } from "../analysis/statedFigures.js";
 import { SPORTS } from "../sports.js";
 import { dayAtOffset } from "../time/days.js";
+import { bodyOf } from "./bodyFigures.js";
 
 const roundedValues = (entries) => Object.fromEntries(entries.map(([key, value]) => [key, rounded(value, 1)]));
 const capped = (figures, field) => figures[field] && Math.min(figures[field], HIGHEST[field]);
@@ -26,12 +27,7 @@ function storedLeg(leg) {
         weightedPowerW: rounded(leg.weightedPowerW),
         gradeAdjustedMps: rounded(leg.gradeAdjustedMps, 3),
         decouplingPct: rounded(leg.decouplingPct, 1),
-        kcal: rounded(leg.kcal),
         isKcalStated: leg.isKcalStated,
-        // With decimals, two loads and their heart rates would give away the athlete's resting and maximum rates.
-        load: rounded(leg.load),
-        loadSource: leg.loadSource,
-        vo2max: rounded(leg.vo2max, 1),
         best: {
             fastestSec: roundedValues(Object.entries(leg.best.fastestSec).filter(isRecordDistance)),
             powerW: roundedValues(Object.entries(leg.best.powerW)),
@@ -50,9 +46,10 @@ function storedSegments({ segments }, { legs }, elapsedSec) {
     });
 }
 
-function ownAnalysis({ totals, segments }, { limits, pauses, legs }) {
+function ownAnalysis({ totals, segments }, { limits, pauses, kcal, legs }) {
     return {
         limits,
+        body: bodyOf({ kcal, legs }, limits),
         pauses,
         totals: { elapsedSec: totals.elapsedSec, ...statedFigures(totals) },
         segments: segments.map(({ kind, sport, startSec, durationSec, totals: stated }) => ({
@@ -86,9 +83,6 @@ export default function storedFigures(draft, analysis) {
         day: dayAtOffset(startAt, utcOffsetMin),
         elapsedSec,
         ...basicFigures(analysis),
-        kcal: rounded(capped(analysis, "kcal")),
-        load: sumOf(legs, "load"),
-        loadSource: analysis.loadSource,
         details: draft.details ?? null,
         legs,
     };

@@ -58,7 +58,7 @@ export default {
     },
     calories: {
         title: "Calories",
-        text: "The energy that you used, including what you would have used at rest. It is your device's figure, or else an estimate from cycling power, heart rate or the sport.",
+        text: "The energy that you used, including what you would have used at rest. It is your device's figure, or else an estimate from cycling power, heart rate or the sport. Only you see it.",
     },
     load: {
         title: "Load",

@@ -56,7 +56,7 @@ export const ownActivitiesOn = ({ uid, day }) => ({
     limit: 20,
 });
 
-// The next four name no date, so that yesterday's stored copy still answers them offline today.
+// The next five name no date, so that yesterday's stored copy still answers them offline today.
 export const allLoadYears = ({ uid }) => ({ from: `users/${uid}/loadYears` });
 
 export const latestVolumeYears = ({ uid }) => ({
@@ -70,5 +70,7 @@ export const latestLedgerMonths = ({ uid }) => ({
     orderBy: [["month", "desc"]],
     limit: 6,
 });
+
+export const keptLedgerMonths = ({ uid }) => ({ ...latestLedgerMonths({ uid }), limit: 2 });
 
 export const latestRaces = ({ uid }) => ({ from: `users/${uid}/races`, orderBy: [["date", "desc"]], limit: 15 });

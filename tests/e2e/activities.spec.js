@@ -107,6 +107,7 @@ test("a triathlon's segments open as their own sports, for a stranger too", asyn
     await expect(figure(otherPage, "Pace")).toContainText("/100 yd");
     await expect(rowsOf(otherPage, "Splits").first()).toContainText("100");
     await expect(named(otherPage, "region", "Heart-rate zones")).toHaveCount(0);
+    await expect(figure(otherPage, "Calories")).toHaveCount(0);
     await shoot(otherPage, "activity-swim", { tall: true });
 });
 
@@ -178,6 +179,7 @@ test("the log totals each week by sport, and filters, searches and shows a calen
         /Strength45 min/,
         /Swimming1,800 m/,
     ]);
+    await expect(week).toContainText(/Load [1-9]/);
     await shoot(page, "log-list");
 
     await press(page, "Running", "radio");

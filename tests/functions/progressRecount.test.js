@@ -3,6 +3,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { demoDraft } from "../../dev/seed/demoDrafts.js";
 import seededRandom from "../../dev/seed/drafts/random.js";
+import readBodyFigures from "../../functions/src/activities/readBodyFigures.js";
 import readDocument from "../../functions/src/common/readDocument.js";
 import readRows from "../../functions/src/common/readRows.js";
 import countActivity from "../../functions/src/progress/countActivity.js";
@@ -12,7 +13,7 @@ import { effortsOf } from "../../shared/progress/efforts.js";
 import { gearTotalsPath, recordsPath } from "../../shared/progress/paths.js";
 import { allTimeBests, listRecords } from "../../shared/progress/records.js";
 import { volumeYears } from "../../shared/queries/progress.js";
-import { activityOf, noonOf, typedRun } from "../support/progress.js";
+import { noonOf, storedOf, typedRun } from "../support/progress.js";
 import { eventually, isolatedContext, newAthlete } from "../support/server.js";
 
 const DAYS = ["2024-02-29", "2025-06-15", "2025-12-31", "2026-01-01", "2026-01-31", "2026-02-01"];
@@ -29,19 +30,21 @@ function randomChoices(random) {
     };
 }
 
-function randomActivity(random, athlete) {
+async function randomActivity(ref, random, athlete) {
     const startAt = noonOf(random.pick(DAYS)) + random.whole(0, 1e7);
     // Typed runs often tie.
     const draft = random.chance(0.4)
         ? typedRun(5000, random.pick([1100, 1200]), { startAt })
         : demoDraft(random.pick(KINDS), { startAt, seed: startAt, stepSec: 20, fitness: random.between(0.9, 1.1) });
-    return { ...activityOf(draft, {}, athlete), ...randomChoices(random) };
+    const { activity, own } = storedOf(draft, {}, athlete);
+    await ref.collection("own").doc("analysis").set(own);
+    return { ...activity, ...randomChoices(random) };
 }
 
 async function changeAtRandom(ref, random, athlete) {
-    if (!(await ref.get()).exists) return ref.set(randomActivity(random, athlete));
+    if (!(await ref.get()).exists) return ref.set(await randomActivity(ref, random, athlete));
     if (random.chance(0.3)) return ref.delete();
-    return ref.update(random.chance(0.5) ? randomChoices(random) : randomActivity(random, athlete));
+    return ref.update(random.chance(0.5) ? randomChoices(random) : await randomActivity(ref, random, athlete));
 }
 
 function recount(activities) {
@@ -107,7 +110,8 @@ async function play({ seed, rounds, changes, atOnce }) {
         }
         while (events.length > 0) await Promise.all(events.splice(0, atOnce).map(deliver));
 
-        const activities = await readRows(db, { from: "activities" });
+        const rows = await readRows(db, { from: "activities" });
+        const activities = await Promise.all(rows.map((row) => readBodyFigures(db, row)));
         assert.ok(activities.length > 0);
         assert.deepEqual(await keptByServer(db, athlete.id, activities), recount(activities), `round ${round}`);
     }

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import addActivity from "../../dev/seed/addActivity.js";
+import readBodyFigures from "../../functions/src/activities/readBodyFigures.js";
 import catchUpWatch from "../../functions/src/coaching/catchUpWatch.js";
 import coaching from "../../functions/src/coaching/index.js";
 import readPlans from "../../functions/src/coaching/readPlans.js";
@@ -148,7 +149,7 @@ test("an activity becomes its plan's result, which the coach loses while it is p
     const shared = await summary();
     assert.deepEqual(
         [shared.lastActivity.id, shared.loads, shared.plans[PLAN_ID].result],
-        [activity.id, { [YESTERDAY]: activity.load }, { share: 1 }],
+        [activity.id, { [YESTERDAY]: (await readBodyFigures(db, activity)).load }, { share: 1 }],
     );
 
     await changeActivity(activity, { visibility: "private", listed: false });

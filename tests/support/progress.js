@@ -1,16 +1,24 @@
 import activityDocuments from "../../shared/activities/activityDocuments.js";
 import ledgerEntry from "../../shared/progress/ledgerEntry.js";
 import { ATHLETE, typedDraft } from "./drafts.js";
+import { ownAnalysisIn } from "./ownersView.js";
 
 export const noonOf = (day) => Date.parse(`${day}T12:00Z`);
 
 export const typedRun = (distanceM, elapsedSec, more) => typedDraft("running", { distanceM, elapsedSec }, more);
 
-/** The activity that the real analysis makes of a draft. */
-export const activityOf = (draft, fields, athlete = ATHLETE) =>
-    activityDocuments({ id: "any", draft, athlete, fields, now: 1 })[0].data;
+/** The `activity` and `own` analysis that the real code makes of a draft. */
+export function storedOf(draft, fields, athlete = ATHLETE) {
+    const documents = activityDocuments({ id: "any", draft, athlete, fields, now: 1 });
+    return { activity: documents[0].data, own: ownAnalysisIn(documents) };
+}
 
-export const entryOf = (activityId, draft, fields) => ({ ...ledgerEntry(activityOf(draft, fields)), activityId });
+export const activityOf = (draft, fields) => storedOf(draft, fields).activity;
+
+export function entryOf(activityId, draft, fields) {
+    const { activity, own } = storedOf(draft, fields);
+    return { ...ledgerEntry(activity, own), activityId };
+}
 
 export const gearItem = (fields) => ({
     type: "shoes",

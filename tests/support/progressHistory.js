@@ -7,7 +7,7 @@ import { entriesOf } from "../../shared/progress/periods.js";
 import { bestsOf, mergeBests } from "../../shared/progress/records.js";
 import { addDays } from "../../shared/time/days.js";
 import { monthOf, yearOf } from "../../shared/time/months.js";
-import { activityOf, noonOf } from "./progress.js";
+import { noonOf, storedOf } from "./progress.js";
 import writeAll from "./writeAll.js";
 
 const DAYS_BETWEEN = 365 / 500;
@@ -15,16 +15,17 @@ const DAYS_BETWEEN = 365 / 500;
 /** Stores `count` activities, 500 a year up to `today`, with the ledger and totals that their events would leave. */
 export default async function addHistory(db, athlete, count, today) {
     const samples = demoSeason(today).map(({ kind, fitness }, seed) =>
-        activityOf(demoDraft(kind, { startAt: noonOf(today), seed, fitness, stepSec: 10 }), {}, athlete),
+        storedOf(demoDraft(kind, { startAt: noonOf(today), seed, fitness, stepSec: 10 }), {}, athlete),
     );
     const activities = [];
     const months = {};
     for (let index = 0; index < count; index++) {
         const day = addDays(today, -Math.floor(index * DAYS_BETWEEN));
-        const activity = { ...samples[index % samples.length], day, startAt: noonOf(day) - index };
+        const { activity: sample, own } = samples[index % samples.length];
+        const activity = { ...sample, day, startAt: noonOf(day) - index };
         const id = `${athlete.id}_${crypto.randomUUID()}`;
-        activities.push([`activities/${id}`, activity]);
-        (months[monthOf(day)] ??= {})[id] = ledgerEntry(activity);
+        activities.push([`activities/${id}`, activity], [`activities/${id}/own/analysis`, own]);
+        (months[monthOf(day)] ??= {})[id] = ledgerEntry(activity, own);
     }
     await writeAll(db, activities);
 

@@ -1,5 +1,6 @@
 import { FitBaseType, FitEncoder } from "fit-file-parser";
 import activityDocuments from "../../../shared/activities/activityDocuments.js";
+import { ownAnalysisPath } from "../../../shared/activities/paths.js";
 import { FIT_EPOCH_SEC } from "../../../shared/files/fit/fitUnits.js";
 import createFitWriter from "../../../shared/files/fit/fitWriter.js";
 import { SUMMARY_MESSAGES } from "../../../shared/files/fit/messageNumbers.js";
@@ -11,9 +12,10 @@ const LEVELS = { awake: 1, light: 2, deep: 3, rem: 4 };
 
 export function activityFile(draft, timeZone) {
     const athlete = { ...USUAL_ATHLETE, timeZone };
-    const [{ data: activity }] = activityDocuments({ id: "watch", draft, athlete, now: draft.startAt });
+    const [{ data: activity }, ...below] = activityDocuments({ id: "watch", draft, athlete, now: draft.startAt });
+    const { body } = below.find(({ path }) => path === ownAnalysisPath("watch")).data;
     const writer = createFitWriter("activity", draft.startAt);
-    writeActivityMessages(writer, activity, draft);
+    writeActivityMessages(writer, activity, { ...draft, body });
     return writer.close();
 }
 

@@ -5,6 +5,7 @@ import { logMatching, logOfAll, logOfDays, logOfSport } from "../../../shared/qu
 import { matchesSearch, queryTerm } from "../../../shared/text/searchTerms.js";
 import usePagedQuery from "../data/usePagedQuery.js";
 import useAthlete from "../session/useAthlete.js";
+import useBodyFigures from "./useBodyFigures.js";
 
 function queryFor({ uid, sport, search, days }) {
     // A search for marks alone can match no word, and neither does this term.
@@ -21,12 +22,19 @@ export default function useLog({ sport, search, days }) {
     const pages = usePagedQuery(queryFor({ uid: useAthlete().id, sport, search, days }));
     const endsMidWeek = !search && (pages.hasMore || pages.loadingMore);
 
-    const weeks = useMemo(() => {
+    const [totalled, onlyListed] = useMemo(() => {
         const wanted = ({ sports, title }) => (!sport || sports.includes(sport)) && matchesSearch(title, search);
-        const all = logWeeks(pages.data.filter(wanted), sport);
+        const rows = pages.data.filter(wanted);
+        const isTotalled = ({ duplicateOf }) => !search && !duplicateOf;
+        return [rows.filter(isTotalled), rows.filter((row) => !isTotalled(row))];
+    }, [pages.data, sport, search]);
+    const { data: withLoads } = useBodyFigures(totalled);
+
+    const weeks = useMemo(() => {
+        const all = logWeeks([...withLoads, ...onlyListed], sport);
         // The oldest week's totals would be short until the next page is here.
         return endsMidWeek ? all.slice(0, -1) : all;
-    }, [pages.data, sport, search, endsMidWeek]);
+    }, [withLoads, onlyListed, sport, endsMidWeek]);
 
     const isStarved = endsMidWeek && weeks.length === 0;
     useEffect(() => {

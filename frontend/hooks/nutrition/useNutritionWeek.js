@@ -5,6 +5,7 @@ import { foodTotals } from "../../../shared/nutrition/foods.js";
 import { burnsBetween, foodMonthsBetween, latestBurns, latestFoodMonths } from "../../../shared/queries/nutrition.js";
 import { addDays, dayRange } from "../../../shared/time/days.js";
 import { monthOf } from "../../../shared/time/months.js";
+import useBodyFigures from "../activities/useBodyFigures.js";
 import useQuery from "../data/useQuery.js";
 import useHealthDays from "../health/useHealthDays.js";
 import useAthlete from "../session/useAthlete.js";
@@ -17,7 +18,12 @@ export default function useNutritionWeek(toDay, today) {
     const { id: uid, weightKg: profileWeightKg } = athlete;
     const fromDay = addDays(toDay, -6);
     const food = useFoodEntries(toDay);
-    const burns = useRowsBetween(latestBurns, burnsBetween, { uid, fromDay, toDay });
+    const activities = useRowsBetween(latestBurns, burnsBetween, { uid, fromDay, toDay });
+    const counted = useMemo(
+        () => activities.data.filter(({ day, duplicateOf }) => day >= fromDay && day <= toDay && !duplicateOf),
+        [activities.data, fromDay, toDay],
+    );
+    const burns = useBodyFigures(counted);
     const { days } = useHealthDays(toDay);
 
     const [fromMonth, toMonth] = [monthOf(fromDay), monthOf(toDay)];
@@ -46,5 +52,5 @@ export default function useNutritionWeek(toDay, today) {
         });
     }, [athlete, weighedDays, food, burns.data, months.data, olderMonths.data]);
 
-    return { week, food, results: [food, burns, months] };
+    return { week, food, results: [food, activities, burns, months] };
 }

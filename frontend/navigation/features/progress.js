@@ -2,6 +2,7 @@ import keepOnPhone from "../../../backend/offline/keepOnPhone.js";
 import { gearTotalsPath } from "../../../shared/progress/paths.js";
 import {
     allLoadYears,
+    keptLedgerMonths,
     latestRaces,
     latestVolumeYears,
     ownGear,
@@ -34,6 +35,6 @@ export default {
     ],
     whileSignedIn: [
         keepOnPhone(latestRaces, weeklyGoals, ownRoutines, ownGear),
-        keepOnPhone(allLoadYears, latestVolumeYears, ({ uid }) => gearTotalsPath(uid)),
+        keepOnPhone(allLoadYears, latestVolumeYears, keptLedgerMonths, ({ uid }) => gearTotalsPath(uid)),
     ],
 };

@@ -22,6 +22,7 @@ import RecordMedals from "../../components/progress/RecordMedals.js";
 import DetailsSummary from "../../components/recording/details/DetailsSummary.js";
 import ReactionBar from "../../components/social/ReactionBar.js";
 import useActivity from "../../hooks/activities/useActivity.js";
+import useFiguresShown from "../../hooks/activities/useFiguresShown.js";
 import useAthlete from "../../hooks/session/useAthlete.js";
 import { space } from "../../theme/index.js";
 
@@ -29,7 +30,8 @@ const MEDALS_IN_SUMMARY = 2;
 const DETAILS_TITLES = { exercises: "Exercises", climbs: "Climbs", stations: "Runs and stations", pool: "Pool" };
 
 function Summary({ activity, isOwner, show }) {
-    const figures = activity.isMultisport ? activity : { ...activity.legs[0], ...activity };
+    const shown = useFiguresShown(activity, !isOwner).data;
+    const figures = shown.isMultisport ? shown : { ...shown.legs[0], ...shown };
     return (
         <Band role="region" aria-label="Summary" style={styles.summary}>
             <ActivityByline activity={activity} />

@@ -11,6 +11,7 @@ import Band from "../../components/common/Band.js";
 import ChipRow from "../../components/common/ChipRow.js";
 import Screen from "../../components/common/Screen.js";
 import useActivity from "../../hooks/activities/useActivity.js";
+import useFiguresShown from "../../hooks/activities/useFiguresShown.js";
 import useAthlete from "../../hooks/session/useAthlete.js";
 import { space } from "../../theme/index.js";
 
@@ -21,7 +22,7 @@ export default function ActivitySegment({ navigation, route }) {
     const [asOthers, setAsOthers] = useState(route.params?.view === "others");
     const activity = result.data;
     const order = Number(route.params?.order);
-    const leg = activity?.legs[order];
+    const leg = useFiguresShown(activity, asOthers).data?.legs[order];
     if (!leg) return <MissingActivity title="Segment" result={result} />;
 
     return (

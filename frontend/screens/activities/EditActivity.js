@@ -10,6 +10,7 @@ import ActivityForm from "../../components/activities/ActivityForm.js";
 import MissingActivity from "../../components/activities/MissingActivity.js";
 import WorkoutFields from "../../components/activities/WorkoutFields.js";
 import useActivity from "../../hooks/activities/useActivity.js";
+import useFiguresShown from "../../hooks/activities/useFiguresShown.js";
 import useWorkoutForm from "../../hooks/activities/useWorkoutForm.js";
 import useAthlete from "../../hooks/session/useAthlete.js";
 import useGoBack from "../../hooks/useGoBack.js";
@@ -17,9 +18,8 @@ import { notifyDone } from "../../utils/notify.js";
 
 const TITLE = "Edit activity";
 
-function Editor({ activity, athlete }) {
+function Editor({ activity, opened, athlete }) {
     const goBack = useGoBack();
-    const [opened] = useState(activity);
     const workout = useWorkoutForm({ activity: opened });
 
     async function editedDraft() {
@@ -51,9 +51,19 @@ function Editor({ activity, athlete }) {
     );
 }
 
+/** The form starts from the activity as it is now, but not without calories that were typed: saving would drop them. */
+function Opening({ activity, athlete }) {
+    const figures = useFiguresShown(activity);
+    const [opened, setOpened] = useState(null);
+    const hasTypedKcal = activity.source === "manual" && activity.legs[0].isKcalStated;
+    if (!opened && (!hasTypedKcal || figures.status === "ready")) setOpened(figures.data);
+    if (!opened) return <MissingActivity title={TITLE} back="close" result={figures} />;
+    return <Editor activity={activity} opened={opened} athlete={athlete} />;
+}
+
 export default function EditActivity({ route }) {
     const athlete = useAthlete();
     const result = useActivity(route.params?.activityId);
     if (result.data?.ownerId !== athlete.id) return <MissingActivity title={TITLE} back="close" result={result} />;
-    return <Editor key={result.data.id} activity={result.data} athlete={athlete} />;
+    return <Opening key={result.data.id} activity={result.data} athlete={athlete} />;
 }

@@ -1,3 +1,6 @@
+import { moveBodyFigures } from "./moveBodyFigures.js";
 import removeLeftovers from "./removeLeftovers.js";
 
-export default { onActivity: removeLeftovers };
+export default {
+    onActivity: (context, change) => Promise.all([removeLeftovers(context, change), moveBodyFigures(context, change)]),
+};

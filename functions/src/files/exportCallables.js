@@ -35,7 +35,7 @@ export const exportRecords = {
             .nullable(),
     }),
     async run({ db }, { uid, input: { section, after } }) {
-        const { path, query } = SECTIONS[section];
+        const { path, query, complete = (_db, row) => row } = SECTIONS[section];
         if (path) return { rows: [await readDocument(db, path(uid))].filter(Boolean), after: null };
 
         const spec = { ...query({ uid }), limit: PAGE_ROWS, after: after && [after] };
@@ -43,7 +43,7 @@ export const exportRecords = {
         if (after && (spec.group ? depth % 2 !== 0 : depth !== 1)) {
             throw new HttpsError("invalid-argument", "The export lost its place. Start it again.");
         }
-        const rows = await readRows(db, spec);
+        const rows = await Promise.all((await readRows(db, spec)).map((row) => complete(db, row)));
         const last = rows[PAGE_ROWS - 1];
         return { rows, after: last ? (spec.group ? last.path : last.id) : null };
     },

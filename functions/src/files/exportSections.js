@@ -5,6 +5,7 @@ import { linksAsAthlete } from "../../../shared/queries/coaching.js";
 import { allChallengeEntriesOf, ownRecords } from "../../../shared/queries/files.js";
 import * as social from "../../../shared/queries/social.js";
 import { watchConnectionPath } from "../../../shared/watch/connection.js";
+import readBodyFigures from "../activities/readBodyFigures.js";
 
 const OWN_COLLECTIONS = [
     "settings",
@@ -22,11 +23,14 @@ const OWN_COLLECTIONS = [
     "coachChat",
 ];
 
-/** By the name of its JSON file: a document's `path(uid)`, or a `query({ uid })` with equality filters alone. */
+/**
+ * By the name of its JSON file: a document's `path(uid)`, or a `query({ uid })` with equality filters alone.
+ * `complete(db, row)` adds what is stored apart from a row.
+ */
 export default {
     account: { path: athletePath },
     profile: { path: profilePath },
-    activities: { query: activitiesOwnedBy },
+    activities: { query: activitiesOwnedBy, complete: readBodyFigures },
     ...Object.fromEntries(
         OWN_COLLECTIONS.map((collection) => [collection, { query: ({ uid }) => ownRecords({ uid, collection }) }]),
     ),

@@ -8,6 +8,7 @@ import { exchangePath, insightPath } from "../../../shared/insights/paths.js";
 import { latestExchanges, latestInsights } from "../../../shared/queries/insights.js";
 import { latestBurns } from "../../../shared/queries/nutrition.js";
 import { localDay } from "../../../shared/time/days.js";
+import readBodyFigures from "../activities/readBodyFigures.js";
 import accountExists from "../common/accountExists.js";
 import readDocument from "../common/readDocument.js";
 import readRows from "../common/readRows.js";
@@ -21,15 +22,22 @@ import summariseAthlete from "./summariseAthlete.js";
 const REMEMBERED_EXCHANGES = 5;
 const LATEST_ACTIVITIES = 6;
 
+function withLoad(db, activity, { entries }) {
+    const entry = entries.find(({ activityId }) => activityId === activity.id);
+    if (entry) return { ...activity, load: entry.load };
+    return activity.duplicateOf ? activity : readBodyFigures(db, activity);
+}
+
 async function readConversation({ db, clock }, athlete, today, insightId) {
     const { id: uid } = athlete;
-    const [history, activities, cards, exchanges, askedAbout] = await Promise.all([
+    const [history, latest, cards, exchanges, askedAbout] = await Promise.all([
         readHistory(db, athlete, today),
         readRows(db, { ...latestBurns({ uid }), limit: LATEST_ACTIVITIES }),
         readRows(db, latestInsights({ uid })),
         readRows(db, latestExchanges({ uid, limit: REMEMBERED_EXCHANGES })),
         insightId ? readDocument(db, insightPath(uid, insightId)) : null,
     ]);
+    const activities = await Promise.all(latest.map((activity) => withLoad(db, activity, history)));
     const showsRestCard = saysRest(liveCards(cards, clock.now()));
     const summary = summariseAthlete(history, { activities, showsRestCard, askedAbout });
     return { summary, earlier: exchanges.reverse() };

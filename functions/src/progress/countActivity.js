@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
-import { activityPath } from "../../../shared/activities/paths.js";
+import { activityPath, ownAnalysisPath } from "../../../shared/activities/paths.js";
 import ledgerEntry from "../../../shared/progress/ledgerEntry.js";
 import { ledgerMonthHolding } from "../../../shared/queries/progress.js";
 import accountExists from "../common/accountExists.js";
@@ -13,13 +13,14 @@ import recordWrites from "./recordWrites.js";
 const PATIENT = { maxAttempts: 15 };
 
 async function plannedWrites(store, activityId) {
-    const [activity, [heldIn]] = await Promise.all([
+    const [activity, own, [heldIn]] = await Promise.all([
         store.document(activityPath(activityId)),
+        store.document(ownAnalysisPath(activityId)),
         store.rows(ledgerMonthHolding({ uid: store.uid, activityId })),
     ]);
     const counted = heldIn?.entries[activityId] ?? null;
     const gear = counted ? null : await missingDefaultGear(store, activity);
-    const entry = ledgerEntry(activity && { ...activity, ...gear });
+    const entry = ledgerEntry(activity && { ...activity, ...gear }, own);
     if (isDeepStrictEqual(entry, counted)) return [];
 
     const change = { activityId, counted, entry };

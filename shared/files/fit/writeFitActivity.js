@@ -1,3 +1,4 @@
+import { withBodyFigures } from "../../activities/bodyFigures.js";
 import { lapsWithin } from "../../activities/lapsOfLeg.js";
 import { withCadenceInStrides } from "../drafts/cadence.js";
 import { FIT_EPOCH_SEC } from "./fitUnits.js";
@@ -42,7 +43,7 @@ function lapsToWrite(laps, leg) {
 
 /** The messages that any watch writes, with a session for each leg. */
 export function writeActivityMessages(writer, activity, draft) {
-    const { startAt, elapsedSec, movingSec, utcOffsetMin, indoor, assisted, legs } = activity;
+    const { startAt, elapsedSec, movingSec, utcOffsetMin, indoor, assisted, legs } = withBodyFigures(activity, draft);
     // FIT has no times before 1990. The note keeps the true one.
     const start = Math.max(FIT_EPOCH_SEC, Math.round(startAt / 1000));
     const timed = (stretch) => ({

@@ -54,5 +54,5 @@ export default [
     }),
     part("samples/0", { forged: [{ version: 2 }, { columns: ["email"] }], get: OWNER, list: OWNER }),
     part("own/track", { forged: [{ trackPolyline: 7 }], get: OWNER }),
-    part("own/analysis", { forged: [{ limits: "none" }], get: OWNER }),
+    part("own/analysis", { forged: [{ limits: "none" }, { body: { sex: "male", kcal: -1, legs: [] } }], get: OWNER }),
 ];

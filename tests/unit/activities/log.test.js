@@ -30,6 +30,12 @@ test("filtered to a sport, only its legs count; filtered to triathlon, all of th
     assert.deepEqual(distances(logWeeks([RACE], "triathlon")[0]), { running: 9000, cycling: 42_000, swimming: 1800 });
 });
 
+test("a week has a load only once that of each of its activities is known", () => {
+    const known = { ...LOG[0], legs: [{ ...LOG[0].legs[0], load: 40 }] };
+    assert.equal(logWeeks([known])[0].totals.load, 40);
+    assert.equal(logWeeks([known, RACE])[0].totals.load, null);
+});
+
 test("a calendar month is whole weeks", () => {
     const ends = (month) => [calendarDays(month)[0], calendarDays(month).at(-1)];
     assert.deepEqual(ends("2027-02"), ["2027-02-01", "2027-02-28"]);

@@ -3,6 +3,7 @@ import { test } from "node:test";
 import activityDocuments from "../../../shared/activities/activityDocuments.js";
 import { changedDraft, startingWorkout, workoutSchema } from "../../../shared/activities/workoutForm.js";
 import { ATHLETE, typedDraft } from "../../support/drafts.js";
+import { ownersView } from "../../support/ownersView.js";
 
 const now = Date.parse("2026-06-10T12:00Z");
 const IN_BERLIN = { ...ATHLETE, timeZone: "Europe/Berlin" };
@@ -11,7 +12,7 @@ function submit(typed, { athlete = IN_BERLIN, activity } = {}) {
     const values = { ...startingWorkout({ activity, sport: typed.sport ?? "running", athlete, now }), ...typed };
     const { data, error } = workoutSchema(values, { activity, athlete, now }).safeParse(values);
     if (error) return { errors: Object.fromEntries(error.issues.map(({ path, message }) => [path[0], message])) };
-    return activityDocuments({ id: "owner_1", draft: data, athlete, now })[0].data;
+    return ownersView(activityDocuments({ id: "owner_1", draft: data, athlete, now }));
 }
 
 test("an entry is read as people type it, in their own time zone", () => {

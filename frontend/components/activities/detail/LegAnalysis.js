@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import useFiguresShown from "../../../hooks/activities/useFiguresShown.js";
 import useOwnViews from "../../../hooks/activities/useOwnViews.js";
 import useSharedSeries from "../../../hooks/privacy/useSharedSeries.js";
 import useAthlete from "../../../hooks/session/useAthlete.js";
@@ -49,7 +50,7 @@ function MissingViews({ result }) {
  * and the zones, and not while looking `asOthers`. `children` follow the map and its chart.
  */
 export default function LegAnalysis({ activity, order, asOthers, onChangeView, children }) {
-    const leg = activity.legs[order];
+    const leg = useFiguresShown(activity, asOthers).data.legs[order];
     const seesAll = useAthlete().id === activity.ownerId && !asOthers;
     const own = useOwnViews(activity.hasSamples && seesAll ? activity : null);
     const shared = useSharedSeries(activity.hasSamples && !seesAll ? activity : null);

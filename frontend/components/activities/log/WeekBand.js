@@ -48,7 +48,10 @@ export default function WeekBand({ week: { start, activities, totals }, withTota
         <Band
             title={title}
             subtitle={withTotals && formatDurationWords(totals.movingSec)}
-            action={withTotals && <TermLabel label={`Load ${formatNumber(totals.load)}`} term="load" />}
+            action={
+                withTotals &&
+                totals.load !== null && <TermLabel label={`Load ${formatNumber(totals.load)}`} term="load" />
+            }
             style={styles.band}
         >
             {withTotals && <SportTotals sports={totals.sports} />}

@@ -1,0 +1,48 @@
+import { useMemo } from "react";
+
+import { holdsBodyFigures, withBodyFigures } from "../../../shared/activities/bodyFigures.js";
+import { ownAnalysisPath } from "../../../shared/activities/paths.js";
+import { ledgerMonthPath } from "../../../shared/progress/paths.js";
+import { keptLedgerMonths } from "../../../shared/queries/progress.js";
+import { monthOf } from "../../../shared/time/months.js";
+import useQuery from "../data/useQuery.js";
+import useSources from "../data/useSources.js";
+import useAthlete from "../session/useAthlete.js";
+
+const isLoading = ({ status }) => status === "loading";
+
+/** The entry in the ledger's `results`, unless the server has yet to count the activity's latest figures. */
+function entryOf({ id, trackRevision }, results) {
+    const entries = results.flatMap(({ data }) => data ?? []).map((month) => month.entries[id]);
+    return entries.find((entry) => entry?.body && entry.trackRevision === trackRevision);
+}
+
+/**
+ * A result whose `data` is the athlete's own `activities` with their calories, load and VO₂ max. The ledger has a
+ * month of them in one document. Only what it lacks, such as a duplicate or an unsent activity, is looked up singly.
+ */
+export default function useBodyFigures(activities) {
+    const athlete = useAthlete();
+    const wanted = useMemo(() => activities.filter((activity) => !holdsBodyFigures(activity)), [activities]);
+
+    const kept = useQuery(keptLedgerMonths({ uid: athlete.id }));
+    const months = new Set(wanted.map(({ day }) => monthOf(day)).filter((month) => month < kept.data.at(-1)?.month));
+    const older = useSources([...months].map((month) => ledgerMonthPath(athlete.id, month)));
+
+    const uncounted = useMemo(() => {
+        const ledger = [kept, ...older];
+        return wanted.filter((activity) => !entryOf(activity, ledger) && (activity.pending || !ledger.some(isLoading)));
+    }, [wanted, kept, older]);
+    const singles = useSources(uncounted.map(({ id }) => ownAnalysisPath(id)));
+
+    return useMemo(() => {
+        const ownOf = (activity) => singles[uncounted.indexOf(activity)]?.data ?? entryOf(activity, [kept, ...older]);
+        const data = activities.map((activity) => withBodyFigures(activity, { limits: athlete, ...ownOf(activity) }));
+        const unready = [kept, ...older, ...singles].filter(({ status }) => status !== "ready");
+        return {
+            data,
+            status: unready.length === 0 || data.every(holdsBodyFigures) ? "ready" : unready[0].status,
+            retry: () => unready.forEach(({ retry }) => retry()),
+        };
+    }, [activities, athlete, kept, older, uncounted, singles]);
+}
