@@ -58,8 +58,10 @@ test("the owner's menu previews an activity, keeps it out of records and makes a
     await chooseFromMenu(page, "Preview as others see it");
     await expect(named(page, "region", "Heart-rate zones")).toHaveCount(0);
     await expect(named(page, "region", "Splits")).toBeVisible();
+    await expect(figure(page, "Calories")).toHaveCount(0);
     await shoot(page, "activity-preview");
     await press(page, "End preview");
+    await expect(figure(page, "Calories")).toBeVisible();
     await expect(named(page, "region", "Heart-rate zones")).toBeVisible();
 
     await chooseFromMenu(page, "Exclude from records");

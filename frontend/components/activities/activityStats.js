@@ -43,7 +43,7 @@ export function statsOf(figures, units) {
         counted("Heart rate", "heartRate", figures.avgHr, "bpm"),
         counted("Power", "power", figures.avgPowerW, "W"),
         counted("Calories", "calories", figures.kcal, "kcal"),
-        { ...load, note: LOAD_NOTES[loadSource] },
+        load && { ...load, note: LOAD_NOTES[loadSource] },
         elapsedSec !== movingSec && otherTime,
         counted("Perceived effort", "effort", figures.effort, "of 10"),
     ].filter(Boolean);

@@ -25,7 +25,7 @@ export default function useBodyFigures(activities) {
     const athlete = useAthlete();
     const wanted = useMemo(() => activities.filter((activity) => !holdsBodyFigures(activity)), [activities]);
 
-    const kept = useQuery(keptLedgerMonths({ uid: athlete.id }));
+    const kept = useQuery(wanted.length > 0 ? keptLedgerMonths({ uid: athlete.id }) : null);
     const months = new Set(wanted.map(({ day }) => monthOf(day)).filter((month) => month < kept.data.at(-1)?.month));
     const older = useSources([...months].map((month) => ledgerMonthPath(athlete.id, month)));
 

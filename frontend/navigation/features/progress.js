@@ -1,4 +1,5 @@
 import keepOnPhone from "../../../backend/offline/keepOnPhone.js";
+import refreshWhenChanged from "../../../backend/offline/refreshWhenChanged.js";
 import { gearTotalsPath } from "../../../shared/progress/paths.js";
 import {
     allLoadYears,
@@ -35,6 +36,7 @@ export default {
     ],
     whileSignedIn: [
         keepOnPhone(latestRaces, weeklyGoals, ownRoutines, ownGear),
-        keepOnPhone(allLoadYears, latestVolumeYears, keptLedgerMonths, ({ uid }) => gearTotalsPath(uid)),
+        keepOnPhone(allLoadYears, latestVolumeYears, ({ uid }) => gearTotalsPath(uid)),
+        refreshWhenChanged(keptLedgerMonths, allLoadYears),
     ],
 };
