@@ -23,7 +23,6 @@ export const copiesOfActivity = ({ uid, activityId }) => ({
         ["ownerId", "==", uid],
         ["duplicateOf", "==", activityId],
     ],
-    limit: 5,
 });
 
 export const activitiesToExport = ({ uid, after }) => ({

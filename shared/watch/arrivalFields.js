@@ -1,6 +1,6 @@
 import { LONGEST_ACTIVITY_SEC } from "../analysis/statedFigures.js";
 import { endOf, isSameWorkout } from "../files/overlap.js";
-import { AUDIENCES } from "../privacy/audiences.js";
+import { narrowestPrivacy } from "../privacy/inheritedPrivacy.js";
 import { activitiesStartedBetween } from "../queries/files.js";
 
 /**
@@ -14,9 +14,5 @@ export default async function arrivalFields(readRows, { draft, athlete, connecte
     const fromAt = draft.startAt - LONGEST_ACTIVITY_SEC * 1000;
     const nearby = await readRows(activitiesStartedBetween({ uid: athlete.id, fromAt, toAt: endOf(workout) }));
     const records = nearby.filter((other) => !other.duplicateOf && isSameWorkout(workout, other));
-    const chosen = [athlete.defaultVisibility, ...records.map(({ visibility }) => visibility)];
-    return {
-        visibility: AUDIENCES.find((audience) => chosen.includes(audience)),
-        hideMap: records.some(({ hideMap }) => hideMap),
-    };
+    return narrowestPrivacy([{ visibility: athlete.defaultVisibility }, ...records]);
 }

@@ -2,9 +2,11 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import addActivity from "../../dev/seed/addActivity.js";
 import readDocument from "../../functions/src/common/readDocument.js";
+import readRows from "../../functions/src/common/readRows.js";
 import runHooks from "../../functions/src/runHooks.js";
 import { activityPath } from "../../shared/activities/paths.js";
 import { sharedCopyPath } from "../../shared/privacy/sharedCopies.js";
+import { copiesOfActivity } from "../../shared/queries/files.js";
 import { corners, runAlong } from "../support/ground.js";
 import { isolatedContext, newAthlete } from "../support/server.js";
 
@@ -61,4 +63,31 @@ test("deleting a shared workout does not bring its synced copy to others' feeds"
     await context.db.doc(activityPath(first.id)).delete();
     await runHooks("onActivity", context, { activityId: first.id, ownerId: first.ownerId, before: first, after: null });
     assert.deepEqual(await privacyOf(copy), ["private", false, false]);
+});
+
+test("hiding a recording that does not count hides the copy that does, but sharing it shares nothing", async () => {
+    const [watch, phone] = await arrive([WATCH], [PHONE]);
+    async function editRecording(changes) {
+        const before = await read(activityPath(phone.id));
+        await context.db.doc(activityPath(phone.id)).update(changes);
+        const after = { ...before, ...changes };
+        await runHooks("onActivity", context, { activityId: phone.id, ownerId: phone.ownerId, before, after });
+        return privacyOf(watch);
+    }
+    assert.deepEqual(await editRecording({ visibility: "public" }), ["followers", true, false]);
+    assert.deepEqual(await editRecording({ hideMap: true }), ["followers", true, true]);
+    assert.deepEqual(await editRecording({ visibility: "private", hideMap: false }), ["private", false, true]);
+});
+
+test("privacy that a recording inherits makes it a later version, which a replay of its save cannot undo", async () => {
+    const longer = { ...LONGER_WATCH, source: "gps", externalId: null };
+    const [, phone] = await arrive([WATCH, { visibility: "private" }], [longer]);
+    assert.deepEqual(await privacyOf(phone), ["private", false, false]);
+    assert.ok((await read(activityPath(phone.id))).editedAt > phone.editedAt);
+});
+
+test("the copies that go with a deleted activity are all of them, so none is left to take its place", async () => {
+    const files = Array.from({ length: 7 }, (_, index) => [{ ...PHONE, source: "file", externalId: `file-${index}` }]);
+    const [{ id, ownerId }] = await arrive([PHONE], ...files);
+    assert.equal((await readRows(context.db, copiesOfActivity({ uid: ownerId, activityId: id }))).length, 7);
 });

@@ -3,7 +3,7 @@ import { activityPath } from "../../../shared/activities/paths.js";
 import { LONGEST_ACTIVITY_SEC } from "../../../shared/analysis/statedFigures.js";
 import { rowOf } from "../../../shared/data/querySpec.js";
 import { endOf, settleDuplicates, tiedTo } from "../../../shared/files/overlap.js";
-import inheritedPrivacy from "../../../shared/privacy/inheritedPrivacy.js";
+import inheritedPrivacy, { privacyUpdate } from "../../../shared/privacy/inheritedPrivacy.js";
 import { activitiesStartedBetween } from "../../../shared/queries/files.js";
 import buildQuery from "../common/buildQuery.js";
 
@@ -32,7 +32,7 @@ function correctionsOf(group, seed) {
         const duplicateOf = verdicts.get(activity.id);
         const privacy = inheritedPrivacy(activity, { group, verdicts, seed });
         if (!duplicateOf && outlivesDeleted(activity, group)) privacy.visibility = "private";
-        const fields = { ...privacy, duplicateOf, listed: isListed({ ...privacy, duplicateOf }) };
+        const fields = privacyUpdate(activity, { ...privacy, duplicateOf });
         const isRight = Object.entries(fields).every(([field, value]) => activity[field] === value);
         return isRight ? [] : [{ id: activity.id, ...fields }];
     });

@@ -1,5 +1,6 @@
 import { zonesPath } from "../../../shared/privacy/zones.js";
 import cutActivity from "./cutActivity.js";
+import hideCountedCopy from "./hideCountedCopy.js";
 import { continueRecut, recutPath, startRecut } from "./recutHistory.js";
 
 // A new start time counts, because it can move an activity past the place that a running re-cut has reached.
@@ -7,6 +8,7 @@ const CUT_FIELDS = ["trackRevision", "hideMap", "startAt"];
 
 export default {
     async onActivity(context, { activityId, ownerId, before, after }) {
+        await hideCountedCopy(context, { activityId, before, after });
         const needsCut = after?.hasSamples && CUT_FIELDS.some((field) => before?.[field] !== after[field]);
         if (needsCut) await cutActivity(context, { activityId, ownerId });
     },
