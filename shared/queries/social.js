@@ -116,6 +116,16 @@ export const inboxItemsOnActivity = ({ activityId }) => ({
     orderBy: [["subject", "asc"]],
 });
 
+// Likewise, "`" is the character after the "_" in an activity's id.
+export const inboxItemsOnActivitiesOf = ({ uid, ownerId }) => ({
+    from: `users/${uid}/inbox`,
+    where: [
+        ["subject", ">=", `activities/${ownerId}_`],
+        ["subject", "<", `activities/${ownerId}\``],
+    ],
+    orderBy: [["subject", "asc"]],
+});
+
 export const inboxItemsInvolving = ({ uid }) => ({ group: "inbox", where: [["involves", "array-contains", uid]] });
 
 const givenBy =

@@ -105,6 +105,32 @@ test("a mention leaves the inbox of whoever loses sight of the activity", async 
     assert.deepEqual(await narrow({ visibility: "private", listed: false }), [true, false, false, false]);
 });
 
+test("a follower who is removed loses the news of what they can no longer see, and gets no more", async () => {
+    const { context, athletes, call, inboxOf } = await openCommunity(2);
+    const [owner, follower] = athletes;
+    await follow(context, follower, owner);
+    const open = await addRun(context, owner, { title: "Open", visibility: "public" });
+    const close = await addRun(context, owner, { title: "Close" });
+    for (const run of [open, close]) await addComment(context, owner, run, `@${follower.handle} meet at my door`);
+    const reply = await addComment(context, follower, close, "Will do");
+    const texts = async () => (await inboxOf(follower)).map(({ text }) => text);
+
+    await call(owner, "removeFollower", follower);
+    assert.deepEqual(await texts(), ["mentioned you on Open"]);
+    await likeComment(context, owner, reply);
+    assert.deepEqual(await texts(), ["mentioned you on Open"]);
+});
+
+test("a like under an activity that has turned private is not told to the comment's author", async () => {
+    const { context, athletes, newsOf } = await openCommunity(2);
+    const [owner, author] = athletes;
+    const run = await addRun(context, owner, { visibility: "public" });
+    const comment = await addComment(context, author, run, "Nice");
+    await context.db.doc(`activities/${run.id}`).update({ visibility: "private", listed: false });
+    await likeComment(context, owner, comment);
+    assert.deepEqual(await newsOf(author), []);
+});
+
 test("the server honours only the first 10 mentions", async () => {
     const {
         context,

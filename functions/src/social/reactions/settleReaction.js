@@ -14,9 +14,7 @@ const kudosNews = async (_db, { activity }) => [
 async function commentNews(db, { path, reaction, activity }) {
     const { ownerId, title } = activity;
     const mentions = await resolveMentions(db, path, reaction);
-    const others = mentions.filter((uid) => uid !== ownerId);
-    const maySee = await Promise.all(others.map((uid) => maySeeActivity(db, uid, activity)));
-    return [ownerId, ...others.filter((_, index) => maySee[index])].map((uid) =>
+    return [...new Set([ownerId, ...mentions])].map((uid) =>
         mentions.includes(uid)
             ? { uid, kind: "mention", text: `mentioned you on ${title}`, quote: reaction.text }
             : { uid, kind: "comment", text: `commented on ${title}`, quote: reaction.text },
@@ -52,6 +50,8 @@ export default async function settleReaction(context, path) {
         route: { name: "ActivityDetail", params: { activityId, show } },
         involves: [activity.ownerId],
     };
-    const items = await news(db, { path, reaction, activity });
-    await Promise.all(items.map((item) => addToInbox(context, { ...common, ...item })));
+    async function tell(item) {
+        if (await maySeeActivity(db, item.uid, activity)) await addToInbox(context, { ...common, ...item });
+    }
+    await Promise.all((await news(db, { path, reaction, activity })).map(tell));
 }

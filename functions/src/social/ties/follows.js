@@ -4,6 +4,7 @@ import { followPath, isBlockedWith, MOST_FOLLOWED } from "../../../../shared/soc
 import { formatNumber } from "../../../../shared/units/format.js";
 import readDocument from "../../common/readDocument.js";
 import addToInbox from "../addToInbox.js";
+import { withdrawNewsOfAthlete } from "../reactions/withdrawNews.js";
 import removeFromInbox from "../removeFromInbox.js";
 import changeFollow from "./changeFollow.js";
 import { readCircle } from "./circles.js";
@@ -74,4 +75,5 @@ export async function endFollow(context, followerId, followeeId) {
         if (follow) changeFollow(context, transaction, follow, null);
     });
     await removeFromInbox(context, subject);
+    await withdrawNewsOfAthlete(context, followerId, followeeId);
 }
