@@ -38,14 +38,16 @@ match /clubs/{clubId} {
     allow delete: if writesAs(resource.data.ownerId);
 
     match /members/{uid} {
-        allow read: if signedIn();
+        allow get: if isUser(uid);
+        allow list: if signedIn();
         allow create, update: if joinsGroup(uid, ['clubId']) && incoming().clubId == clubId
             && existsAfter(/databases/$(database)/documents/clubs/$(clubId));
         allow delete: if writesAs(uid);
     }
 
     match /standings/{standingId} {
-        allow read: if signedIn() && exists(ownMembership());
+        allow get: if isUser(standingId.split('_')[1]);
+        allow list: if signedIn() && exists(ownMembership());
     }
 }
 
@@ -71,8 +73,8 @@ match /challenges/{challengeId} {
     allow delete: if writesAs(resource.data.ownerId);
 
     match /entries/{uid} {
-        allow read: if signedIn() && exists(ownEntry());
         allow get: if isUser(uid);
+        allow list: if signedIn() && exists(ownEntry());
         allow create, update: if joinsGroup(uid, ['challengeId', 'endDate', 'progress'])
             && incoming().challengeId == challengeId
             && incoming().progress == (resource == null ? 0 : resource.data.progress)

@@ -71,6 +71,19 @@ test("a block stops reading, kudos, comments and likes in both directions, on pu
     }
 });
 
+test("a blocked member cannot fetch the blocker's membership, standing or progress, and still has their own", async () => {
+    const pathsOf = (uid) => [
+        `clubs/dawn/members/${uid}`,
+        `clubs/dawn/standings/week-2027-01-04_${uid}`,
+        `challenges/month/entries/${uid}`,
+    ];
+    await reset(
+        Object.fromEntries(["owner", "blocked"].flatMap((userId) => pathsOf(userId).map((path) => [path, { userId }]))),
+    );
+    for (const path of pathsOf("owner")) await assertFails(getDocFromServer(doc(as("blocked"), path)));
+    for (const path of pathsOf("blocked")) await assertSucceeds(getDocFromServer(doc(as("blocked"), path)));
+});
+
 test("a comment may have 1,000 characters of any script, and no more", async () => {
     await reset(SHARED_RUN);
     const post = (id, text) =>
