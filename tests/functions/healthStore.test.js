@@ -8,6 +8,7 @@ import { outbox } from "../../backend/outbox/outbox.js";
 import { finishedWorkout } from "../../dev/seed/wornDays.js";
 import { connectHealthStore, loadHealthLink, saveHealthLink } from "../../frontend/logic/watch/healthLink.js";
 import syncHealthStore from "../../frontend/logic/watch/syncHealthStore.js";
+import { NO_RECORDING, useRecordingStore } from "../../frontend/state/recordingStore.js";
 import { provideServices } from "../../frontend/state/services.js";
 import { useSessionStore } from "../../frontend/state/sessionStore.js";
 import { usePhoneHealthStore } from "../../frontend/state/watchStore.js";
@@ -39,6 +40,7 @@ async function connectedPhone(t, storeName) {
     const { phone, healthStore } = phoneWith(storeName);
     provideServices({ ...device, firebase: connection, healthStore, clock: phone });
     useSessionStore.setState({ athlete });
+    useRecordingStore.setState({ lookup: "done" });
     await connectHealthStore();
     return {
         athlete,
@@ -143,13 +145,26 @@ test("a workout waits a few minutes for its route, and a full phone loses nothin
     assert.deepEqual(await sync(), [1, 0]);
 });
 
-test("the store's record of a workout that was just saved as private is stored as private", async (t) => {
+test("the store's record of a workout waits until the phone's own is saved, and takes on its privacy", async (t) => {
     const { athlete, phone, sync, activities } = await connectedPhone(t, "Health Connect");
     phone.write("workout", runOf());
-    await saveActivity({ athlete, draft: finishedWorkout(runOf()), fields: { visibility: "private" } });
+    const draft = finishedWorkout(runOf());
+    const recording = { startAt: draft.startAt, lastEventAt: Date.now() };
+    for (const state of [{ lookup: "pending" }, { lookup: "done", recording }]) {
+        useRecordingStore.setState(state);
+        assert.deepEqual([await sync(), usePhoneHealthStore.getState().awaitsWorkout], [[0, 0], true]);
+    }
+
+    await saveActivity({ athlete, draft, fields: { visibility: "private" } });
+    useRecordingStore.setState(NO_RECORDING);
     await sync();
     assert.deepEqual(
         (await activities()).map(({ visibility }) => visibility),
         ["private", "private"],
     );
+
+    const forgottenAt = Date.now() - DAY_MS;
+    useRecordingStore.setState({ recording: { startAt: forgottenAt, lastEventAt: forgottenAt } });
+    phone.write("workout", runOf());
+    assert.deepEqual(await sync(), [1, 0], "yesterday's unsaved recording holds up nothing");
 });

@@ -3,19 +3,31 @@ import importActivity, { isImported } from "../../../backend/files/importActivit
 import { outbox } from "../../../backend/outbox/outbox.js";
 import { overlayRows } from "../../../shared/data/overlayWrites.js";
 import FileError from "../../../shared/files/FileError.js";
+import { MINUTE_MS } from "../../../shared/time/days.js";
 import arrivalFields from "../../../shared/watch/arrivalFields.js";
 import workoutDraft, { isStillArriving } from "../../../shared/watch/workoutDraft.js";
+import { useRecordingStore } from "../../state/recordingStore.js";
 import { getServices } from "../../state/services.js";
+
+// Indoors a recording may log nothing after its start, and the watch be started later.
+const LATE_START_MS = 60 * MINUTE_MS;
 
 // Offline, only what waits in the outbox is known. The server compares with the rest when the workout reaches it.
 const readKnownRows = async (spec) =>
     overlayRows(spec, await fetchRows(spec).catch(() => []), outbox.getState().writes);
 
+/** The athlete has yet to say who may see what this phone recorded, and the watch's copy must show no more. */
+function mayBeUnsavedHere({ from, to }) {
+    const { lookup, recording } = useRecordingStore.getState();
+    if (!recording) return lookup === "pending";
+    return recording.startAt < to && from < recording.lastEventAt + LATE_START_MS;
+}
+
 async function importWorkout({ athlete, link }, { externalId, read }) {
     if (await isImported({ uid: athlete.id, externalId, isAutomatic: true })) return "skipped";
     try {
         const workout = await read();
-        if (isStillArriving(workout, getServices().clock.now())) return "arriving";
+        if (isStillArriving(workout, getServices().clock.now()) || mayBeUnsavedHere(workout)) return "arriving";
         const draft = workoutDraft(workout);
         const fields = await arrivalFields(readKnownRows, { draft, athlete, connectedAt: link.connectedAt });
         return (await importActivity({ draft, athlete, fields, isAutomatic: true })) ? "added" : "skipped";
