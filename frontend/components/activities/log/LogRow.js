@@ -36,9 +36,11 @@ export default function LogRow({ activity }) {
             </View>
             <View style={styles.figures}>
                 <AppText variant="figureSmall">{textOf(first)}</AppText>
-                <AppText variant="caption" color="secondary">
-                    {textOf(second)}
-                </AppText>
+                {second && (
+                    <AppText variant="caption" color="secondary">
+                        {textOf(second)}
+                    </AppText>
+                )}
             </View>
         </Tappable>
     );
