@@ -9,6 +9,9 @@ import editWrites from "../../../shared/activities/editWrites.js";
 import storedDraft from "../../../shared/activities/storedDraft.js";
 import legViews from "../../../shared/analysis/legViews.js";
 import { sumOf } from "../../../shared/analysis/numbers.js";
+import createFitWriter from "../../../shared/files/fit/fitWriter.js";
+import { writeActivityMessages } from "../../../shared/files/fit/writeFitActivity.js";
+import readWorkoutFile from "../../../shared/files/readWorkoutFile.js";
 import shownToOthers from "../../../shared/privacy/shownToOthers.js";
 import { PICKABLE_SPORTS } from "../../../shared/sports.js";
 import { ATHLETE, lappedRun, sampledDraft, triathlonDraft, typedDraft } from "../../support/drafts.js";
@@ -116,6 +119,15 @@ test("what others can read is the same whatever the athlete's weight, age, sex, 
 
     const byWatch = (kcal) => readable({ ...FIVE_KM, totals: { ...FIVE_KM.totals, kcal } }, ATHLETE);
     assert.deepEqual(byWatch(270), byWatch(375), "a watch's own calories follow the weight too");
+});
+
+test("the owner's FIT export has the calories that the activity itself lacks", () => {
+    const run = stored(lappedRun([[1500, 3.4]]));
+    const writer = createFitWriter("activity", run.activity.startAt);
+    writeActivityMessages(writer, run.activity, storedDraft(run));
+    const [exported] = readWorkoutFile(writer.close()).activities;
+    assert.ok(run.own.body.kcal > 0);
+    assert.equal(exported.totals.kcal, run.own.body.kcal);
 });
 
 test("a private activity is not listed, a duplicate counts for nothing, and long text is cut between characters", () => {

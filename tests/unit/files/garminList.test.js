@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { zipSync } from "fflate";
+import { withBodyFigures } from "../../../shared/activities/bodyFigures.js";
 import { asStored } from "../../support/exportedDemo.js";
 import { START_AT, runFit } from "../../support/fitFiles.js";
 import { garminList, recordedRow, typedRow } from "../../support/garminList.js";
@@ -38,7 +39,8 @@ test("what was typed in at Garmin comes from its row, in Tercet's units and on i
         ...{ startAt: LATE_AT, utcOffsetMin: 120, day: "2024-06-02", externalId: "garmin-2" },
         ...{ elapsedSec: 7200, movingSec: 7200, distanceM: 45_000, elevGainM: 320, kcal: 900 },
     };
-    const { activity } = asStored(draft, draft.choices);
+    const stored = asStored(draft, draft.choices);
+    const activity = withBodyFigures(stored.activity, stored.draft);
     assert.deepEqual(activity, { ...activity, ...expected });
 });
 
