@@ -4,11 +4,13 @@ import useAction from "../../hooks/useAction.js";
 import ActionSheet from "./ActionSheet.js";
 import IconButton from "./IconButton.js";
 
-/** A "…" that opens ActionSheet's `actions`. One that fails shows a toast. */
+/** A "…" that opens ActionSheet's `actions`. They run one at a time, and one that fails shows a toast. */
 export default function MenuButton({ title, actions, ...buttonProps }) {
     const [open, setOpen] = useState(false);
-    const { run } = useAction((action) => action.onPress());
-    const guarded = actions.filter(Boolean).map((action) => ({ ...action, onPress: () => run(action) }));
+    const { run, busy } = useAction((action) => action.onPress());
+    const guarded = actions
+        .filter(Boolean)
+        .map((action) => ({ ...action, disabled: busy || action.disabled, onPress: () => run(action) }));
     return (
         <>
             <IconButton icon={Ellipsis} onPress={() => setOpen(true)} {...buttonProps} />

@@ -17,7 +17,7 @@ import Screen from "../common/Screen.js";
 import FieldRow from "../forms/FieldRow.js";
 import TextField from "../forms/TextField.js";
 import PickingMap from "../maps/PickingMap.js";
-import RadiusStepper from "./RadiusStepper.js";
+import RadiusField from "./RadiusField.js";
 
 const USUAL_RADIUS_M = 400;
 const RADII_IN_VIEW = 3.5;
@@ -78,7 +78,7 @@ export default function ZoneForm({ current, zone }) {
                             placeholder="Work"
                             maxLength={MAX_ZONE_NAME_LENGTH}
                         />
-                        <RadiusStepper value={radiusM} onChange={resize} />
+                        <RadiusField value={radiusM} onChange={resize} />
                     </FieldRow>
                     <Button label="Save zone" disabled={!centre} busy={busy} onPress={save} />
                 </>

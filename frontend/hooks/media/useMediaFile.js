@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { loadMediaFile } from "../../../backend/media/loadMedia.js";
-import useLoad from "./useLoad.js";
+import useLoad from "../data/useLoad.js";
 
 /** The address of a whole photo or video, once its `record` is known. `share` is how much of it has come. */
 export default function useMediaFile(attachment, record) {

@@ -1,5 +1,4 @@
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
-import Ellipsis from "lucide-react-native/icons/ellipsis";
 import FileDown from "lucide-react-native/icons/file-down";
 import Navigation from "lucide-react-native/icons/navigation";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -10,15 +9,13 @@ import { useState } from "react";
 import deleteRoute from "../../../backend/routes/deleteRoute.js";
 import editRoute from "../../../backend/routes/editRoute.js";
 import { pointsOfRoute, reversedShape } from "../../../shared/routes/routeShape.js";
-import ActionSheet from "../../components/common/ActionSheet.js";
 import Button from "../../components/common/Button.js";
-import IconButton from "../../components/common/IconButton.js";
 import Loaded from "../../components/common/Loaded.js";
+import MenuButton from "../../components/common/MenuButton.js";
 import Screen from "../../components/common/Screen.js";
 import RouteNameSheet from "../../components/routes/RouteNameSheet.js";
 import RouteOverview from "../../components/routes/RouteOverview.js";
 import useRoute from "../../hooks/routes/useRoute.js";
-import useAction from "../../hooks/useAction.js";
 import useGoBack from "../../hooks/useGoBack.js";
 import shareRouteGpx from "../../logic/files/shareRouteGpx.js";
 import { logEvent } from "../../logic/recording/recorder.js";
@@ -31,37 +28,38 @@ const GONE = { icon: RouteOff, title: "Route not found", message: "It may have b
 export default function RouteDetail({ navigation, route: { params } }) {
     const result = useRoute(params.routeId);
     const route = result.data;
-    const [sheet, setSheet] = useState(null);
-    const closeSheet = (name) => setSheet((open) => (open === name ? null : open));
+    const [isRenaming, setRenaming] = useState(false);
     const goBack = useGoBack();
 
-    const share = useAction(() => shareRouteGpx({ ...route, points: pointsOfRoute(route) }));
-    const reverse = useAction(async () => {
+    const share = () => shareRouteGpx({ ...route, points: pointsOfRoute(route) });
+
+    async function reverse() {
         await editRoute(route, reversedShape(route));
         notifyDone("Route reversed");
-    });
-    const remove = useAction(async () => {
+    }
+
+    async function remove() {
         const question = { title: `Delete “${route.name}”?`, message: "Activities that followed it are kept." };
         if (!(await confirm({ ...question, confirmLabel: "Delete", destructive: true }))) return;
         await deleteRoute(route);
         goBack();
-    });
+    }
 
     async function rename(changes) {
         await editRoute(route, changes);
-        setSheet(null);
+        setRenaming(false);
     }
 
     const actions = [
-        { label: "Rename", icon: Pencil, onPress: () => setSheet("rename") },
-        { label: "Reverse", icon: ArrowLeftRight, onPress: reverse.run },
+        { label: "Rename", icon: Pencil, onPress: () => setRenaming(true) },
+        { label: "Reverse", icon: ArrowLeftRight, onPress: reverse },
         {
             label: "Export as GPX",
             icon: FileDown,
             subtitle: "The whole route, inside privacy zones too",
-            onPress: share.run,
+            onPress: share,
         },
-        { label: "Delete", icon: Trash, destructive: true, onPress: remove.run },
+        { label: "Delete", icon: Trash, destructive: true, onPress: remove },
     ];
 
     function follow() {
@@ -75,21 +73,15 @@ export default function RouteDetail({ navigation, route: { params } }) {
         <Screen
             title={route?.name ?? "Route"}
             scroll={false}
-            actions={route && <IconButton icon={Ellipsis} label="Route options" onPress={() => setSheet("options")} />}
+            actions={route && <MenuButton label="Route options" title="Route options" actions={actions} />}
             footer={route && <Button label="Follow this route" icon={Navigation} onPress={follow} />}
         >
             <Loaded result={result} empty={GONE}>
                 {() => <RouteOverview key={route.previewPolyline} route={route} />}
             </Loaded>
-            <ActionSheet
-                open={sheet === "options"}
-                onClose={() => closeSheet("options")}
-                title="Route options"
-                actions={actions}
-            />
             <RouteNameSheet
-                open={sheet === "rename"}
-                onClose={() => closeSheet("rename")}
+                open={isRenaming}
+                onClose={() => setRenaming(false)}
                 title="Rename route"
                 name={route?.name}
                 sport={route?.sport}

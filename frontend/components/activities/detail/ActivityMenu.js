@@ -1,33 +1,29 @@
 import { useNavigation } from "@react-navigation/native";
-import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Eye from "lucide-react-native/icons/eye";
 import Medal from "lucide-react-native/icons/medal";
 import Pencil from "lucide-react-native/icons/pencil";
 import Route from "lucide-react-native/icons/route";
 import Share from "lucide-react-native/icons/share";
-import { useState } from "react";
 
 import editActivity from "../../../../backend/activities/editActivity.js";
-import useAction from "../../../hooks/useAction.js";
 import { sizes } from "../../../theme/index.js";
 import { notifyDone } from "../../../utils/notify.js";
-import ActionSheet from "../../common/ActionSheet.js";
 import IconButton from "../../common/IconButton.js";
+import MenuButton from "../../common/MenuButton.js";
 import useExportActions from "../../files/useExportActions.js";
 import useDeleteActions from "./useDeleteActions.js";
 
 /** All that an owner can do with an activity. */
 export default function ActivityMenu({ activity, onPreview }) {
     const navigation = useNavigation();
-    const [open, setOpen] = useState(false);
     const exportActions = useExportActions(activity);
     const deleteActions = useDeleteActions(activity);
     const { id: activityId, excludeFromRecords } = activity;
 
-    const toggleRecords = useAction(async () => {
+    async function toggleRecords() {
         await editActivity(activity, { excludeFromRecords: !excludeFromRecords });
         notifyDone(excludeFromRecords ? "It counts for your records again" : "It no longer counts for your records");
-    });
+    }
 
     const story = {
         label: "Share to story",
@@ -47,7 +43,7 @@ export default function ActivityMenu({ activity, onPreview }) {
         !activity.assisted && {
             label: excludeFromRecords ? "Include in records" : "Exclude from records",
             icon: Medal,
-            onPress: toggleRecords.run,
+            onPress: toggleRecords,
         },
         ...deleteActions,
     ];
@@ -55,8 +51,7 @@ export default function ActivityMenu({ activity, onPreview }) {
     return (
         <>
             <IconButton size={sizes.icon} {...story} />
-            <IconButton icon={Ellipsis} label="Activity menu" onPress={() => setOpen(true)} />
-            <ActionSheet open={open} onClose={() => setOpen(false)} title="Activity" actions={actions} />
+            <MenuButton label="Activity menu" title="Activity" actions={actions} />
         </>
     );
 }

@@ -9,7 +9,7 @@ import ActionPill from "../../common/ActionPill.js";
 import AppText from "../../common/AppText.js";
 import IconButton from "../../common/IconButton.js";
 import Tappable from "../../common/Tappable.js";
-import Stepper from "../../recording/details/Stepper.js";
+import Stepper from "../../forms/Stepper.js";
 import RepeatFrame from "../workouts/RepeatFrame.js";
 import StepLine from "../workouts/StepLine.js";
 

@@ -14,8 +14,8 @@ import Button from "../../common/Button.js";
 import IconButton from "../../common/IconButton.js";
 import SegmentedControl from "../../common/SegmentedControl.js";
 import FieldRow from "../../forms/FieldRow.js";
+import Stepper from "../../forms/Stepper.js";
 import { changedAt, removedAt } from "./editList.js";
-import Stepper from "./Stepper.js";
 import TickBox from "./TickBox.js";
 
 const SCALE_OPTIONS = Object.entries(GRADE_SCALES).map(([value, { label }]) => ({ value, label }));

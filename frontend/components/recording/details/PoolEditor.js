@@ -5,9 +5,9 @@ import { DETAIL_LIMITS, usualPool } from "../../../../shared/recording/details.j
 import useUnits from "../../../hooks/session/useUnits.js";
 import { space } from "../../../theme/index.js";
 import FieldFrame from "../../forms/FieldFrame.js";
+import Stepper from "../../forms/Stepper.js";
 import AmountInput from "./AmountInput.js";
 import PoolPicker from "./PoolPicker.js";
-import Stepper from "./Stepper.js";
 
 const LENGTHS = numberField({ whole: true, max: DETAIL_LIMITS.lengths });
 

@@ -1,4 +1,3 @@
-import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Flag from "lucide-react-native/icons/flag";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
@@ -8,8 +7,7 @@ import useAthlete from "../../../hooks/session/useAthlete.js";
 import useAction from "../../../hooks/useAction.js";
 import { confirm } from "../../../state/overlayStore.js";
 import { sizes } from "../../../theme/index.js";
-import ActionSheet from "../../common/ActionSheet.js";
-import IconButton from "../../common/IconButton.js";
+import MenuButton from "../../common/MenuButton.js";
 import ReportSheet from "../ReportSheet.js";
 
 const QUESTION = {
@@ -21,35 +19,28 @@ const QUESTION = {
 
 export default function CommentMenu({ activity, comment }) {
     const { id: uid } = useAthlete();
-    const [sheet, setSheet] = useState(null);
+    const [isReporting, setReporting] = useState(false);
     const remove = useAction(async () => (await confirm(QUESTION)) && deleteComment(activity.id, comment));
     const isAuthor = comment.authorId === uid;
     const mayDelete = isAuthor || activity.ownerId === uid;
-    const close = () => setSheet(null);
 
     return (
         <>
-            <IconButton
-                icon={Ellipsis}
+            <MenuButton
                 label="Comment options"
                 size={sizes.icon}
                 color="secondary"
                 disabled={remove.busy}
-                onPress={() => setSheet("menu")}
                 style={styles.button}
-            />
-            <ActionSheet
-                open={sheet === "menu"}
-                onClose={close}
                 title="Comment options"
                 actions={[
-                    !isAuthor && { label: "Report comment", icon: Flag, onPress: () => setSheet("report") },
+                    !isAuthor && { label: "Report comment", icon: Flag, onPress: () => setReporting(true) },
                     mayDelete && { label: "Delete comment", icon: Trash, destructive: true, onPress: remove.run },
                 ]}
             />
             <ReportSheet
-                open={sheet === "report"}
-                onClose={close}
+                open={isReporting}
+                onClose={() => setReporting(false)}
                 athleteId={comment.authorId}
                 comment={{ activityId: activity.id, commentId: comment.id }}
             />

@@ -2,11 +2,12 @@ import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import { StyleSheet, View } from "react-native";
 
-import { sizes, space } from "../../../theme/index.js";
-import IconButton from "../../common/IconButton.js";
+import { clamp } from "../../../shared/arithmetic.js";
+import { sizes, space } from "../../theme/index.js";
+import IconButton from "../common/IconButton.js";
 
 /** A minus and a plus button, named by `labels`, on either side of whatever shows the `value`. */
-export default function Stepper({ labels, value, min, max, onChange, style, children }) {
+export default function Stepper({ labels, value, min, max, step = 1, onChange, style, children }) {
     const button = { filled: true, size: sizes.icon, haptic: "select" };
     return (
         <View style={[styles.row, style]}>
@@ -15,7 +16,7 @@ export default function Stepper({ labels, value, min, max, onChange, style, chil
                 icon={Minus}
                 label={labels[0]}
                 disabled={value <= min}
-                onPress={() => onChange(value - 1)}
+                onPress={() => onChange(clamp(value - step, min, max))}
             />
             <View style={styles.value}>{children}</View>
             <IconButton
@@ -23,7 +24,7 @@ export default function Stepper({ labels, value, min, max, onChange, style, chil
                 icon={Plus}
                 label={labels[1]}
                 disabled={value >= max}
-                onPress={() => onChange(value + 1)}
+                onPress={() => onChange(clamp(value + step, min, max))}
             />
         </View>
     );
