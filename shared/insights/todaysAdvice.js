@@ -6,6 +6,7 @@ import { addDays } from "../time/days.js";
 import { formatNumber } from "../units/format.js";
 import findPatterns from "./findPatterns.js";
 import { dailyLoads, daysWithoutRest, valuesOf } from "./history.js";
+import { saysRest } from "./liveCards.js";
 import { isEasingOff, raceInWords, racesAhead } from "./raceCalendar.js";
 
 const SESSION = { days: 28, fewest: 4, assumedLoad: 60, bigShare: 1.25 };
@@ -24,11 +25,12 @@ const loadsOver = (movingSec, efforts, athlete) =>
     movingSec ? toFives(efforts.map((effort) => loadOf({ movingSec, effort }, [], athlete).load)) : null;
 
 /** What the body or the calendar has against a hard day, as `{ level, reason, inShort? }`, or null. */
-function caution(history, readiness, showsRestCard) {
+function caution(history, readiness, cards) {
     const findings = findPatterns(history, "rest");
     const serious = findings.find(({ pattern }) => CALLS_FOR_FULL_REST.includes(pattern));
     const [race] = racesAhead(history, 1, 3);
-    const reasonOf = ({ title, body }) => `${title}. ${body}`;
+    const reasonOf = ({ title, body, pattern }) =>
+        `${title}. ${cards.some((card) => card.pattern === pattern) ? "The card has the details." : body}`;
 
     if (serious) return { level: "rest", reason: reasonOf(serious), inShort: `${serious.title}.` };
     if (readiness.level === "low") return { level: "rest", reason: `Your readiness is only ${readiness.score}.` };
@@ -38,7 +40,7 @@ function caution(history, readiness, showsRestCard) {
     if (readiness.level === "moderate") {
         return { level: "easy", reason: `Your readiness is ${readiness.score}, so you are not fully recovered.` };
     }
-    return showsRestCard
+    return saysRest(cards)
         ? { level: "easy", reason: "Your figures look better, but a recent card advised rest. Come back gently." }
         : null;
 }
@@ -96,9 +98,9 @@ const hardestOf = (workouts) =>
 /**
  * `{ level: "rest" | "easy" | "hard", range: [least, most] load, reason, doneLoad, workouts, isRaceDay }`, where
  * `workouts` are those that a coach assigned for today. It needs no food, goals, weeks or routines in the history.
- * A rest card that is on show keeps the day from being hard.
+ * It does not retell the `cards` that are on show, and a rest card among them keeps the day from being hard.
  */
-export default function todaysAdvice(history, showsRestCard) {
+export default function todaysAdvice(history, cards = []) {
     const { athlete, healthDays, loads, predictions, today } = history;
     const sessions = valuesOf(dailyLoads(loads, addDays(today, -1), SESSION.days)).filter(Boolean);
     const typicalLoad = sessions.length >= SESSION.fewest ? median(sessions) : null;
@@ -107,7 +109,7 @@ export default function todaysAdvice(history, showsRestCard) {
     const [race] = racesAhead(history, 0, 0);
 
     function verdict() {
-        const warning = caution(history, readiness, showsRestCard);
+        const warning = caution(history, readiness, cards);
         if (race) {
             const seconds = race.targetSec ?? racePredictionSec(race, predictions);
             const advice =

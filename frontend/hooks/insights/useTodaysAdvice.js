@@ -11,7 +11,7 @@ import useAthlete from "../session/useAthlete.js";
 import useToday from "../session/useToday.js";
 
 /** A result whose `data` is the advice. It is worked out on the phone, so it is there each morning and offline. */
-export default function useTodaysAdvice(showsRestCard) {
+export default function useTodaysAdvice(cards) {
     const athlete = useAthlete();
     const today = useToday();
     const loads = useLoadsWithWaiting(firstRecentDay(today), today);
@@ -36,5 +36,5 @@ export default function useTodaysAdvice(showsRestCard) {
         races: races.data,
         workouts: plans.data.filter(({ date }) => date === today).map((plan) => workoutOf(plan, athlete)),
     };
-    return { status: "ready", data: todaysAdvice(history, showsRestCard) };
+    return { status: "ready", data: todaysAdvice(history, cards) };
 }

@@ -1,6 +1,5 @@
 import Sparkles from "lucide-react-native/icons/sparkles";
 import endOfQuietHours from "../../../shared/insights/endOfQuietHours.js";
-import { saysRest } from "../../../shared/insights/liveCards.js";
 import { COACH_MODES } from "../../../shared/insights/modes.js";
 import { latestInsights } from "../../../shared/queries/insights.js";
 import Band from "../../components/common/Band.js";
@@ -34,7 +33,7 @@ function Insights({ isUndecided }) {
     const { timeZone } = useAthlete();
     const isQuiet = useMinuteStore(({ now }) => endOfQuietHours(now, timeZone) !== null);
     const cards = useLiveCards(latestInsights);
-    const advice = useTodaysAdvice(saysRest(cards.data));
+    const advice = useTodaysAdvice(cards.data);
     const shown = cards.data.filter(({ kind }) => kind !== "push" || advice.data?.level !== "rest");
     useReadOnLeaving(cards.data);
 

@@ -2,7 +2,7 @@ import { logger } from "firebase-functions";
 import { HttpsError } from "firebase-functions/v2/https";
 import { athletePath } from "../../../shared/account/paths.js";
 import { COACH_UNAVAILABLE, questionSchema } from "../../../shared/insights/chat.js";
-import liveCards, { saysRest } from "../../../shared/insights/liveCards.js";
+import liveCards from "../../../shared/insights/liveCards.js";
 import { COACH_MODES } from "../../../shared/insights/modes.js";
 import { exchangePath, insightPath } from "../../../shared/insights/paths.js";
 import { latestExchanges, latestInsights } from "../../../shared/queries/insights.js";
@@ -38,8 +38,8 @@ async function readConversation({ db, clock }, athlete, today, insightId) {
         insightId ? readDocument(db, insightPath(uid, insightId)) : null,
     ]);
     const activities = await Promise.all(latest.map((activity) => withLoad(db, activity, history)));
-    const showsRestCard = saysRest(liveCards(cards, clock.now()));
-    const summary = summariseAthlete(history, { activities, showsRestCard, askedAbout });
+    const cardsOnShow = liveCards(cards, clock.now());
+    const summary = summariseAthlete(history, { activities, cardsOnShow, askedAbout });
     return { summary, earlier: exchanges.reverse() };
 }
 

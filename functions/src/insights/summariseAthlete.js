@@ -55,7 +55,7 @@ const loggedFoodOf = ({ athlete, entries, food }, isRecent) =>
  * What the chat knows. It names each field that goes out, so no identity or place gets in with a whole document.
  * Figures are written as a reply should quote them, since replies are checked against them.
  */
-export default function summariseAthlete(history, { activities, showsRestCard, askedAbout }) {
+export default function summariseAthlete(history, { activities, cardsOnShow, askedAbout }) {
     const { athlete, today } = history;
     const { sex, weightKg, hrRest, hrMax, ftpW, sports, units } = athlete;
     const shown = (value, format, sport) => (value ? figureText({ value, format, sport }, units) : null);
@@ -65,7 +65,7 @@ export default function summariseAthlete(history, { activities, showsRestCard, a
         distance: shown(distanceM, "distance", sport),
     });
     const isRecent = (day) => day > addDays(today, -MOST.days) && day <= today;
-    const { level, range, reason, doneLoad } = todaysAdvice(history, showsRestCard);
+    const { level, range, reason, doneLoad } = todaysAdvice(history, cardsOnShow);
     const load = loadChange(history);
 
     return {

@@ -4,7 +4,7 @@ import todaysAdvice from "../../../shared/insights/todaysAdvice.js";
 import { dayAgo, plainHistory, TODAY } from "../../support/insights.js";
 import { raceOf } from "../../support/progress.js";
 
-const adviceFor = (changes, showsRestCard) => todaysAdvice(plainHistory(changes), showsRestCard);
+const adviceFor = (changes, cards) => todaysAdvice(plainHistory(changes), cards);
 const verdict = ({ level, range }) => [level, ...range];
 const strained = (daysAgo) => (daysAgo < 3 ? { restingHr: 59 } : {});
 const workout = (intensity, fields) => ({
@@ -34,7 +34,13 @@ test("the level follows recovery and yesterday, and the range the athlete's typi
 
 test("a newcomer starts gently, and a rest card keeps the day from being hard", () => {
     assert.deepEqual(verdict(adviceFor({ runOn: () => null, morningOn: () => null })), ["easy", 25, 50]);
-    assert.equal(adviceFor({}, true).level, "easy");
+    assert.equal(adviceFor({}, [{ kind: "rest" }]).level, "easy");
+});
+
+test("the advice does not retell a card that is on show", () => {
+    const reasonBeside = (pattern) => adviceFor({ morningOn: strained }, [{ kind: "rest", pattern }]).reason;
+    assert.equal(reasonBeside("raisedRestingHr"), "Your resting heart rate is up. The card has the details.");
+    assert.match(reasonBeside("sleepDebt"), /59 bpm/);
 });
 
 test("the advice stops short of a load that would be called a spike", () => {
