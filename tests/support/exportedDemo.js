@@ -1,6 +1,7 @@
 import { USUAL_ATHLETE } from "../../dev/logins.js";
 import { demoDraft } from "../../dev/seed/demoDrafts.js";
 import activityDocuments from "../../shared/activities/activityDocuments.js";
+import { withBodyFigures } from "../../shared/activities/bodyFigures.js";
 import storedDraft from "../../shared/activities/storedDraft.js";
 import writeFitActivity from "../../shared/files/fit/writeFitActivity.js";
 import { START_AT } from "./fitFiles.js";
@@ -15,8 +16,8 @@ export const documentsOf = (draft, fields) => activityDocuments({ id: ID, draft,
 export function asStored(given, fields) {
     const [{ data }, ...below] = documentsOf(given, fields);
     const under = (part) => below.filter(({ path }) => path.includes(part)).map((document) => document.data);
-    const activity = { ...data, id: ID };
     const [own] = under("/own/analysis");
+    const activity = withBodyFigures({ ...data, id: ID }, own);
     return { activity, draft: storedDraft({ activity, own, sampleParts: under("/samples/"), laps: under("/laps/") }) };
 }
 
