@@ -1,4 +1,5 @@
 import { finishedWorkout } from "../../dev/seed/wornDays.js";
+import readBodyFigures from "../../functions/src/activities/readBodyFigures.js";
 import storeActivity from "../../functions/src/activities/storeActivity.js";
 import readRows from "../../functions/src/common/readRows.js";
 import readDayTotals from "../../functions/src/progress/readDayTotals.js";
@@ -140,7 +141,8 @@ test("watch sync: a workout that arrives in four ways counts once in the Feed, l
     const verdicts = async () =>
         (await stored()).map(({ source, duplicateOf }) => `${source} ${duplicateOf ? "copy" : "counts"}`).sort();
     await expect.poll(verdicts).toEqual(["file copy", "gps counts", "watch copy", "watch copy"]);
-    const { day, load, distanceM } = (await stored()).find(({ duplicateOf }) => !duplicateOf);
+    const counted = (await stored()).find(({ duplicateOf }) => !duplicateOf);
+    const { day, load, distanceM } = await readBodyFigures(liveContext.db, counted);
     const totalOf = (years) => async () =>
         (await readDayTotals(liveContext.db, years, { uid, fromDay: day, toDay: day }))[day];
     await expect.poll(totalOf(loadYears)).toBe(load);

@@ -5,7 +5,7 @@ import readDocument from "../common/readDocument.js";
 import readRows from "../common/readRows.js";
 import SECTIONS from "./exportSections.js";
 
-const PAGE_ROWS = 200;
+const PAGE_READS = 200;
 
 /** The sections that hold anything, and how many activities there are. */
 export const planExport = {
@@ -35,16 +35,16 @@ export const exportRecords = {
             .nullable(),
     }),
     async run({ db }, { uid, input: { section, after } }) {
-        const { path, query, complete = (_db, row) => row } = SECTIONS[section];
+        const { path, query, complete } = SECTIONS[section];
         if (path) return { rows: [await readDocument(db, path(uid))].filter(Boolean), after: null };
 
-        const spec = { ...query({ uid }), limit: PAGE_ROWS, after: after && [after] };
+        const spec = { ...query({ uid }), limit: complete ? PAGE_READS / 2 : PAGE_READS, after: after && [after] };
         const depth = after?.split("/").length;
         if (after && (spec.group ? depth % 2 !== 0 : depth !== 1)) {
             throw new HttpsError("invalid-argument", "The export lost its place. Start it again.");
         }
-        const rows = await Promise.all((await readRows(db, spec)).map((row) => complete(db, row)));
-        const last = rows[PAGE_ROWS - 1];
+        const rows = await Promise.all((await readRows(db, spec)).map((row) => complete?.(db, row) ?? row));
+        const last = rows[spec.limit - 1];
         return { rows, after: last ? (spec.group ? last.path : last.id) : null };
     },
 };
