@@ -9,6 +9,7 @@ import { planPath } from "../../shared/coaching/plans.js";
 import { inboxItems } from "../../shared/queries/social.js";
 import { addPlan, linkCoach, TWO_REPEATS } from "../support/coaching.js";
 import { callAs, isolatedContext, newAthlete } from "../support/server.js";
+import { addComment, addRun } from "../support/social.js";
 
 const context = isolatedContext();
 const { db } = context;
@@ -83,6 +84,18 @@ test("the other end hears once that a link has ended, but not of a block or a de
 
     assert.deepEqual(await inboxOf(coach), ["is no longer your athlete"]);
     assert.deepEqual(await Promise.all(athletes.map(inboxOf)), [[], ["is no longer your coach"], [], []]);
+});
+
+test("an ended coach's inbox no longer quotes the athlete's activities", async () => {
+    const [coach, athlete] = await people(2);
+    await linkCoach(context, coach, athlete);
+    const run = await addRun(context, athlete, { title: "Hill reps", visibility: "followers" });
+    await addComment(context, athlete, run, `@${coach.handle} my knee hurt`);
+    assert.ok((await inboxOf(coach)).includes("mentioned you on Hill reps"));
+
+    await change(athlete, { action: "leave", coachId: coach.id });
+    await endEvent(coach, athlete);
+    assert.deepEqual(await inboxOf(coach), ["is no longer your athlete"]);
 });
 
 test("past the limit of athletes an invitation is refused", async () => {

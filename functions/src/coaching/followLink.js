@@ -1,6 +1,7 @@
 import { isActive, isOpen, linkPath } from "../../../shared/coaching/links.js";
 import readDocument from "../common/readDocument.js";
 import addToInbox from "../social/addToInbox.js";
+import { withdrawNewsOfAthlete } from "../social/reactions/withdrawNews.js";
 import removeFromInbox from "../social/removeFromInbox.js";
 import handOverPlans from "./handOverPlans.js";
 
@@ -21,6 +22,7 @@ function tellOtherEnd(context, { coachId, athleteId, endedBy, changedAt }) {
 export default async function followLink(context, { before, after }) {
     if (!isOpen(before) || after?.status !== "ended") return;
     await handOverPlans(context, after);
+    await withdrawNewsOfAthlete(context, after.coachId, after.athleteId);
     const path = linkPath(after.coachId, after.athleteId);
     if (isOpen(await readDocument(context.db, path))) return;
     await removeFromInbox(context, path);
