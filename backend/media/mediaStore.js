@@ -1,5 +1,5 @@
 // The only module that knows that photos and videos are Firestore documents. An attachment is { activityId, mediaId }.
-import { fromBase64 } from "@exodus/bytes/base64.js";
+import { fromBase64, toBase64 } from "@exodus/bytes/base64.js";
 import { doc, getDoc, setDoc } from "firebase/firestore/lite";
 import { activityPath } from "../../shared/activities/paths.js";
 import { chunkPath, mediaPath } from "../../shared/media/attachments.js";
@@ -34,7 +34,7 @@ export async function readChunk(attachment, index) {
     return fromBase64(chunk.data);
 }
 
-export const writeChunk = (attachment, index, base64) => write(chunkPath(attachment, index), { data: base64 });
+export const writeChunk = (attachment, index, bytes) => write(chunkPath(attachment, index), { data: toBase64(bytes) });
 
 export const isAttached = async ({ activityId, mediaId }) =>
     Boolean((await read(activityPath(activityId)))?.media.includes(mediaId));

@@ -34,8 +34,7 @@ async function sendChunks(attachment, { bytes }, local) {
         uploadProgress.setState({ [mediaId]: index / count });
         const offset = index * CHUNK_BYTES;
         const length = Math.min(CHUNK_BYTES, bytes - offset);
-        const base64 = await connection.mediaFiles.readBase64(local.unsentUri(mediaId), offset, length);
-        await writeChunk(attachment, index, base64);
+        await writeChunk(attachment, index, await connection.mediaFiles.read(local.unsentUri(mediaId), offset, length));
         await local.writeChunksSent(mediaId, index + 1);
     }
 }

@@ -61,7 +61,7 @@ test("three videos, the connection cut midway: the activity saves first, and eac
     const media = [];
     while (media.length < 3) media.push(await phone.attach("video", threeChunks));
     const prepared = phone.device.disk.texts.get(localMedia().unsentUri(media[1]));
-    const reads = t.mock.method(phone.device.mediaFiles, "readBase64").mock;
+    const reads = t.mock.method(phone.device.mediaFiles, "read").mock;
     const line = cutAfter(4);
 
     const activityId = await save(media);

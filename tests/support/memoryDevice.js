@@ -30,7 +30,6 @@ export default function memoryDevice() {
             cacheRoot: "cache/",
             size: async (uri) => disk.texts.get(uri)?.length ?? 0,
             read: async (uri, offset, length) => disk.texts.get(uri).subarray(offset, offset + length),
-            readBase64: async (uri, offset, length) => disk.texts.get(uri).toString("base64", offset, offset + length),
             append: async (uri, bytes) =>
                 put(disk.texts, uri, Buffer.concat([disk.texts.get(uri) ?? Buffer.of(), bytes])),
             move: async (from, to) => disk.texts.set(to, disk.texts.get(from)).delete(from),

@@ -24,23 +24,13 @@ async function append(uri, content) {
     ]);
 }
 
-const partOf = async (uri, offset, length) => (await blobAt(uri)).slice(offset, offset + length);
-
-const base64Of = (blob) =>
-    new Promise((resolve, reject) => {
-        const reader = new FileReader();
-        reader.onload = () => resolve(reader.result.split(",")[1]);
-        reader.onerror = () => reject(reader.error);
-        reader.readAsDataURL(blob);
-    });
-
 export default {
     documentRoot: "",
     cacheRoot: "cache:",
     append,
     size: async (uri) => ((await get(uri)) ?? MISSING).size,
-    read: async (...range) => new Uint8Array(await (await partOf(...range)).arrayBuffer()),
-    readBase64: async (...range) => base64Of(await partOf(...range)),
+    read: async (uri, offset, length) =>
+        new Uint8Array(await (await blobAt(uri)).slice(offset, offset + length).arrayBuffer()),
     async move(from, to) {
         await files.remove(to);
         await append(to, await blobAt(from));

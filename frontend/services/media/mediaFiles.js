@@ -1,5 +1,4 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system";
-import { readAsStringAsync } from "expo-file-system/legacy";
 import { withHandle } from "../files/cacheFiles.js";
 import documents from "../files/documents.js";
 
@@ -14,9 +13,6 @@ export default {
     documentRoot: Paths.document.uri,
     cacheRoot: Paths.cache.uri,
     read: documents.read,
-
-    // Encoding in JavaScript leaves several copies of each piece as garbage, and `File` can encode only a whole file.
-    readBase64: (uri, position, length) => readAsStringAsync(uri, { encoding: "base64", position, length }),
 
     /** Zero for a file that is missing. */
     async size(uri) {
