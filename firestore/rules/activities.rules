@@ -33,9 +33,7 @@ match /activities/{activityId} {
             && activity.startAt is int && activity.startAt >= 0 && activity.startAt < 7258118400000
             && isBetween(activity.utcOffsetMin, -1080, 1080) && isDay(activity.day)
             && isSeconds(activity.elapsedSec) && activity.movingSec <= activity.elapsedSec && hasAverages(activity)
-            && isNullOrBetween(activity.elevGainM, 0, 100000) && isBetween(activity.get('kcal', 0), 0, 200000)
-            && isBetween(activity.get('load', 0), 0, 30000)
-            && activity.get('loadSource', 'hr') in ['hr', 'power', 'effort', 'sport']
+            && isNullOrBetween(activity.elevGainM, 0, 100000)
             && isList(activity.legs, 60)
             && (activity.details == null || activity.details.keys().hasOnly(['exercises', 'climbs', 'stations', 'pool']))
             && activity.trackRevision is int;
@@ -63,10 +61,9 @@ match /activities/{activityId} {
             && activity.duplicateOf == null && activity.reactionCount == 0 && activity.commentCount == 0;
     }
 
-    // Only a save that version 0.1.0 queued has kcal, load and loadSource. The server moves them to own/analysis.
     function editableKeys() {
         return ['sport', 'sports', 'indoor', 'assisted', 'isMultisport', 'startAt', 'utcOffsetMin', 'day', 'elapsedSec',
-            'movingSec', 'distanceM', 'elevGainM', 'avgHr', 'avgPowerW', 'kcal', 'load', 'loadSource', 'legs', 'details',
+            'movingSec', 'distanceM', 'elevGainM', 'avgHr', 'avgPowerW', 'legs', 'details',
             'trackRevision', 'title', 'notes', 'searchTerms', 'effort', 'visibility', 'listed', 'hideMap',
             'excludeFromRecords', 'standsAlone', 'gearId', 'legGear', 'planId', 'preferredAt', 'media', 'editedAt'];
     }
@@ -152,7 +149,7 @@ match /activities/{activityId} {
         allow get: if isUser(ownerOf(activityId));
         allow create, update: if incoming().limits is map && incoming().totals is map && incoming().pauses is list
             && isList(incoming().segments, 60) && isList(incoming().legs, 60)
-            && (!('body' in incoming()) || isBody(incoming().body))
+            && isBody(incoming().body)
             && writesPart(['limits', 'body', 'pauses', 'totals', 'segments', 'legs']);
     }
 }

@@ -20,9 +20,6 @@ export const bodyOf = ({ kcal, legs }, { sex }) => ({
     })),
 });
 
-/** Version 0.1.0 stored them on the activity, where they stay until the server has moved them. */
-export const holdsBodyFigures = ({ legs }) => legs.some((leg) => "load" in leg);
-
 /** A load that no sensor measured follows the effort, which the athlete can therefore change without the samples. */
 function atEffort(leg, { effort, assisted }, { sex }) {
     if (!GUESSED_SOURCES.includes(leg.loadSource)) return leg;
@@ -34,7 +31,7 @@ function atEffort(leg, { effort, assisted }, { sex }) {
 
 /** An activity as its owner sees it, given its own/analysis. Never store the result where others can read it. */
 export function withBodyFigures(activity, own) {
-    const body = own && holdsBodyFigures(activity) ? bodyOf({ ...own.body, ...activity }, own.limits) : own?.body;
+    const body = own?.body;
     if (!body) return activity;
     const legs = activity.legs.map((leg, order) => atEffort({ ...leg, ...body.legs[order] }, activity, body));
     return { ...activity, legs, kcal: body.kcal, load: sumOf(legs, "load"), loadSource: mainLoadSource(legs) };

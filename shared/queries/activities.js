@@ -26,10 +26,3 @@ export const logOfDays = ({ uid, fromDay, toDay }) => ({
     ],
     orderBy: [["day", "asc"]],
 });
-
-export const activitiesHoldingLoad = ({ after }) => ({
-    from: "activities",
-    orderBy: [["load", "asc"]],
-    limit: 20,
-    after,
-});

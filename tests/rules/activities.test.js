@@ -46,18 +46,6 @@ test("an activity and its segments are read by its visibility; its samples and t
     }
 });
 
-test("a save that version 0.1.0 queued, with calories and load on the activity, is still accepted", async () => {
-    const [{ data }, ...below] = activityDocuments({
-        id: "owner_1",
-        draft: triathlonDraft(),
-        athlete: ATHLETE,
-        now: 5,
-    });
-    const activity = { path: PATH, data: { ...data, kcal: 2100, load: 300, loadSource: "hr" } };
-    await send(activityEntry([activity, ...below.map(({ path, data: { body, ...rest } }) => ({ path, data: rest }))]));
-    assert.equal((await read(PATH)).kcal, 2100);
-});
-
 test("a feed may ask for 30 followed athletes at once, but not for one more who is not followed", async () => {
     const following = ["owner", ...Array.from({ length: 29 }, (_, index) => `friend${index}`)];
     await put({ "circles/follower": { following, blocked: [], blockedBy: [] } });

@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 
-import { holdsBodyFigures, withBodyFigures } from "../../../shared/activities/bodyFigures.js";
+import { withBodyFigures } from "../../../shared/activities/bodyFigures.js";
 import { ownAnalysisPath } from "../../../shared/activities/paths.js";
 import { ledgerMonthPath } from "../../../shared/progress/paths.js";
 import { keptLedgerMonths } from "../../../shared/queries/progress.js";
@@ -22,27 +22,29 @@ function entryOf({ id, trackRevision }, results) {
  * month of them in one document. Only what it lacks, such as a duplicate or an unsent activity, is looked up singly.
  */
 export default function useBodyFigures(activities) {
-    const athlete = useAthlete();
-    const wanted = useMemo(() => activities.filter((activity) => !holdsBodyFigures(activity)), [activities]);
-
-    const kept = useQuery(wanted.length > 0 ? keptLedgerMonths({ uid: athlete.id }) : null);
-    const months = new Set(wanted.map(({ day }) => monthOf(day)).filter((month) => month < kept.data.at(-1)?.month));
-    const older = useSources([...months].map((month) => ledgerMonthPath(athlete.id, month)));
+    const { id: uid } = useAthlete();
+    const kept = useQuery(activities.length > 0 ? keptLedgerMonths({ uid }) : null);
+    const months = new Set(
+        activities.map(({ day }) => monthOf(day)).filter((month) => month < kept.data.at(-1)?.month),
+    );
+    const older = useSources([...months].map((month) => ledgerMonthPath(uid, month)));
 
     const uncounted = useMemo(() => {
         const ledger = [kept, ...older];
-        return wanted.filter((activity) => !entryOf(activity, ledger) && (activity.pending || !ledger.some(isLoading)));
-    }, [wanted, kept, older]);
+        return activities.filter(
+            (activity) => !entryOf(activity, ledger) && (activity.pending || !ledger.some(isLoading)),
+        );
+    }, [activities, kept, older]);
     const singles = useSources(uncounted.map(({ id }) => ownAnalysisPath(id)));
 
     return useMemo(() => {
         const ownOf = (activity) => singles[uncounted.indexOf(activity)]?.data ?? entryOf(activity, [kept, ...older]);
-        const data = activities.map((activity) => withBodyFigures(activity, { limits: athlete, ...ownOf(activity) }));
+        const data = activities.map((activity) => withBodyFigures(activity, ownOf(activity)));
         const unready = [kept, ...older, ...singles].filter(({ status }) => status !== "ready");
         return {
             data,
-            status: unready.length === 0 || data.every(holdsBodyFigures) ? "ready" : unready[0].status,
+            status: unready.length === 0 || data.every((activity) => "kcal" in activity) ? "ready" : unready[0].status,
             retry: () => unready.forEach(({ retry }) => retry()),
         };
-    }, [activities, athlete, kept, older, uncounted, singles]);
+    }, [activities, kept, older, uncounted, singles]);
 }

@@ -1,6 +1,3 @@
-import { moveBodyFigures } from "./moveBodyFigures.js";
 import removeLeftovers from "./removeLeftovers.js";
 
-export default {
-    onActivity: (context, change) => Promise.all([removeLeftovers(context, change), moveBodyFigures(context, change)]),
-};
+export default { onActivity: removeLeftovers };

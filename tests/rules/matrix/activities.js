@@ -22,6 +22,8 @@ export default [
         change: { title: "Race day", editedAt: 6 },
         forged: [
             { ownerId: "stranger" },
+            { kcal: 900 },
+            { load: 90 },
             { reactionCount: 5 },
             { commentCount: 5 },
             { medals: [{ key: "running:fastest:5000" }] },
