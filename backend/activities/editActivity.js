@@ -4,6 +4,7 @@ import { AUDIENCES } from "../../shared/privacy/audiences.js";
 import { connection } from "../connection.js";
 import { nextEditedAt } from "../outbox/logEntryWrites.js";
 import { enqueue } from "../outbox/outbox.js";
+import { keepRecorded } from "./loadRecorded.js";
 
 const showsMore = (before, after) =>
     AUDIENCES.indexOf(after.visibility) > AUDIENCES.indexOf(before.visibility) || (before.hideMap && !after.hideMap);
@@ -18,6 +19,7 @@ async function queueEdit(activity, edit) {
         waitsFor: showsMore(activity, edited) ? ["privacyZones"] : [],
         writes,
     });
+    keepRecorded(edited, writes);
     return edited;
 }
 

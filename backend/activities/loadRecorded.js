@@ -5,6 +5,9 @@ import fetchRows from "../data/fetchRows.js";
 import { readCopy, storeCopy } from "../data/storedCopies.js";
 import { readQueuedDocument } from "../outbox/outbox.js";
 
+const samplesKey = ({ id }) => `${activityPath(id)}/samples`;
+const ownKey = ({ id, trackRevision }) => `${ownAnalysisPath(id)}@${trackRevision}`;
+
 /** Under one key the content never changes, so a stored copy needs no second look at the server. */
 async function loadOnce(key, readQueued, fetch) {
     const queued = await readQueued();
@@ -26,13 +29,23 @@ async function queuedSampleParts(activityId) {
 
 function loadSampleParts({ id }) {
     const fetch = () => fetchRows(samplePartsOf({ activityId: id }));
-    return loadOnce(`${activityPath(id)}/samples`, () => queuedSampleParts(id), fetch);
+    return loadOnce(samplesKey({ id }), () => queuedSampleParts(id), fetch);
 }
 
-function loadOwn({ id, trackRevision }) {
-    const path = ownAnalysisPath(id);
+function loadOwn(activity) {
+    const path = ownAnalysisPath(activity.id);
     const fetch = () => fetchDocument(path);
-    return loadOnce(`${path}@${trackRevision}`, () => readQueuedDocument(path), fetch);
+    return loadOnce(ownKey(activity), () => readQueuedDocument(path), fetch);
+}
+
+/** Keeps the owner-only documents among an outbox entry's `writes`, which would leave the phone once it is sent. */
+export function keepRecorded(activity, writes) {
+    const setBelow = (start) => writes.filter(({ path }) => path.startsWith(start)).map(({ set }) => set);
+    const [own] = setBelow(ownAnalysisPath(activity.id));
+    const sampleParts = setBelow(samplesKey(activity));
+    // Under its plain path, it gives the calories and load until the server's totals arrive.
+    if (own) for (const key of [ownKey(activity), ownAnalysisPath(activity.id)]) storeCopy(key, own);
+    if (sampleParts.length > 0) storeCopy(samplesKey(activity), sampleParts);
 }
 
 /** The owner-only documents, `{ own, sampleParts }`: from the outbox, or a stored copy, or else the server. */

@@ -144,6 +144,13 @@ test("a manual entry is made and corrected offline, syncs once, and is deleted",
     const storedSports = async () => (await own.get()).docs.map((activity) => activity.get("sport"));
     await expect.poll(storedSports).toEqual(["cycling"]);
 
+    await setAirplaneMode(page, true);
+    await chooseFromMenu(page, "Edit");
+    await typeAll(page, { Distance: "33" });
+    await press(page, "Save changes");
+    await expect(figure(page, "Speed")).toContainText("33.0");
+    await setAirplaneMode(page, false);
+
     await chooseFromMenu(page, "Delete");
     await press(page.getByRole("alertdialog"), "Delete");
     await expect(page.getByText("No activities yet")).toBeVisible();
@@ -183,6 +190,14 @@ test("the log totals each week by sport, and filters, searches and shows a calen
     ]);
     await expect(week).toContainText(/Load [1-9]/);
     await shoot(page, "log-list");
+
+    // A listed activity opens offline, though it was never opened before.
+    await setAirplaneMode(page, true);
+    await week.getByRole("link", { name: "Lakeside" }).click();
+    await expect(named(page, "region", "Summary")).toContainText("Lakeside triathlon");
+    await shoot(page, "activity-from-row");
+    await press(page, "Back");
+    await setAirplaneMode(page, false);
 
     await press(page, "Running", "radio");
     await expect(week.getByRole("link")).toHaveText([/Lakeside/, /Café loop/]);

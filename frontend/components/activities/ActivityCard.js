@@ -1,6 +1,6 @@
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
+import useOpenActivity from "../../hooks/activities/useOpenActivity.js";
 import useAthlete from "../../hooks/session/useAthlete.js";
 import useUnits from "../../hooks/session/useUnits.js";
 import { colors, radius, sizes, space, text } from "../../theme/index.js";
@@ -42,8 +42,7 @@ function Figures({ activity }) {
 
 /** An activity in a feed. A tap anywhere opens it; `footer` goes below, inside the card's gutter. */
 export default function ActivityCard({ activity, footer }) {
-    const navigation = useNavigation();
-    const open = () => navigation.navigate("ActivityDetail", { activityId: activity.id });
+    const open = useOpenActivity(activity);
 
     return (
         <View role="article" aria-label={activity.title} style={styles.card}>

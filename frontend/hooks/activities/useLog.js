@@ -31,10 +31,14 @@ export default function useLog({ sport, search, days }) {
     const { data: withLoads } = useBodyFigures(totalled);
 
     const weeks = useMemo(() => {
-        const all = logWeeks([...withLoads, ...onlyListed], sport);
+        const asStored = new Map(totalled.map((row) => [row.id, row]));
+        const all = logWeeks([...withLoads, ...onlyListed], sport).map((week) => ({
+            ...week,
+            activities: week.activities.map((row) => asStored.get(row.id) ?? row),
+        }));
         // The oldest week's totals would be short until the next page is here.
         return endsMidWeek ? all.slice(0, -1) : all;
-    }, [withLoads, onlyListed, sport, endsMidWeek]);
+    }, [totalled, withLoads, onlyListed, sport, endsMidWeek]);
 
     const isStarved = endsMidWeek && weeks.length === 0;
     useEffect(() => {

@@ -1,6 +1,6 @@
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
+import useOpenActivity from "../../../hooks/activities/useOpenActivity.js";
 import useToday from "../../../hooks/session/useToday.js";
 import useUnits from "../../../hooks/session/useUnits.js";
 import { colors, sizes, space } from "../../../theme/index.js";
@@ -14,16 +14,11 @@ import ActivityTags from "../ActivityTags.js";
 const textOf = ({ value, unit }) => (unit ? `${value} ${unit}` : value);
 
 export default function LogRow({ activity }) {
-    const navigation = useNavigation();
+    const open = useOpenActivity(activity);
     const today = useToday();
     const [first, second] = statsOf(activity, useUnits());
     return (
-        <Tappable
-            role="link"
-            bounce={false}
-            onPress={() => navigation.navigate("ActivityDetail", { activityId: activity.id })}
-            style={styles.row}
-        >
+        <Tappable role="link" bounce={false} onPress={open} style={styles.row}>
             <SportIcon sport={activity.sport} disc />
             <View style={styles.words}>
                 <AppText variant="subheading" numberOfLines={1}>
